@@ -1,0 +1,84 @@
+// What an entry point hands to the app. Everything that differs between phone, browser and command line is here.
+import type { Job, TraceEngine } from './trace/engine';
+
+export type Unsubscribe = () => void;
+
+export type SqlValue = string | number | null;
+
+/** Runs one statement on the app's SQLite database. */
+export type Sql = (statement: string, parameters?: SqlValue[]) => Promise<Record<string, unknown>[]>;
+
+export interface CopiedFile {
+  sizeBytes: number;
+  contentHash: string;
+}
+
+/** A file outside the sandbox: picked, dropped or shared in. */
+export interface IncomingFile {
+  /** Empty when the sender gave none. */
+  name: string;
+  /** Copies it into the sandbox, creating the folder and hashing on the way. */
+  copyTo(path: string, job?: Job): Promise<CopiedFile>;
+}
+
+/** The app's private folder, which is not backed up. Its paths are the engine's too. */
+export interface Sandbox {
+  /** The names at its top level. */
+  list(): Promise<string[]>;
+  read(path: string): Promise<Uint8Array>;
+  /** Creates the folder if need be. */
+  write(path: string, bytes: Uint8Array): Promise<void>;
+  /** Removes a file, or a folder with all in it, if there is one. */
+  remove(path: string): Promise<void>;
+}
+
+export interface Locale {
+  /** An ISO 639 code, such as `ja`. */
+  language: string;
+  /** An ISO 3166 code, such as `JP`. */
+  region: string | null;
+}
+
+export interface KeyPress {
+  /** As in a DOM keyboard event. */
+  key: string;
+  /** Cmd or Ctrl. */
+  command: boolean;
+  shift: boolean;
+  /** Whether a text field has the focus. */
+  typing: boolean;
+}
+
+export interface WheelTurn {
+  /** Pixels from the view's left edge. */
+  x: number;
+  deltaX: number;
+  deltaY: number;
+  /** Cmd or Ctrl is held, or a trackpad is pinched. */
+  zoom: boolean;
+}
+
+/** A keyboard and a mouse. `view` is what a `View`'s ref holds. */
+export interface Desk {
+  /** What the command key is called here. */
+  commandKey: '⌘' | 'Ctrl';
+  /** The listener returns whether it used the key. */
+  onKey(listener: (press: KeyPress) => boolean): Unsubscribe;
+  onWheel(view: unknown, listener: (turn: WheelTurn) => void): Unsubscribe;
+  onRightClick(view: unknown, listener: (at: { x: number; y: number }) => void): Unsubscribe;
+}
+
+export interface Services {
+  engine: TraceEngine;
+  sql: Sql;
+  sandbox: Sandbox;
+  /** Gives no files if the user backs out. */
+  pickFiles(): Promise<IncomingFile[]>;
+  /** Files that are shared in or dropped, including any that arrived before this call. */
+  onIncomingFiles(listener: (files: IncomingFile[]) => void): Unsubscribe;
+  locale: Locale;
+  copyText(text: string): Promise<void>;
+  /** Keeps the screen on until the result is called. */
+  keepAwake(): Unsubscribe;
+  desk?: Desk;
+}

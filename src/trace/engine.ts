@@ -1,0 +1,61 @@
+import type {
+  Changes,
+  Direction,
+  EnumEntry,
+  Fault,
+  Page,
+  Path,
+  ScopeQuery,
+  SearchQuery,
+  SignalId,
+  Time,
+  TraceInfo,
+  TreeQuery,
+  TreeRow,
+  Variable,
+  WindowQuery,
+} from './messages';
+
+/** Lets the caller follow and stop long work. Stopped work rejects with `Cancelled`. */
+export interface Job {
+  signal?: AbortSignal;
+  onProgress?: (fraction: number) => void;
+}
+
+export class Cancelled extends Error {}
+
+export class EngineError extends Error {
+  constructor(readonly fault: Fault) {
+    super(JSON.stringify(fault));
+  }
+}
+
+export interface TraceEngine {
+  /** `path` is relative to the folder that the engine was started in. */
+  openTrace(path: string, job?: Job): Promise<Trace>;
+}
+
+/** The design's scopes and variables. They stay in the engine and come out a page at a time. */
+export interface Hierarchy {
+  /** The tree as a flat list, descending into the `open` scopes. */
+  tree(query: TreeQuery): Promise<Page<TreeRow>>;
+  search(query: SearchQuery): Promise<Page<Variable>>;
+  variablesIn(query: ScopeQuery): Promise<Page<Variable>>;
+  resolve(paths: Path[]): Promise<(Variable | null)[]>;
+  /** Looks up paths that are joined with dots, as other tools spell them. */
+  resolveJoined(names: string[]): Promise<(Variable | null)[]>;
+  enumTable(id: number): Promise<EnumEntry[]>;
+}
+
+/** An open trace. Any query loads the signals that it names, which is what its `job` follows. */
+export interface Trace extends TraceInfo {
+  hierarchy: Hierarchy;
+  getChanges(signalId: SignalId, t0: Time, t1: Time, maxPoints: number, job?: Job): Promise<Changes>;
+  /** `getChanges` for many rows in one call. */
+  getWindow(query: WindowQuery, job?: Job): Promise<Changes[]>;
+  /** Settled values, spelled as `Encoding` says. */
+  valuesAt(signals: SignalId[], time: Time, job?: Job): Promise<string[]>;
+  /** The nearest change of any of the signals, strictly after or before `from`. */
+  findChange(signals: SignalId[], from: Time, direction: Direction, job?: Job): Promise<Time | null>;
+  close(): Promise<void>;
+}
