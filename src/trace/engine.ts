@@ -8,6 +8,7 @@ import type {
   ScopeQuery,
   SearchQuery,
   SignalId,
+  Slice,
   Time,
   TraceInfo,
   TreeQuery,
@@ -57,5 +58,8 @@ export interface Trace extends TraceInfo {
   valuesAt(signals: SignalId[], time: Time, job?: Job): Promise<string[]>;
   /** The nearest change of any of the signals, strictly after or before `from`. */
   findChange(signals: SignalId[], from: Time, direction: Direction, job?: Job): Promise<Time | null>;
+  /** A signal made of bits of others, leftmost slice first. */
+  deriveSignal(slices: Slice[]): Promise<SignalId>;
+  /** Ends its jobs, which reject with `Cancelled`, and frees its files. */
   close(): Promise<void>;
 }

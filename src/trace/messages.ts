@@ -30,6 +30,7 @@ export type Fault =
   | { code: 'unfinished' }
   | { code: 'pastLimit'; limit: Limit; most: number }
   | { code: 'diskFull' }
+  | { code: 'staleCache' }
   | { code: 'storage'; detail: string }
   | { code: 'internal'; detail: string };
 
@@ -119,3 +120,46 @@ export type Changes = {
 };
 
 export type Direction = 'next' | 'previous';
+
+export type Slice = { signal: SignalId; offset: number; width: number; inverted: boolean };
+
+export type CopiedFile = { sizeBytes: number; contentHash: string };
+
+export type Id = number;
+
+export type Query =
+  | { tree: { query: TreeQuery } }
+  | { search: { query: SearchQuery } }
+  | { variablesIn: { query: ScopeQuery } }
+  | { resolve: { paths: Path[] } }
+  | { resolveJoined: { names: string[] } }
+  | { enumTable: { id: number } }
+  | { window: { query: WindowQuery } }
+  | { valuesAt: { signals: SignalId[]; time: Time } }
+  | { findChange: { signals: SignalId[]; from: Time; direction: Direction } }
+  | { derive: { slices: Slice[] } };
+
+export type Answers = {
+  tree: Page<TreeRow>;
+  search: Page<Variable>;
+  variablesIn: Page<Variable>;
+  resolve: (Variable | null)[];
+  resolveJoined: (Variable | null)[];
+  enumTable: EnumEntry[];
+  window: Changes[];
+  valuesAt: string[];
+  findChange: Time | null;
+  derive: SignalId;
+};
+
+export type Request =
+  | { import: { job: Id; path: string } }
+  | { open: { job: Id; trace: Id; path: string; cacheStem: string } }
+  | { ask: { job: Id; trace: Id; query: Query } }
+  | { step: { job: Id } }
+  | { drop: { job: Id } }
+  | { close: { trace: Id } };
+
+export type Reply<Answer> = { done: Answer } | { working: number } | { fault: Fault } | 'gone';
+
+export const CACHE_SUFFIXES = ['.index', '.unpacked', '.spill'];
