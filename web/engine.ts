@@ -1,0 +1,71 @@
+import { type Remote, wrap } from 'comlink';
+
+import { createEngine } from '../modules/trace-engine/src/client';
+import type { IncomingFile, Sandbox } from '../src/services';
+import type { TraceEngine } from '../src/trace/engine';
+import type { EngineWorker } from './worker';
+
+export interface WebEngine {
+  engine: TraceEngine;
+  sandbox: Sandbox;
+  incomingFile(file: File): IncomingFile;
+}
+
+/** SQLite keeps its files in the same file system. */
+const ROOT = 'sandbox';
+
+type Ask = <Answer>(call: (worker: Remote<EngineWorker>) => Promise<Answer>) => Promise<Answer>;
+
+export function createWebEngine(): WebEngine {
+  let running: Ask | undefined;
+  const worker = (): Ask => (running ??= startWorker(() => (running = undefined)));
+  const ask: Ask = (call) => worker()(call);
+  // It loads while the page does.
+  worker();
+
+  const engine = createEngine<File>({
+    root: ROOT,
+    call: (request) => ask((remote) => remote.answer(request)),
+    callWithFile: (file, request) => ask((remote) => remote.answer(request, file)),
+    async reserve(files) {
+      const askHolder = worker();
+      await askHolder((remote) => remote.reserve(files));
+      return () => askHolder((remote) => remote.release(files));
+    },
+  });
+  return {
+    engine,
+    sandbox: {
+      list: () => ask((remote) => remote.listFolder(ROOT)),
+      read: (path) => ask((remote) => remote.readFile(`${ROOT}/${path}`)),
+      write: (path, bytes) => ask((remote) => remote.writeFile(`${ROOT}/${path}`, bytes)),
+      remove: (path) => ask((remote) => remote.remove(`${ROOT}/${path}`)),
+    },
+    incomingFile: (file) => ({ name: file.name, copyTo: (path, job) => engine.importFile(file, path, job) }),
+  };
+}
+
+/** Once the Worker has ended, every call to it rejects, also those that were waiting. */
+function startWorker(onEnd: () => void): Ask {
+  const worker = new Worker(new URL('./worker', window.location.href));
+  const remote = wrap<EngineWorker>(worker);
+  const life = new AbortController();
+  const end = (): void => life.abort(new Error('the Worker ended'));
+  life.signal.addEventListener('abort', () => {
+    worker.terminate();
+    onEnd();
+  });
+  worker.addEventListener('error', end);
+  // No event tells that the browser has ended a Worker, but its locks come free.
+  void remote.holdLock().then((lock) => navigator.locks.request(lock, end));
+
+  return (call) =>
+    new Promise((resolve, reject) => {
+      life.signal.throwIfAborted();
+      const fail = (): void => reject(life.signal.reason);
+      life.signal.addEventListener('abort', fail);
+      void call(remote)
+        .then(resolve, reject)
+        .finally(() => life.signal.removeEventListener('abort', fail));
+    });
+}

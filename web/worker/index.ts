@@ -1,0 +1,33 @@
+// The Worker that runs the engine and owns the sandbox's files.
+import { expose, transfer } from 'comlink';
+
+import wasmUrl from '../../modules/trace-engine/wasm/engine.wasm';
+import { runEngine } from '../../modules/trace-engine/wasm/instance';
+import { host, pickedFile, release, reserve } from './host';
+import { listFolder, readFile, remove, writeFile } from './opfs';
+
+// Not compileStreaming, which fails on a server that does not know the type of a .wasm file.
+const engine = fetch(wasmUrl)
+  .then(async (response) => WebAssembly.compile(await response.arrayBuffer()))
+  .then((module) => runEngine(module, host));
+
+const handOver = (bytes: Uint8Array<ArrayBuffer>): Uint8Array => transfer(bytes, [bytes.buffer]);
+
+const worker = {
+  answer: async (request: Uint8Array, source?: File) => handOver((await engine)(request, source && pickedFile(source))),
+  reserve,
+  release,
+  listFolder,
+  readFile: (path: string) => readFile(path).then(handOver),
+  writeFile,
+  remove,
+  /** Takes a lock for as long as this Worker lives, and gives its name. */
+  holdLock(): Promise<string> {
+    const name = crypto.randomUUID();
+    return new Promise((resolve) => void navigator.locks.request(name, () => new Promise(() => resolve(name))));
+  },
+};
+
+export type EngineWorker = typeof worker;
+
+expose(worker);

@@ -1,0 +1,55 @@
+// The origin's private file system, by path.
+
+export const isNamed = (error: unknown, name: string): boolean => error instanceof DOMException && error.name === name;
+
+async function folderAt(names: string[], create: boolean): Promise<FileSystemDirectoryHandle> {
+  let folder = await navigator.storage.getDirectory();
+  for (const name of names) folder = await folder.getDirectoryHandle(name, { create });
+  return folder;
+}
+
+async function entryAt(path: string, create: boolean): Promise<{ folder: FileSystemDirectoryHandle; name: string }> {
+  const names = path.split('/');
+  const name = names.pop() as string;
+  return { folder: await folderAt(names, create), name };
+}
+
+async function fileAt(path: string, create: boolean): Promise<FileSystemFileHandle> {
+  const { folder, name } = await entryAt(path, create);
+  return folder.getFileHandle(name, { create });
+}
+
+/** Until it is closed, nothing else can open or remove the file. */
+export async function openFile(path: string, create: boolean): Promise<FileSystemSyncAccessHandle> {
+  return (await fileAt(path, create)).createSyncAccessHandle();
+}
+
+export async function listFolder(path: string): Promise<string[]> {
+  const names: string[] = [];
+  for await (const name of (await folderAt(path.split('/'), true)).keys()) names.push(name);
+  return names;
+}
+
+export async function readFile(path: string): Promise<Uint8Array<ArrayBuffer>> {
+  const file = await (await fileAt(path, false)).getFile();
+  return new Uint8Array(await file.arrayBuffer());
+}
+
+export async function writeFile(path: string, bytes: Uint8Array): Promise<void> {
+  const file = await openFile(path, true);
+  try {
+    file.truncate(bytes.length);
+    file.write(bytes, { at: 0 });
+  } finally {
+    file.close();
+  }
+}
+
+export async function remove(path: string): Promise<void> {
+  try {
+    const { folder, name } = await entryAt(path, false);
+    await folder.removeEntry(name, { recursive: true });
+  } catch (error) {
+    if (!isNamed(error, 'NotFoundError')) throw error;
+  }
+}
