@@ -1,0 +1,47 @@
+import type { TFunction } from 'i18next';
+
+import { Cancelled, EngineError } from '../trace/engine';
+import type { Fault, Timescale, Warning } from '../trace/messages';
+import { formatTime } from '../trace/time';
+import type { App } from './app';
+import { NewerDatabase } from './storage/migrations';
+
+/** A refusal whose message is already in the user's language. */
+export class Refusal extends Error {}
+
+function reasonFor(t: TFunction, fault: Fault): string {
+  switch (fault.code) {
+    case 'damaged':
+      return t(`faults.damaged.${fault.part}`);
+    case 'pastLimit':
+      return t(`faults.pastLimit.${fault.limit}`, { most: fault.most });
+    default:
+      return t(`faults.${fault.code}`, { replace: fault });
+  }
+}
+
+export function describeFault(t: TFunction, fault: Fault): string {
+  return t('faults.cannotRead', { reason: reasonFor(t, fault) });
+}
+
+export function describeWarning(t: TFunction, warning: Warning, timescale: Timescale): string {
+  const replace = 'at' in warning ? { ...warning, at: formatTime(warning.at, timescale) } : warning;
+  return t(`faults.warnings.${warning.code}`, { replace });
+}
+
+export function describeError(t: TFunction, error: unknown): string {
+  if (error instanceof Refusal) return error.message;
+  if (error instanceof EngineError) return describeFault(t, error.fault);
+  if (error instanceof NewerDatabase) return t('faults.newerDatabase');
+  return t('faults.unexpected', { detail: error instanceof Error ? error.message : String(error) });
+}
+
+/** Runs something that the user asked for, and tells them if it fails. */
+export async function attempt(app: App, action: () => unknown, subject?: string): Promise<void> {
+  try {
+    await action();
+  } catch (error) {
+    if (error instanceof Cancelled) return;
+    void app.screens.show('alert', { title: subject ?? app.t('common.failed'), message: describeError(app.t, error) });
+  }
+}

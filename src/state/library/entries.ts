@@ -1,0 +1,22 @@
+import * as z from 'zod';
+
+import { timeField } from '../../domain/fields';
+import { sessionSchema } from '../../domain/session/model';
+
+export const traceEntry = z.object({
+  /** Also the name of the sandbox folder that holds the file and its caches. */
+  id: z.string(),
+  fileName: z.string(),
+  format: z.enum(['vcd', 'fst', 'ghw', 'lxt', 'lxt2']),
+  localPath: z.string(),
+  sizeBytes: z.int(),
+  contentHash: z.string(),
+  timescaleFs: z.string(),
+  endTime: timeField,
+  importedAt: z.int(),
+  openedAt: z.int(),
+});
+export type TraceEntry = z.infer<typeof traceEntry>;
+
+export const sessionEntry = sessionSchema.pick({ id: true, traceId: true, name: true, updatedAt: true });
+export type SessionEntry = z.infer<typeof sessionEntry>;

@@ -1,0 +1,56 @@
+import { newId } from '../../domain/fields';
+import type { CopiedFile, IncomingFile } from '../../services';
+import type { Job, Trace } from '../../trace/engine';
+import { timescaleFs } from '../../trace/time';
+import type { App } from '../app';
+import type { TraceEntry } from './entries';
+
+/** A file in a sandbox folder of its own. The folder is removed unless a library entry takes its id. */
+export interface StagedFile extends CopiedFile {
+  id: string;
+  name: string;
+  path: string;
+}
+
+export interface OpenedTrace {
+  entry: TraceEntry;
+  trace: Trace;
+}
+
+export async function stageFile({ t }: App, file: IncomingFile, job: Job): Promise<StagedFile> {
+  const id = newId();
+  const path = `${id}/trace`;
+  return { id, path, name: file.name || t('library.unnamed'), ...(await file.copyTo(path, job)) };
+}
+
+export async function openEntry({ services }: App, entry: TraceEntry, job: Job): Promise<OpenedTrace> {
+  return { entry, trace: await services.engine.openTrace(entry.localPath, job) };
+}
+
+/** Adds the file to the library once it has been read. The same content reopens the entry that is there. */
+export async function importTrace(app: App, file: StagedFile, job: Job): Promise<OpenedTrace> {
+  const [known] = await app.storage.traces.all({ contentHash: file.contentHash });
+  if (known) return openEntry(app, known, job);
+
+  const trace = await app.services.engine.openTrace(file.path, job);
+  const now = Date.now();
+  const entry: TraceEntry = {
+    id: file.id,
+    fileName: file.name,
+    format: trace.format,
+    localPath: file.path,
+    sizeBytes: file.sizeBytes,
+    contentHash: file.contentHash,
+    timescaleFs: timescaleFs(trace.timescale),
+    endTime: trace.endTime,
+    importedAt: now,
+    openedAt: now,
+  };
+  try {
+    await app.storage.traces.put(entry);
+  } catch (error) {
+    await trace.close();
+    throw error;
+  }
+  return { entry, trace };
+}

@@ -1,0 +1,41 @@
+// How state asks for a screen without knowing React.
+import type { IconName } from './commands/command';
+
+/** Where a menu was asked for, in window pixels. With room to spare, it opens there. */
+export interface Anchor {
+  x: number;
+  y: number;
+}
+
+export interface MenuItem {
+  title: string;
+  icon?: IconName;
+  /** Shown at the end of the line, such as a count or the current choice. */
+  detail?: string;
+  checked?: boolean;
+  disabled?: boolean;
+  destructive?: boolean;
+  run(): unknown;
+}
+
+/** Each sheet, as a function from what it shows to what the user can answer. */
+export interface Sheets {
+  alert(params: { title: string; message: string }): void;
+  confirm(params: { title: string; message: string; action: string; destructive?: boolean }): true;
+  menu(params: { title: string; items: MenuItem[]; anchor?: Anchor }): void;
+  prompt(params: { title: string; label: string; initial: string; action: string }): string;
+  signalTree(params: object): void;
+}
+
+export type SheetName = keyof Sheets;
+export type SheetParams<Name extends SheetName> = Parameters<Sheets[Name]>[0];
+export type SheetAnswer<Name extends SheetName> = ReturnType<Sheets[Name]>;
+
+export interface Screens {
+  /** Gives `undefined` if the sheet is dismissed. */
+  show<Name extends SheetName>(name: Name, params: SheetParams<Name>): Promise<SheetAnswer<Name> | undefined>;
+  hasRoomForPanes(): boolean;
+  showViewer(): void;
+  showLibrary(): void;
+  showSettings(): void;
+}

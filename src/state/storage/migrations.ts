@@ -1,0 +1,40 @@
+import type { Sql } from '../../services';
+
+/** One list of statements per schema version. A released list never changes. */
+const migrations: string[][] = [
+  [
+    `CREATE TABLE traces (
+      id TEXT PRIMARY KEY,
+      fileName TEXT NOT NULL,
+      format TEXT NOT NULL,
+      localPath TEXT NOT NULL,
+      sizeBytes INTEGER NOT NULL,
+      contentHash TEXT NOT NULL UNIQUE,
+      timescaleFs TEXT NOT NULL,
+      endTime TEXT NOT NULL,
+      importedAt INTEGER NOT NULL,
+      openedAt INTEGER NOT NULL
+    )`,
+    `CREATE TABLE sessions (
+      id TEXT PRIMARY KEY,
+      traceId TEXT NOT NULL REFERENCES traces ON DELETE CASCADE,
+      name TEXT NOT NULL,
+      activeTabId TEXT NOT NULL,
+      tabs TEXT NOT NULL,
+      updatedAt INTEGER NOT NULL
+    )`,
+    'CREATE TABLE settings (id TEXT PRIMARY KEY, value TEXT NOT NULL)',
+  ],
+];
+
+export class NewerDatabase extends Error {}
+
+/** Runs inside a transaction, so that an interrupted upgrade leaves the old version whole. */
+export async function migrate(sql: Sql): Promise<void> {
+  const [row] = await sql('PRAGMA user_version');
+  const version = Number(row?.user_version);
+  if (version > migrations.length) throw new NewerDatabase();
+  if (version === migrations.length) return;
+  for (const statement of migrations.slice(version).flat()) await sql(statement);
+  await sql(`PRAGMA user_version = ${migrations.length}`);
+}

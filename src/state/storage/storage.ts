@@ -1,0 +1,60 @@
+import * as z from 'zod';
+
+import { sessionSchema, type Session } from '../../domain/session/model';
+import type { Sql } from '../../services';
+import { sessionEntry, traceEntry, type SessionEntry, type TraceEntry } from '../library/entries';
+import { migrate } from './migrations';
+import { jsonColumn, table, type Table } from './table';
+import pLimit from 'p-limit';
+
+export interface Tables {
+  traces: Table<TraceEntry>;
+  sessions: Table<Session>;
+  /** Sessions without their tabs, for the library's list. */
+  sessionEntries: Pick<Table<SessionEntry>, 'all'>;
+  settings: Table<{ id: string; value: unknown }>;
+}
+
+export interface Storage extends Tables {
+  /** All of `work` is stored, or none of it. It must use the tables that it is given. */
+  transaction<Result>(work: (tables: Tables) => Promise<Result>): Promise<Result>;
+}
+
+// A session is one row, so that one statement saves it whole.
+const sessionRow = sessionSchema.extend({ tabs: jsonColumn(sessionSchema.shape.tabs) });
+const settingRow = z.object({ id: z.string(), value: jsonColumn(z.unknown()) });
+
+function tablesOn(sql: Sql): Tables {
+  return {
+    traces: table(sql, 'traces', traceEntry),
+    sessions: table(sql, 'sessions', sessionRow),
+    sessionEntries: table(sql, 'sessions', sessionEntry),
+    settings: table(sql, 'settings', settingRow),
+  };
+}
+
+export async function openStorage(sql: Sql): Promise<Storage> {
+  // There is one connection, so a statement from elsewhere would otherwise join an open transaction.
+  const inTurn = pLimit(1);
+  const atomically = <Result>(work: () => Promise<Result>): Promise<Result> =>
+    inTurn(async () => {
+      await sql('BEGIN');
+      try {
+        const result = await work();
+        await sql('COMMIT');
+        return result;
+      } catch (error) {
+        // On a full disk SQLite has rolled back by itself, and the first error is the one to report.
+        await sql('ROLLBACK').catch(() => {});
+        throw error;
+      }
+    });
+
+  await sql('PRAGMA foreign_keys = ON');
+  await sql('PRAGMA secure_delete = ON');
+  await atomically(() => migrate(sql));
+  return {
+    ...tablesOn((statement, parameters) => inTurn(sql, statement, parameters)),
+    transaction: (work) => atomically(() => work(tablesOn(sql))),
+  };
+}

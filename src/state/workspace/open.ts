@@ -1,0 +1,79 @@
+import { maxBy } from 'es-toolkit';
+
+import { newSession, newTab, type Session } from '../../domain/session/model';
+import type { Hierarchy } from '../../trace/engine';
+import type { Path } from '../../trace/messages';
+import type { App } from '../app';
+import type { TraceEntry } from '../library/entries';
+import { openEntry, type OpenedTrace } from '../library/importTrace';
+import { refreshLibrary } from '../library/library';
+import { runTask } from '../tasks';
+import { saveContinuously } from './autosave';
+import { followVariables } from './variables';
+import { createWorkspace } from './workspace';
+
+/** Opens a library entry in the Viewer. */
+export function openFromLibrary(app: App, entry: TraceEntry, sessionId?: string): Promise<void> {
+  return app.inTurn(() =>
+    runTask(app, app.t('library.reading', { name: entry.fileName }), async (job) =>
+      showTrace(app, await openEntry(app, entry, job), sessionId),
+    ),
+  );
+}
+
+/** Shows a trace with the given stored session, else its latest, else a new one. */
+export async function showTrace(app: App, { entry, trace }: OpenedTrace, sessionId?: string): Promise<void> {
+  try {
+    // Closing saves, and the session that it saves can be the one about to be read.
+    await closeWorkspace(app);
+    const stored = await app.storage.sessions.all(sessionId ? { id: sessionId } : { traceId: entry.id });
+    const session = maxBy(stored, ({ updatedAt }) => updatedAt) ?? (await firstSession(app, { entry, trace }));
+    await markOpened(app, entry, session);
+
+    const workspace = createWorkspace(entry, trace, session);
+    await followVariables(app, workspace);
+    saveContinuously(app, workspace);
+    workspace.onClose(app.services.keepAwake());
+    app.workspace.setState(workspace, true);
+    app.screens.showViewer();
+  } catch (error) {
+    await trace.close();
+    app.screens.showLibrary();
+    throw error;
+  }
+}
+
+export async function closeWorkspace(app: App): Promise<void> {
+  const workspace = app.workspace.getState();
+  if (!workspace) return;
+  app.workspace.setState(null, true);
+  app.notice.setState(null, true);
+  await workspace.close();
+  await refreshLibrary(app);
+}
+
+async function markOpened(app: App, entry: TraceEntry, session: Session): Promise<void> {
+  const now = Date.now();
+  await app.storage.transaction(async ({ traces, sessions }) => {
+    await traces.put({ ...entry, openedAt: now });
+    await sessions.put({ ...session, updatedAt: now });
+  });
+  await refreshLibrary(app);
+}
+
+async function firstSession({ t }: App, { entry, trace }: OpenedTrace): Promise<Session> {
+  const tab = newTab(t('viewer.tabTitle', { number: 1 }), trace);
+  tab.view.openScopes = await loneScopes(trace.hierarchy);
+  return newSession(entry.id, entry.fileName, tab);
+}
+
+/** The scopes down to the first real choice, which nobody should have to open by hand. */
+async function loneScopes(hierarchy: Hierarchy): Promise<Path[]> {
+  const open: Path[] = [];
+  for (;;) {
+    const { total, items } = await hierarchy.tree({ open, kinds: [], start: 0, count: 16 });
+    const closed = items.flatMap((row) => ('scope' in row && !row.open ? [row.scope.path] : []));
+    if (total > items.length || closed.length !== 1) return open;
+    open.push(...closed);
+  }
+}
