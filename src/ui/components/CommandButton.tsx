@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { runCommand, type Command } from '../../state/commands/command';
+import { useApp, useEnabled } from '../context';
+import { radius, target } from '../theme/metrics';
+import { Button, IconButton, type ButtonProps } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface Props {
+  command: Command;
+}
+
+function usePress(command: Command): Pick<TouchableProps, 'disabled' | 'onPress'> {
+  const app = useApp();
+  return { disabled: !useEnabled(command), onPress: (anchor) => void runCommand(app, command, anchor) };
+}
+
+export function CommandButton({ command, kind }: Props & Pick<ButtonProps, 'kind'>): ReactNode {
+  const { t } = useTranslation();
+  return <Button title={t(command.title)} icon={command.icon} kind={kind} {...usePress(command)} />;
+}
+
+export function CommandIcon({ command }: Props): ReactNode {
+  const { t } = useTranslation();
+  return <IconButton label={t(command.title)} icon={command.icon} {...usePress(command)} />;
+}
+
+/** An icon over a word, for the toolbar under the thumb. */
+export function CommandTile({ command }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Touchable aria-label={t(command.title)} style={styles.tile} {...usePress(command)}>
+      <Icon name={command.icon} />
+      <Text variant="tiny" tone="muted" numberOfLines={1}>
+        {t(command.shortTitle ?? command.title)}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    minWidth: target,
+    minHeight: 52,
+    borderRadius: radius.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+  },
+});

@@ -1,0 +1,39 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+
+import type { App } from '../../state/app';
+import { attempt } from '../../state/errors';
+import { receiveFiles } from '../../state/library/receiveFiles';
+import { AppContext } from '../context';
+import { themes } from '../theme/themes';
+import { ThemeContext } from '../theme/useTheme';
+import { handleKey } from './keyboard';
+import { Navigator } from './Navigator';
+import { TaskOverlay } from './TaskOverlay';
+import { Toast } from './Toast';
+
+/** The running app: its screens, what floats over them, and the input that reaches it from outside. */
+export function Shell({ app }: { app: App }): ReactNode {
+  const theme = themes[useStore(app.settings, (settings) => settings.theme)];
+  const [navigable, setNavigable] = useState(false);
+
+  useEffect(() => {
+    if (navigable) return app.services.onIncomingFiles((files) => void attempt(app, () => receiveFiles(app, files)));
+  }, [app, navigable]);
+
+  useEffect(() => {
+    if (navigable) return app.services.desk?.onKey((press) => handleKey(app, press));
+  }, [app, navigable]);
+
+  return (
+    <AppContext value={app}>
+      <ThemeContext value={theme}>
+        <StatusBar style={theme.dark ? 'light' : 'dark'} />
+        <Navigator onReady={() => setNavigable(true)} />
+        <Toast />
+        <TaskOverlay />
+      </ThemeContext>
+    </AppContext>
+  );
+}

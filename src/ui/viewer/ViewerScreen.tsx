@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { EmptyState } from '../components/EmptyState';
+import { useApp } from '../context';
+import { themedStyles, useRoomForPanes } from '../theme/useTheme';
+import { SignalTree } from '../tree/SignalTree';
+import { Header, ThumbBar } from './Toolbars';
+import { TraceWarnings } from './TraceWarnings';
+
+export function ViewerScreen(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const roomy = useRoomForPanes();
+  const panes = useStore(useApp().panes);
+  return (
+    <SafeAreaView style={styles.screen}>
+      <Header />
+      <TraceWarnings />
+      <View style={styles.panes}>
+        {roomy && panes.signalTree && (
+          <View style={styles.side}>
+            <SignalTree />
+          </View>
+        )}
+        <View style={styles.main}>
+          <EmptyState message={t('viewer.empty')} />
+        </View>
+      </View>
+      <ThumbBar />
+    </SafeAreaView>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  screen: { flex: 1, backgroundColor: theme.surface },
+  panes: { flex: 1, flexDirection: 'row' },
+  side: { width: 290, borderRightWidth: StyleSheet.hairlineWidth, borderColor: theme.border },
+  main: { flex: 1, backgroundColor: theme.canvas },
+}));
