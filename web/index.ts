@@ -1,0 +1,4 @@
+import { createWebServices } from './services';
+import { start } from './start';
+
+void start(createWebServices);

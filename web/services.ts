@@ -1,0 +1,51 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import type { Services, Unsubscribe } from '../src/services';
+import { desk, listen } from './desk';
+import { createWebEngine } from './engine';
+
+function onDrop(listener: (files: File[]) => void): Unsubscribe {
+  const subscriptions = [
+    listen(document, 'dragover', (event) => event.preventDefault()),
+    listen(document, 'drop', (event) => {
+      const files = [...(event.dataTransfer?.files ?? [])];
+      if (files.length === 0) return;
+      event.preventDefault();
+      listener(files);
+    }),
+  ];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}
+
+function keepAwake(): Unsubscribe {
+  // A browser may refuse, as it does to save the battery, and drops the lock whenever the page is hidden.
+  const request = async (): Promise<WakeLockSentinel | undefined> =>
+    navigator.wakeLock?.request().catch(() => undefined);
+  let lock = request();
+  const unsubscribe = listen(document, 'visibilitychange', () => (lock = request()));
+  return () => {
+    unsubscribe();
+    void lock.then((held) => held?.release());
+  };
+}
+
+export async function createWebServices(): Promise<Services> {
+  const { engine, sandbox, incomingFile } = createWebEngine();
+  const database = await openDatabaseAsync('library.db');
+  const { language, region } = new Intl.Locale(navigator.language);
+  return {
+    engine,
+    sandbox,
+    sql: (statement, parameters = []) => database.getAllAsync(statement, parameters),
+    async pickFiles() {
+      const { assets } = await getDocumentAsync({ multiple: true, base64: false });
+      return assets?.flatMap(({ file }) => (file ? incomingFile(file) : [])) ?? [];
+    },
+    onIncomingFiles: (listener) => onDrop((files) => listener(files.map(incomingFile))),
+    locale: { language, region: region ?? null },
+    copyText: (text) => navigator.clipboard.writeText(text),
+    keepAwake,
+    desk,
+  };
+}

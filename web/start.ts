@@ -1,0 +1,43 @@
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import type { Services } from '../src/services';
+import { describeError } from '../src/state/errors';
+import { createTranslator } from '../src/ui/languages';
+
+async function loadSkia(): Promise<void> {
+  await LoadSkiaWeb({ locateFile: () => canvasKitUrl });
+  // Without WebGL the canvas would stay blank.
+  if (!document.createElement('canvas').getContext('webgl2')) {
+    CanvasKit.MakeWebGLCanvasSurface = (canvas) => CanvasKit.MakeSWCanvasSurface(canvas);
+  }
+}
+
+/** The database and the traces can be open in one tab only. The lock is held until this one closes. */
+async function waitForOtherTabs(onWaiting: () => void): Promise<void> {
+  const timer = setTimeout(onWaiting, 500);
+  await new Promise<void>((granted) => void navigator.locks.request('library', () => new Promise(() => granted())));
+  clearTimeout(timer);
+}
+
+function say(message: string): void {
+  document.getElementById('starting')?.replaceChildren(message);
+}
+
+export async function start(createServices: () => Promise<Services>): Promise<void> {
+  const { t } = createTranslator(navigator.language);
+  if (!window.isSecureContext) return say(t('common.needsHttps'));
+  try {
+    const [{ App }, services] = await Promise.all([
+      // Skia reads CanvasKit as it is imported.
+      loadSkia().then(() => import('../src/App')),
+      waitForOtherTabs(() => say(t('common.otherTab'))).then(createServices),
+    ]);
+    registerRootComponent(() => createElement(App, { services }));
+  } catch (error) {
+    say(describeError(t, error));
+    throw error;
+  }
+}
