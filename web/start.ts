@@ -6,6 +6,7 @@ import { createElement } from 'react';
 import type { Services } from '../src/services';
 import { describeError } from '../src/state/errors';
 import { createTranslator } from '../src/ui/languages';
+import './page.css';
 
 async function loadSkia(): Promise<void> {
   await LoadSkiaWeb({ locateFile: () => canvasKitUrl });

@@ -1,0 +1,58 @@
+import { test as base, expect } from '@playwright/test';
+
+/** Starts each test on a fresh install, and fails it on any uncaught error. */
+export const test = base.extend({
+  page: async ({ page }, run) => {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error.message));
+    await launch(page);
+    await run(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+export { expect };
+
+export async function launch(page) {
+  await page.goto('./');
+  await expect(button(page, 'Open File…')).toBeVisible({ timeout: 100_000 });
+}
+
+export const button = (within, name) => within.getByRole('button', { name, exact: true });
+
+export const menuItem = (page, name) => page.getByRole('menuitem', { name });
+
+/** A file for the picker, made from text or bytes. */
+export const file = (name, content) => ({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+
+/** Taps a control and answers the picker that it opens, with paths or with what `file` makes. */
+export async function pick(control, files) {
+  const chooser = control.page().waitForEvent('filechooser');
+  await control.tap();
+  await (await chooser).setFiles(files);
+}
+
+export async function openTrace(page, files) {
+  await pick(button(page, 'Open File…'), files);
+  await expect(button(page, 'Back to Library')).toBeVisible({ timeout: 60_000 });
+}
+
+/** Sends files in as another app would. */
+export const shareIn = (page, files) => page.locator('#STAND_IN-share-sheet').setInputFiles(files);
+
+/** Adds signals by their dotted paths, through the tree's search, at any window size. */
+export async function addSignals(page, ...paths) {
+  const search = page.getByRole('textbox', { name: 'Search, or use *' });
+  const inSheet = !(await search.isVisible());
+  if (inSheet) await button(page, 'Signal Tree').first().tap();
+  for (const path of paths) {
+    await search.fill(path);
+    await page.getByRole('checkbox', { name: path, exact: true }).tap();
+  }
+  await search.fill('');
+  if (inSheet) await button(page, 'Close').tap();
+}
+
+export const sandboxFolders = (page) => page.evaluate(() => globalThis.services.sandbox.list());
+
+export const query = (page, ...statement) => page.evaluate((args) => globalThis.services.sql(...args), statement);

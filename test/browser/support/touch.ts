@@ -1,0 +1,39 @@
+// Real touch input, through the browser's own input pipeline. Points are in page pixels.
+const steps = 10;
+
+const between = (from, to, part) => ({ x: from.x + (to.x - from.x) * part, y: from.y + (to.y - from.y) * part });
+
+/** Moves fingers together, each from one point to another. */
+export async function touch(page, fingers, { holdMs = 0, restMs = 0 } = {}) {
+  const session = await page.context().newCDPSession(page);
+  const send = (type, points) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints: points.map((point, id) => ({ ...point, id })) });
+  const at = (part) => fingers.map(([from, to = from]) => between(from, to, part));
+
+  await send('touchStart', at(0));
+  await page.waitForTimeout(holdMs);
+  if (fingers.some(([, to]) => to)) for (let step = 1; step <= steps; step++) await send('touchMove', at(step / steps));
+  await page.waitForTimeout(restMs);
+  await send('touchEnd', []);
+  await session.detach();
+}
+
+export const tap = (page, { x, y }) => page.touchscreen.tap(x, y);
+
+export const longPress = (page, point) => touch(page, [[point]], { holdMs: 900 });
+
+/** Rests before lifting, so that it leaves no momentum. */
+export const drag = (page, from, to) => touch(page, [[from, to]], { restMs: 400 });
+
+export const fling = (page, from, to) => touch(page, [[from, to]]);
+
+/** Two fingers either side of a point, from one gap to another. */
+export function pinch(page, { x, y }, fromGap, toGap) {
+  const finger = (side) => [fromGap, toGap].map((gap) => ({ x: x + (side * gap) / 2, y }));
+  return touch(page, [finger(-1), finger(1)], { restMs: 200 });
+}
+
+export async function centreOf(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
