@@ -1,0 +1,66 @@
+import { open } from '@op-engineering/op-sqlite';
+import { setStringAsync } from 'expo-clipboard';
+import { getDocumentAsync } from 'expo-document-picker';
+import * as fileSystem from 'expo-file-system';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { getLocales } from 'expo-localization';
+import * as sharing from 'expo-sharing';
+import { Linking, Platform } from 'react-native';
+
+import { nativeEngine } from '../modules/trace-engine';
+import { createEngine } from '../modules/trace-engine/src/client';
+import type { Services, Unsubscribe } from '../src/services';
+import { type Accept, acceptDeliveries } from './deliveries';
+import { drainQueues, type IncomingQueue, takeShared } from './incoming';
+import { createSandbox } from './sandbox';
+
+// Beside the database, since the app removes what it does not know from its sandbox.
+const SANDBOX_FOLDER = 'traces';
+
+let wakeLocks = 0;
+
+function keepAwake(): Unsubscribe {
+  const tag = `viewer-${wakeLocks++}`;
+  void activateKeepAwakeAsync(tag);
+  return () => void deactivateKeepAwake(tag);
+}
+
+function incomingQueues(accept: Accept): IncomingQueue[] {
+  const opened: IncomingQueue = {
+    take: async () => (await nativeEngine.takeIncoming()).map(accept),
+    watch: (onGrowth) => nativeEngine.addListener('onIncoming', onGrowth),
+  };
+  // The share extension announces its files by opening a link to the app.
+  const shared: IncomingQueue = {
+    take: async () => takeShared(sharing, fileSystem, accept),
+    watch: (onGrowth) => Linking.addEventListener('url', onGrowth),
+  };
+  // On Android the module queues shared files too, since expo-sharing drops plain-text attachments and all names.
+  return Platform.OS === 'ios' ? [opened, shared] : [opened];
+}
+
+export function createPhoneServices(): Services {
+  const storageRoot = nativeEngine.storageRoot();
+  const database = open({ name: 'library.db', location: storageRoot });
+  const engine = createEngine<string>({
+    root: `${storageRoot}/${SANDBOX_FOLDER}`,
+    call: (request) => nativeEngine.call(request),
+    callWithFile: (uri, request) => nativeEngine.callWithFile(uri, request),
+  });
+  const accept = acceptDeliveries(fileSystem, engine.importFile);
+  const [{ languageCode, regionCode }] = getLocales();
+  return {
+    engine,
+    sandbox: createSandbox(fileSystem, storageRoot, SANDBOX_FOLDER),
+    sql: async (statement, parameters) => (await database.execute(statement, parameters)).rows,
+    async pickFiles() {
+      // The picker's own copying shows no progress. iOS hands over a copy all the same.
+      const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: false });
+      return assets?.map(({ uri, name }) => accept({ uri, name, isCopy: Platform.OS === 'ios' })) ?? [];
+    },
+    onIncomingFiles: drainQueues(incomingQueues(accept)),
+    locale: { language: languageCode ?? 'en', region: regionCode },
+    copyText: async (text) => void (await setStringAsync(text)),
+    keepAwake,
+  };
+}
