@@ -23,6 +23,7 @@ const restrict = (folder, ...patterns) => ({
 
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'target', 'ios', 'android', 'test-results', 'playwright-report']),
+  globalIgnores(['src/trace/messages.ts'], 'generated'),
   expo,
   {
     files: ['**/*.js'],

@@ -1,5 +1,6 @@
 // What an entry point hands to the app. Everything that differs between phone, browser and command line is here.
 import type { Job, TraceEngine } from './trace/engine';
+import type { CopiedFile } from './trace/messages';
 
 export type Unsubscribe = () => void;
 
@@ -8,10 +9,7 @@ export type SqlValue = string | number | null;
 /** Runs one statement on the app's SQLite database. */
 export type Sql = (statement: string, parameters?: SqlValue[]) => Promise<Record<string, unknown>[]>;
 
-export interface CopiedFile {
-  sizeBytes: number;
-  contentHash: string;
-}
+export type { CopiedFile };
 
 /** A file outside the sandbox: picked, dropped or shared in. */
 export interface IncomingFile {

@@ -1,4 +1,5 @@
 import type {
+  ChangePage,
   Changes,
   Direction,
   EnumEntry,
@@ -58,6 +59,8 @@ export interface Trace extends TraceInfo {
   valuesAt(signals: SignalId[], time: Time, job?: Job): Promise<string[]>;
   /** The nearest change of any of the signals, strictly after or before `from`. */
   findChange(signals: SignalId[], from: Time, direction: Direction, job?: Job): Promise<Time | null>;
+  /** Exact changes, from the first at or after `from`. A page can hold fewer than `limit`: follow its `next`. */
+  listChanges(signal: SignalId, from: Time, limit: number, job?: Job): Promise<ChangePage>;
   /** A signal made of bits of others, leftmost slice first. */
   deriveSignal(slices: Slice[]): Promise<SignalId>;
   /** Ends its jobs, which reject with `Cancelled`, and frees its files. */

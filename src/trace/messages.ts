@@ -1,4 +1,4 @@
-// The data that crosses the engine's boundary.
+// The data that crosses the engine's boundary. `npm run build:engine` writes this from the Rust types.
 
 /** An absolute time, in timescale units. */
 export type Time = bigint;
@@ -9,23 +9,94 @@ export type SignalId = number;
 /** Scope names, then the name itself without its bit range. A list, because names hold dots. */
 export type Path = string[];
 
-export type Format = 'vcd' | 'fst' | 'ghw' | 'lxt' | 'lxt2';
+/**
+ * Each query's answer.
+ */
+export type Answers = {
+  tree: Page<TreeRow>;
+  search: Page<Variable>;
+  variablesIn: Page<Variable>;
+  resolve: Array<Variable | null>;
+  resolveJoined: Array<Variable | null>;
+  enumTable: Array<EnumEntry>;
+  window: Array<Changes>;
+  valuesAt: Array<string>;
+  findChange: bigint | null;
+  listChanges: ChangePage;
+  derive: number;
+};
 
-/** One time unit lasts `factor` × 10^`exponent` seconds. */
-export type Timescale = { factor: number; exponent: number };
+export type BitRange = { left: number; right: number };
 
-export type TimeRange = { start: Time; end: Time };
+export type ChangePage = {
+  /**
+   * A span per change, each with its value.
+   */
+  changes: Changes;
+  /**
+   * The time of the first change that the page leaves out.
+   */
+  next: bigint | null;
+};
 
-export type Warning = { code: 'noTimescale' } | { code: 'cutOff'; at: Time };
+/**
+ * A signal over a window, as spans that each last until the next one starts. The first holds the value at `t0` and
+ * starts there. When more than `maxPoints` changes follow it in the window, each column with several becomes a busy
+ * span, from the first of them to the last. Neighbouring busy spans leave no gap, and with equal flags they are
+ * merged, unless a reading was asked for.
+ */
+export type Changes = {
+  exact: boolean;
+  times: BigUint64Array;
+  /**
+   * `times`, less `t0`, for drawing.
+   */
+  offsets: Float64Array;
+  /**
+   * Bits of `SpanFlag`.
+   */
+  flags: Uint8Array;
+  /**
+   * Each span's value in UTF-8, ending at its `valueEnds`. Empty for a busy span.
+   */
+  values: Uint8Array;
+  valueEnds: Uint32Array;
+  /**
+   * Least and greatest finite number of each span, or NaN if it has none. Empty without a reading.
+   */
+  min: Float64Array;
+  max: Float64Array;
+};
 
-export type Limit = 'fileSize' | 'unpackedSize' | 'variables' | 'width' | 'nesting';
+export type CopiedFile = {
+  sizeBytes: number;
+  /**
+   * XXH3-128, in hex.
+   */
+  contentHash: string;
+};
 
-/** Why the engine gave up. The app translates it, so it holds no sentences. */
+export type Direction = 'next' | 'previous';
+
+/**
+ * How a value is spelled. `bits`: full width over `01xzuwlh-`, leftmost bit first. `real`: decimal text that `Number`
+ * reads. `text`: the text. `event`: empty.
+ */
+export type Encoding = 'bits' | 'real' | 'text' | 'event';
+
+/**
+ * `bits` has no leading zeros, but for `0` itself.
+ */
+export type EnumEntry = { bits: string; label: string };
+
+/**
+ * Why the engine gave up. The app translates it, so it holds no sentences.
+ */
 export type Fault =
   | { code: 'empty' }
   | { code: 'unknownFormat' }
   | { code: 'noSignals' }
-  | { code: 'damaged'; part: 'header' | 'hierarchy' | 'values' | 'packing' }
+  | { code: 'damaged'; part: Part }
   | { code: 'badLine'; line: number; found: string }
   | { code: 'unfinished' }
   | { code: 'pastLimit'; limit: Limit; most: number }
@@ -34,132 +105,147 @@ export type Fault =
   | { code: 'storage'; detail: string }
   | { code: 'internal'; detail: string };
 
+export type Format = 'vcd' | 'fst' | 'ghw' | 'lxt' | 'lxt2';
+
+export type Limit = 'fileSize' | 'unpackedSize' | 'variables' | 'width' | 'nesting';
+
+export type Page<Item> = { total: number; items: Array<Item> };
+
+export type Part = 'header' | 'hierarchy' | 'values' | 'packing';
+
+/**
+ * Each query's arguments.
+ */
+export type Query =
+  | { tree: { query: TreeQuery } }
+  | { search: { query: SearchQuery } }
+  | { variablesIn: { query: ScopeQuery } }
+  | { resolve: { paths: Array<Array<string>> } }
+  | { resolveJoined: { names: Array<string> } }
+  | { enumTable: { id: number } }
+  | { window: { query: WindowQuery } }
+  | { valuesAt: { signals: Array<number>; time: bigint } }
+  | { findChange: { signals: Array<number>; from: bigint; direction: Direction } }
+  | { listChanges: { signal: number; from: bigint; limit: number } }
+  | { derive: { slices: Array<Slice> } };
+
+/**
+ * How bits become a number. A real is itself under any reading.
+ */
+export type Reading = 'unsigned' | 'signed' | 'float';
+
+/**
+ * `gone`: the engine does not know the job or trace, which was closed or lost in a restart.
+ */
+export type Reply<Answer> = { done: Answer } | { working: number } | { fault: Fault } | 'gone';
+
+/**
+ * A request that starts a job also runs its first step.
+ */
+export type Request =
+  | { import: { job: number; path: string } }
+  | { open: { job: number; trace: number; path: string; cacheStem: string } }
+  | { ask: { job: number; trace: number; query: Query } }
+  | { step: { job: number } }
+  | { drop: { job: number } }
+  | { close: { trace: number } };
+
+export type Scope = { path: Array<string>; ownVariables: number; allVariables: number };
+
+export type ScopeQuery = {
+  scope: Array<string>;
+  descend: boolean;
+  kinds: Array<VariableKind>;
+  start: number;
+  count: number;
+};
+
+export type SearchQuery = { text: string; kinds: Array<VariableKind>; start: number; count: number };
+
+/**
+ * Some bits of a signal. A list of slices, leftmost first, makes a derived signal.
+ */
+export type Slice = {
+  signal: number;
+  /**
+   * The rightmost bit taken, counted from the signal's rightmost.
+   */
+  offset: number;
+  width: number;
+  inverted: boolean;
+};
+
+export type TimeRange = { start: bigint; end: bigint };
+
+/**
+ * One time unit lasts `factor` × 10^`exponent` seconds.
+ */
+export type Timescale = { factor: number; exponent: number };
+
 export type TraceInfo = {
   format: Format;
   timescale: Timescale;
-  startTime: Time;
-  endTime: Time;
+  startTime: bigint;
+  endTime: bigint;
   variableCount: number;
-  /** Stretches in which dumping was off. */
-  gaps: TimeRange[];
-  warnings: Warning[];
+  /**
+   * Stretches in which dumping was off.
+   */
+  gaps: Array<TimeRange>;
+  warnings: Array<Warning>;
 };
 
 /**
- * How a value is spelled. `bits`: full width over `01xzuwlh-`, leftmost bit first. `real`: decimal text that `Number`
- * reads. `text`: the text. `event`: empty.
+ * An empty `kinds` lets every kind through, here and in the other queries.
  */
-export type Encoding = 'bits' | 'real' | 'text' | 'event';
+export type TreeQuery = { open: Array<Array<string>>; kinds: Array<VariableKind>; start: number; count: number };
 
-/** The tree's five filters, and `other` for what fits none of them. */
-export type VariableKind = 'wire' | 'reg' | 'integer' | 'real' | 'parameter' | 'other';
-
-export type BitRange = { left: number; right: number };
+export type TreeRow = { scope: Scope; open: boolean } | { variable: Variable };
 
 export type Variable = {
-  path: Path;
-  signal: SignalId;
+  path: Array<string>;
+  signal: number;
   kind: VariableKind;
   encoding: Encoding;
-  /** 0 unless the encoding is `bits`. */
+  /**
+   * 0 unless the encoding is `bits`.
+   */
   width: number;
   range: BitRange | null;
   enumTable: number | null;
 };
 
-export type Scope = { path: Path; ownVariables: number; allVariables: number };
+/**
+ * The tree's five filters, and `other` for what fits none of them.
+ */
+export type VariableKind = 'wire' | 'reg' | 'integer' | 'real' | 'parameter' | 'other';
 
-export type TreeRow = { scope: Scope; open: boolean } | { variable: Variable };
-
-export type Page<Item> = { total: number; items: Item[] };
-
-/** An empty `kinds` lets every kind through, here and below. */
-export type TreeQuery = { open: Path[]; kinds: VariableKind[]; start: number; count: number };
-
-export type SearchQuery = { text: string; kinds: VariableKind[]; start: number; count: number };
-
-export type ScopeQuery = { scope: Path; descend: boolean; kinds: VariableKind[]; start: number; count: number };
-
-/** `bits` has no leading zeros, but for `0` itself. */
-export type EnumEntry = { bits: string; label: string };
-
-/** How bits become a number. A real is itself under any reading. */
-export type Reading = 'unsigned' | 'signed' | 'float';
-
-export type WindowRow = { signal: SignalId; reading: Reading | null };
+export type Warning =
+  | { code: 'noTimescale' }
+  | { code: 'cutOff'; at: bigint }
+  | { code: 'timeGoesBack'; at: bigint }
+  | { code: 'roundedTimes' }
+  | { code: 'valueTooWide'; at: bigint }
+  | { code: 'undeclaredCode'; found: string }
+  | { code: 'unknownSection'; found: string };
 
 export type WindowQuery = {
-  rows: WindowRow[];
-  /** Both ends are included. */
-  t0: Time;
-  t1: Time;
-  /** The number of columns. Each lasts ceil((t1 − t0 + 1) / maxPoints) units. */
+  rows: Array<WindowRow>;
+  /**
+   * Both ends are included.
+   */
+  t0: bigint;
+  t1: bigint;
+  /**
+   * The number of columns. Each lasts ceil((t1 − t0 + 1) / maxPoints) units.
+   */
   maxPoints: number;
-  /** Spans narrower than this many columns come without their value, since no label fits them. */
+  /**
+   * Spans narrower than this many columns come without their value, since no label fits them.
+   */
   labelColumns: number;
 };
 
-/**
- * A signal over a window, as spans that each last until the next one starts. The first holds the value at `t0` and
- * starts there. When more than `maxPoints` changes fall in the window, each column with several becomes a busy span.
- * Neighbouring busy spans with equal flags are merged, unless a reading was asked for.
- */
-export type Changes = {
-  exact: boolean;
-  times: BigUint64Array;
-  /** `times`, less `t0`, for drawing. */
-  offsets: Float64Array;
-  /** Bits of `SpanFlag`. */
-  flags: Uint8Array;
-  /** Each span's value in UTF-8, ending at its `valueEnds`. Empty for a busy span. */
-  values: Uint8Array;
-  valueEnds: Uint32Array;
-  /** Least and greatest finite number of each span, or NaN if it has none. Empty without a reading. */
-  min: Float64Array;
-  max: Float64Array;
-};
-
-export type Direction = 'next' | 'previous';
-
-export type Slice = { signal: SignalId; offset: number; width: number; inverted: boolean };
-
-export type CopiedFile = { sizeBytes: number; contentHash: string };
-
-export type Id = number;
-
-export type Query =
-  | { tree: { query: TreeQuery } }
-  | { search: { query: SearchQuery } }
-  | { variablesIn: { query: ScopeQuery } }
-  | { resolve: { paths: Path[] } }
-  | { resolveJoined: { names: string[] } }
-  | { enumTable: { id: number } }
-  | { window: { query: WindowQuery } }
-  | { valuesAt: { signals: SignalId[]; time: Time } }
-  | { findChange: { signals: SignalId[]; from: Time; direction: Direction } }
-  | { derive: { slices: Slice[] } };
-
-export type Answers = {
-  tree: Page<TreeRow>;
-  search: Page<Variable>;
-  variablesIn: Page<Variable>;
-  resolve: (Variable | null)[];
-  resolveJoined: (Variable | null)[];
-  enumTable: EnumEntry[];
-  window: Changes[];
-  valuesAt: string[];
-  findChange: Time | null;
-  derive: SignalId;
-};
-
-export type Request =
-  | { import: { job: Id; path: string } }
-  | { open: { job: Id; trace: Id; path: string; cacheStem: string } }
-  | { ask: { job: Id; trace: Id; query: Query } }
-  | { step: { job: Id } }
-  | { drop: { job: Id } }
-  | { close: { trace: Id } };
-
-export type Reply<Answer> = { done: Answer } | { working: number } | { fault: Fault } | 'gone';
+export type WindowRow = { signal: number; reading: Reading | null };
 
 export const CACHE_SUFFIXES = ['.index', '.unpacked', '.spill'];

@@ -5,7 +5,9 @@ import { join, resolve } from 'node:path';
 import { onTestFinished } from 'vitest';
 
 import { createNodeEngine } from '../../cli/engine';
+import { spanValue } from '../../src/trace/changes';
 import type { Job, Trace } from '../../src/trace/engine';
+import type { Changes } from '../../src/trace/messages';
 
 export function tempFolder() {
   const folder = mkdtempSync(join(tmpdir(), 'waveform-test-'));
@@ -39,4 +41,9 @@ export async function variableOf(trace: { hierarchy: Pick<Trace['hierarchy'], 'r
   const [variable] = await trace.hierarchy.resolveJoined([name]);
   if (!variable) throw new Error(`The trace has no ${name}`);
   return variable;
+}
+
+/** Each span as its start and its value. */
+export function spansOf(changes: Changes) {
+  return Array.from(changes.times, (time, span) => [time, spanValue(changes, span)] as const);
 }
