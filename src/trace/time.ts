@@ -11,6 +11,7 @@ const frequencyUnits = ['Hz', 'kHz', 'MHz', 'GHz', 'THz', 'PHz'];
 
 /** `digits` × 10^`exponent`, in full. */
 export function exactDecimal(digits: bigint, exponent: number): string {
+  'worklet';
   if (digits < 0n) return `-${exactDecimal(-digits, exponent)}`;
   if (exponent >= 0) return String(digits * 10n ** BigInt(exponent));
   const text = String(digits).padStart(1 - exponent, '0');
@@ -20,12 +21,15 @@ export function exactDecimal(digits: bigint, exponent: number): string {
 
 /** The coarsest unit in which the time is at least 1. */
 export function naturalUnit(time: Time, { factor, exponent }: Timescale): TimeUnit {
+  'worklet';
   const magnitude = String((time || 1n) * BigInt(factor)).length - 1 + exponent;
   return timeUnits.filter((unit) => unitExponents[unit] <= magnitude).at(-1) ?? 'fs';
 }
 
 /** Never rounds: a readout has to tell neighbouring edges apart. */
-export function formatTime(time: Time, timescale: Timescale, unit: TimeUnit = naturalUnit(time, timescale)): string {
+export function formatTime(time: Time, timescale: Timescale, chosenUnit?: TimeUnit): string {
+  'worklet';
+  const unit = chosenUnit ?? naturalUnit(time, timescale);
   return `${exactDecimal(time * BigInt(timescale.factor), timescale.exponent - unitExponents[unit])} ${unit}`;
 }
 

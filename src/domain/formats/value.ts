@@ -1,0 +1,41 @@
+import type { Encoding, EnumEntry } from '../../trace/messages';
+import type { BaseFormat } from '../session/model';
+import { bases, withoutLeadingZeros } from './bases';
+
+/** Names some of a signal's values. `bits` is over `01xz`. */
+export type LabelSource = (bits: string, format: BaseFormat) => string | undefined;
+
+export interface ValueStyle {
+  encoding: Encoding;
+  format: BaseFormat;
+  labels?: LabelSource;
+}
+
+const fourStates: Record<string, string> = { u: 'x', w: 'x', '-': 'x', l: '0', h: '1' };
+
+export function toFourStates(bits: string): string {
+  return bits.replace(/[uwlh-]/g, (state) => fourStates[state] ?? state);
+}
+
+/** Ungrouped and at full width, which is how the keys of a translate filter spell it. `bits` is over `01xz`. */
+export function paddedText(bits: string, format: BaseFormat): string {
+  if (bits.includes('x')) return 'x';
+  if (bits.includes('z')) return 'z';
+  return bits.length > 1 ? bases[format].print(bits) : bits;
+}
+
+export function enumLabels(entries: EnumEntry[]): LabelSource {
+  const labels = new Map(entries.map(({ bits, label }) => [bits, label]));
+  return (bits) => labels.get(withoutLeadingZeros(bits));
+}
+
+/** A value from the engine, as the user reads it. */
+export function formatValue(raw: string, { encoding, format, labels }: ValueStyle): string {
+  if (encoding === 'real') return String(Number(raw));
+  if (encoding !== 'bits') return raw;
+  const bits = toFourStates(raw);
+  const label = labels?.(bits, format);
+  if (label !== undefined) return label;
+  const printed = paddedText(bits, format);
+  return bases[format].tidy?.(printed) ?? printed;
+}
