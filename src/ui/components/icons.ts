@@ -1,5 +1,11 @@
 // One import per icon: the bundler would otherwise ship all of Lucide.
 export { default as activity } from 'lucide-react-native/icons/activity';
+export { default as arrowDown } from 'lucide-react-native/icons/arrow-down';
+export { default as arrowLeft } from 'lucide-react-native/icons/arrow-left';
+export { default as arrowLeftToLine } from 'lucide-react-native/icons/arrow-left-to-line';
+export { default as arrowRight } from 'lucide-react-native/icons/arrow-right';
+export { default as arrowRightToLine } from 'lucide-react-native/icons/arrow-right-to-line';
+export { default as arrowUp } from 'lucide-react-native/icons/arrow-up';
 export { default as check } from 'lucide-react-native/icons/check';
 export { default as chevronDown } from 'lucide-react-native/icons/chevron-down';
 export { default as chevronLeft } from 'lucide-react-native/icons/chevron-left';
@@ -10,8 +16,11 @@ export { default as folderOpen } from 'lucide-react-native/icons/folder-open';
 export { default as library } from 'lucide-react-native/icons/library';
 export { default as listPlus } from 'lucide-react-native/icons/list-plus';
 export { default as listTree } from 'lucide-react-native/icons/list-tree';
+export { default as maximize } from 'lucide-react-native/icons/maximize';
 export { default as plus } from 'lucide-react-native/icons/plus';
 export { default as search } from 'lucide-react-native/icons/search';
 export { default as settings } from 'lucide-react-native/icons/settings';
 export { default as triangleAlert } from 'lucide-react-native/icons/triangle-alert';
 export { default as x } from 'lucide-react-native/icons/x';
+export { default as zoomIn } from 'lucide-react-native/icons/zoom-in';
+export { default as zoomOut } from 'lucide-react-native/icons/zoom-out';

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { backToLibrary, signalTree } from '../../state/commands/general';
+import { fitAll, nextEdge, previousEdge } from '../../state/commands/navigation';
 import { formatTime } from '../../trace/time';
 import { CommandIcon, CommandTile } from '../components/CommandButton';
 import { Text } from '../components/Text';
 import { useWorkspace } from '../context';
 import { themedStyles } from '../theme/useTheme';
 
-const frequent = [signalTree];
+const frequent = [signalTree, previousEdge, nextEdge, fitAll];
 
 /** A phone held upright has its frequent actions at the bottom. Anything wider has room for them on top. */
 function useThumbBar(): boolean {

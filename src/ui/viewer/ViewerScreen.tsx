@@ -4,15 +4,37 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { signalTree } from '../../state/commands/general';
+import { clearCursors } from '../../state/commands/navigation';
+import { WaveCanvas } from '../canvas/WaveCanvas';
+import { CommandButton } from '../components/CommandButton';
 import { EmptyState } from '../components/EmptyState';
-import { useApp } from '../context';
+import { useApp, useEnabled, useTab } from '../context';
 import { themedStyles, useRoomForPanes } from '../theme/useTheme';
 import { SignalTree } from '../tree/SignalTree';
+import { Readout } from './Readout';
 import { Header, ThumbBar } from './Toolbars';
 import { TraceWarnings } from './TraceWarnings';
 
-export function ViewerScreen(): ReactNode {
+function ActiveView(): ReactNode {
   const { t } = useTranslation();
+  const isEmpty = useTab(({ content }) => content.rows.length === 0);
+  const hasCursors = useEnabled(clearCursors);
+  return (
+    <>
+      {(hasCursors || !isEmpty) && <Readout />}
+      {isEmpty ? (
+        <EmptyState message={t('viewer.empty')}>
+          <CommandButton command={signalTree} kind="primary" />
+        </EmptyState>
+      ) : (
+        <WaveCanvas />
+      )}
+    </>
+  );
+}
+
+export function ViewerScreen(): ReactNode {
   const styles = useStyles();
   const roomy = useRoomForPanes();
   const panes = useStore(useApp().panes);
@@ -27,7 +49,7 @@ export function ViewerScreen(): ReactNode {
           </View>
         )}
         <View style={styles.main}>
-          <EmptyState message={t('viewer.empty')} />
+          <ActiveView />
         </View>
       </View>
       <ThumbBar />

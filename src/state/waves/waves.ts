@@ -1,0 +1,109 @@
+import { isEqual } from 'es-toolkit';
+import { createStore } from 'zustand/vanilla';
+
+import type { Scene } from '../../domain/scene/scene';
+import { activeTab, type Row } from '../../domain/session/model';
+import { signalRows } from '../../domain/session/rows';
+import { windowAround } from '../../domain/viewport/window';
+import { Cancelled } from '../../trace/engine';
+import { pathKey } from '../../trace/paths';
+import type { App } from '../app';
+import { viewerContext } from '../commands/command';
+import { describeError } from '../errors';
+import type { Workspace, WorkspaceState } from '../workspace/workspace';
+import { kindOf, layoutOf } from './kinds';
+import type { RowContext } from './kinds/kind';
+import { Loader } from './loader';
+import type { Wanted, WavesState, WavesStore } from './model';
+import { valueReader } from './values';
+
+/** The canvas reports its sight each time it has scrolled this far. Rows are kept ready for twice as far. */
+export const scrollStride = 132;
+
+const stores = new WeakMap<Workspace['store'], WavesStore>();
+
+/** Those of the rows that the trace has a signal for. */
+export function withVariables(rows: Row[], { variables }: WorkspaceState): Wanted[] {
+  return signalRows(rows).flatMap(({ id, path }) => {
+    const variable = variables.get(pathKey(path));
+    return variable ? [{ id, variable }] : [];
+  });
+}
+
+/** One damaged block fails many rows, again at each scroll. The user hears of it once. */
+function reporter({ t, notice }: App): (error: unknown) => void {
+  const reported = new Set<string>();
+  return (error) => {
+    const message = describeError(t, error);
+    if (error instanceof Cancelled || reported.has(message)) return;
+    reported.add(message);
+    notice.setState({ message }, true);
+  };
+}
+
+function feed(app: App, { store, trace, onClose }: Workspace): WavesStore {
+  const waves = createStore<WavesState>(() => ({ sight: null, rows: [], loads: new Map(), values: new Map() }));
+  const report = reporter(app);
+  const loader = new Loader(trace, waves, report);
+  const readValues = valueReader(trace, waves, report);
+  let wanted: Wanted[] = [];
+
+  function followCursor(): void {
+    const rows = wanted.filter(({ id }) => waves.getState().loads.get(id)?.status === 'loaded');
+    readValues({ rows, time: activeTab(store.getState().session).view.cursorA });
+  }
+
+  function followView(): void {
+    const { sight, rows: before } = waves.getState();
+    if (!sight) return;
+    const state = store.getState();
+    const layout = layoutOf(activeTab(state.session));
+    const rows = layout.between(sight.scrollY - 2 * scrollStride, sight.scrollY + sight.height + 2 * scrollStride);
+    if (!isEqual(rows, before)) waves.setState({ rows });
+    wanted = withVariables(
+      rows.map(({ row }) => row),
+      state,
+    );
+    loader.want({
+      rows: wanted,
+      window: windowAround(sight.viewport, sight.width),
+      exists: (id) => layout.byId.has(id),
+    });
+    followCursor();
+  }
+
+  onClose(store.subscribe(followView));
+  onClose(
+    waves.subscribe((now, before) => {
+      if (now.sight !== before.sight) followView();
+      else if (now.loads !== before.loads) followCursor();
+    }),
+  );
+  onClose(() => loader.want(null));
+  return waves;
+}
+
+/** The data behind a workspace's canvas. Set its `sight`, and the rest follows until the workspace closes. */
+export function wavesOf(app: App, workspace: Workspace): WavesStore {
+  const waves = stores.get(workspace.store) ?? feed(app, workspace);
+  stores.set(workspace.store, waves);
+  return waves;
+}
+
+export function rowContext(app: App, workspace: Workspace): RowContext {
+  return { ...viewerContext(app, workspace), ...wavesOf(app, workspace).getState() };
+}
+
+export function sceneOf(context: RowContext): Scene {
+  const { trace, tab, rows } = context;
+  return {
+    timescale: trace.timescale,
+    gaps: trace.gaps,
+    rows: rows.map(({ row, top, height }) => ({
+      top,
+      height,
+      selected: tab.view.selectedRows.includes(row.id),
+      drawing: kindOf(row).drawing(row, context),
+    })),
+  };
+}

@@ -1,0 +1,69 @@
+import { useFont, type SkFont } from '@shopify/react-native-skia';
+import { clamp } from 'es-toolkit';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { typeface } from '../../domain/scene/painter';
+import { rulerHeight, type Stage } from '../../domain/scene/scene';
+import { layoutOf } from '../../state/waves/kinds';
+import { useTab } from '../context';
+import { fontFiles } from '../theme/fonts';
+import { useTouch } from './gestures/useTouch';
+import { useWheel } from './gestures/useWheel';
+import { RowCaptions } from './RowCaptions';
+import { TextLabels } from './TextLabels';
+import { useStoredCamera } from './useStoredCamera';
+import { VisibleRange } from './VisibleRange';
+import { WavePicture } from './WavePicture';
+
+function Surface({ stage, font }: { stage: Stage; font: SkFont }): ReactNode {
+  const view = useRef<View>(null);
+  const camera = useStoredCamera(stage);
+  const { frame } = camera;
+  const height = useTab((tab) => layoutOf(tab).height);
+  const scrolled = useAnimatedStyle(() => ({ transform: [{ translateY: -Math.round(frame.get().scrollY) }] }));
+  useWheel(view, camera);
+  return (
+    <View ref={view} style={StyleSheet.absoluteFill}>
+      <GestureDetector gesture={useTouch(camera)}>
+        <View collapsable={false} style={styles.fill}>
+          <WavePicture frame={frame} font={font} />
+          <VisibleRange left={stage.left} />
+          <View style={styles.belowRuler}>
+            <Animated.View style={[styles.rows, { height }, scrolled]}>
+              <RowCaptions nameWidth={stage.left - 1} />
+              <TextLabels frame={frame} font={font} />
+            </Animated.View>
+          </View>
+        </View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+/** The active tab's ruler, names and waves. */
+export function WaveCanvas(): ReactNode {
+  const font = useFont(fontFiles.jetBrainsMono, typeface.size);
+  const tabId = useTab(({ id }) => id);
+  const [stage, setStage] = useState<Stage>();
+
+  function measure({ width, height }: LayoutRectangle): void {
+    const left = Math.round(clamp(width * 0.2, 112, 220));
+    // A screen that lies under another has no size.
+    if (width > left) setStage({ left, width: width - left, height });
+  }
+
+  return (
+    <View style={styles.fill} onLayout={({ nativeEvent }) => measure(nativeEvent.layout)}>
+      {stage && font && <Surface key={tabId} stage={stage} font={font} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  belowRuler: { flex: 1, marginTop: rulerHeight, overflow: 'hidden', pointerEvents: 'box-none' },
+  rows: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,57 @@
+import { useMemo } from 'react';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import type { Vector } from 'react-native-redash';
+
+import { flagsOf } from '../../../domain/scene/layers/cursors';
+import type { CursorName, Frame } from '../../../domain/scene/scene';
+import { target } from '../../theme/metrics';
+import type { Camera } from '../useCamera';
+import type { CursorHand } from './useCursorHand';
+
+/** What a drag moves. It is chosen once, as the drag starts. */
+type Grip = 'x' | 'y' | CursorName;
+
+/** How far a pointer can stray and still be pressing. */
+export const slop = 8;
+
+function gripOf(frame: Frame, from: Vector, to: Vector): Grip {
+  'worklet';
+  if (Math.abs(to.y - from.y) > Math.abs(to.x - from.x)) return 'y';
+  const [nearest] = flagsOf(frame)
+    .map(({ name, box }) => ({ name, distance: Math.abs(box.x + box.width / 2 - from.x) }))
+    .sort((one, other) => one.distance - other.distance);
+  return nearest && nearest.distance <= target / 2 && from.y <= target ? nearest.name : 'x';
+}
+
+/** One pointer pans, scrolls or carries a flag. It does nothing once the touch has become a pinch. */
+export function useDrag(camera: Camera, { carry, drop }: CursorHand, pinched: SharedValue<boolean>): PanGesture {
+  const { frame, moveBy, coast, halt } = camera;
+  const last = useSharedValue<Vector>({ x: 0, y: 0 });
+  const grip = useSharedValue<Grip>('x');
+
+  return useMemo(
+    () =>
+      Gesture.Pan()
+        .minDistance(slop)
+        .onBegin(({ x, y }) => last.set({ x, y }))
+        .onStart((pointer) => {
+          halt();
+          grip.set(pinched.get() ? 'x' : gripOf(frame.get(), last.get(), pointer));
+        })
+        .onUpdate(({ x, y, pointerType }) => {
+          if (pinched.get()) return;
+          const gripped = grip.get();
+          if (gripped === 'x') moveBy(last.get().x - x, 0);
+          else if (gripped === 'y') moveBy(0, last.get().y - y);
+          else carry(gripped, { x, y: 0, pointerType });
+          last.set({ x, y });
+        })
+        .onEnd(({ velocityX, velocityY, pointerType }) => {
+          const gripped = grip.get();
+          if (gripped !== 'x' && gripped !== 'y') drop(gripped, { x: last.get().x, y: 0, pointerType });
+          else if (!pinched.get()) coast(gripped, gripped === 'x' ? -velocityX : -velocityY);
+        }),
+    [frame, moveBy, coast, halt, carry, drop, pinched, last, grip],
+  );
+}

@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+
+import type { Camera } from '../useCamera';
+import { useCursorHand } from './useCursorHand';
+import { slop, useDrag } from './useDrag';
+import { usePinch } from './usePinch';
+
+const longPressMs = 450;
+
+/** All that fingers and a mouse's button do on the canvas. */
+export function useTouch(camera: Camera): ComposedGesture {
+  const { stage, brake } = camera;
+  const pinched = useSharedValue(false);
+  const braked = useSharedValue(false);
+  const hand = useCursorHand(camera);
+  const drag = useDrag(camera, hand, pinched);
+  const pinch = usePinch(camera, pinched);
+  const { drop } = hand;
+
+  return useMemo(() => {
+    // The names take their own presses.
+    const wavesOnly = { left: -stage.left };
+    const tap = Gesture.Tap()
+      .hitSlop(wavesOnly)
+      .maxDistance(slop)
+      .onEnd((pointer, done) => {
+        // A tap that stops a fling means only that.
+        if (done && !braked.get() && !pinched.get()) drop('cursorA', pointer);
+      });
+    const longPress = Gesture.LongPress()
+      .hitSlop(wavesOnly)
+      .maxDistance(slop)
+      .minDuration(longPressMs)
+      .onBegin(() => braked.set(brake()))
+      .onStart((pointer) => {
+        if (!pinched.get()) drop('cursorB', pointer);
+      });
+    return Gesture.Simultaneous(pinch, Gesture.Race(drag, longPress, tap));
+  }, [stage, brake, drop, drag, pinch, braked, pinched]);
+}
