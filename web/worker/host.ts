@@ -1,7 +1,7 @@
 // The engine opens files in the middle of a call, and a browser opens them asynchronously. So they are opened ahead.
 import type { FileUse } from '../../modules/trace-engine/src/transport';
 import type { Host, HostFile } from '../../modules/trace-engine/wasm/instance';
-import { isNamed, openFile } from './opfs';
+import { isNamed, openFile, writeAll } from './opfs';
 
 /** A failure is kept until the engine asks for that file, which it may never do. Null while it is opening. */
 const reserved = new Map<string, PromiseSettledResult<FileSystemSyncAccessHandle> | null>();
@@ -42,7 +42,7 @@ function reservedFile(handle: FileSystemSyncAccessHandle): HostFile {
   return {
     size: () => handle.getSize(),
     read: (into, at) => handle.read(into, { at }),
-    write: (bytes, at) => handle.write(bytes, { at }),
+    write: (bytes, at) => writeAll(handle, bytes, at),
     truncate: (size) => handle.truncate(size),
     close() {},
   };

@@ -2,19 +2,26 @@
 import { expose, transfer } from 'comlink';
 
 import wasmUrl from '../../modules/trace-engine/wasm/engine.wasm';
-import { runEngine } from '../../modules/trace-engine/wasm/instance';
+import { type Call, runEngine } from '../../modules/trace-engine/wasm/instance';
 import { host, pickedFile, release, reserve } from './host';
 import { listFolder, readFile, remove, writeFile } from './opfs';
 
-// Not compileStreaming, which fails on a server that does not know the type of a .wasm file.
-const engine = fetch(wasmUrl)
-  .then(async (response) => WebAssembly.compile(await response.arrayBuffer()))
-  .then((module) => runEngine(module, host));
+async function loadEngine(): Promise<Call> {
+  // Not compileStreaming, which fails on a server that does not know the type of a .wasm file.
+  const response = await fetch(wasmUrl);
+  return runEngine(await WebAssembly.compile(await response.arrayBuffer()), host);
+}
+
+let engine = loadEngine();
 
 const handOver = (bytes: Uint8Array<ArrayBuffer>): Uint8Array => transfer(bytes, [bytes.buffer]);
 
 const worker = {
-  answer: async (request: Uint8Array, source?: File) => handOver((await engine)(request, source && pickedFile(source))),
+  async answer(request: Uint8Array, source?: File): Promise<Uint8Array> {
+    // A download that failed is tried again.
+    const call = await (engine = engine.catch(loadEngine));
+    return handOver(call(request, source && pickedFile(source)));
+  },
   reserve,
   release,
   listFolder,

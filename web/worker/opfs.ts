@@ -24,6 +24,12 @@ export async function openFile(path: string, create: boolean): Promise<FileSyste
   return (await fileAt(path, create)).createSyncAccessHandle();
 }
 
+/** In a private window, Chromium answers a full quota with an error code in place of the count, and throws nothing. */
+export function writeAll(file: FileSystemSyncAccessHandle, bytes: Uint8Array, at: number): number {
+  if (file.write(bytes, { at }) !== bytes.length) throw new DOMException('No space is left', 'QuotaExceededError');
+  return bytes.length;
+}
+
 export async function listFolder(path: string): Promise<string[]> {
   const names: string[] = [];
   for await (const name of (await folderAt(path.split('/'), true)).keys()) names.push(name);
@@ -39,7 +45,7 @@ export async function writeFile(path: string, bytes: Uint8Array): Promise<void> 
   const file = await openFile(path, true);
   try {
     file.truncate(bytes.length);
-    file.write(bytes, { at: 0 });
+    writeAll(file, bytes, 0);
   } finally {
     file.close();
   }
