@@ -1,4 +1,4 @@
-// STAND_IN for the part of expo-file-system that phone/ uses, on real files. It follows the stricter platform:
+// A stand-in for the part of expo-file-system that phone/ uses, on real files. It follows the stricter phone:
 // as on Android, only a path that exists can be written, and as on iOS, creating one that exists fails.
 import * as fs from 'node:fs';
 import { basename, join } from 'node:path';
