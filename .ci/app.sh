@@ -1,0 +1,3 @@
+# The unit and browser tests.
+
+npm test
