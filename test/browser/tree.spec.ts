@@ -31,7 +31,7 @@ test('search takes words and globs, and the filters narrow it', async ({ page })
     reg: ['tb.counter.count'],
     integer: ['tb.monitor.errors'],
     real: ['tb.volts'],
-    parameter: ['tb.counter.WIDTH'],
+    param: ['tb.counter.WIDTH'],
   };
   for (const [name, paths] of Object.entries(byKind)) {
     const filter = page.getByRole('checkbox', { name, exact: true });
