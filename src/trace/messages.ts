@@ -107,7 +107,7 @@ export type Fault =
 
 export type Format = 'vcd' | 'fst' | 'ghw' | 'lxt' | 'lxt2';
 
-export type Limit = 'fileSize' | 'unpackedSize' | 'variables' | 'width' | 'nesting';
+export type Limit = 'fileSize' | 'unpackedSize' | 'variables' | 'width' | 'nesting' | 'gaps';
 
 export type Page<Item> = { total: number; items: Array<Item> };
 
