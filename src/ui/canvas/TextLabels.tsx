@@ -13,7 +13,7 @@ import { Text } from '../components/Text';
 import { hasGlyphs } from './skiaScene';
 import { useWaves } from './useWaves';
 
-type PlacedLabel = Label & Pick<Drawing, 'origin' | 'unitsPerPixel'> & { top: number; height: number };
+type PlacedLabel = Label & Pick<Drawing, 'origin' | 'unitsPerPixel'> & { key: string; top: number; height: number };
 
 /** One wide character and an ellipsis. */
 const narrowest = 26;
@@ -22,9 +22,11 @@ function labelsWithoutGlyphs({ rows }: Scene, font: SkFont): PlacedLabel[] {
   return rows.flatMap(({ top, height, drawing }) => {
     if (!drawing) return [];
     const { origin, unitsPerPixel, labels } = drawing;
-    return labels
-      .filter(({ from, to, text }) => to - from >= narrowest && !hasGlyphs(font, text))
-      .map((label) => ({ ...label, origin, unitsPerPixel, top, height }));
+    const lacking = labels.filter(({ from, to, text }) => to - from >= narrowest && !hasGlyphs(font, text));
+    // Keyed by text, so that new data moves the labels on screen instead of mounting others.
+    return Object.values(groupBy(lacking, ({ text }) => text)).flatMap((alike) =>
+      alike.map((label, nth) => ({ ...label, key: [top, nth, label.text].join(), origin, unitsPerPixel, top, height })),
+    );
   });
 }
 
@@ -49,7 +51,7 @@ function TextLabel({ label, frame }: { label: PlacedLabel; frame: DerivedValue<F
 export function TextLabels({ frame, font }: { frame: DerivedValue<Frame>; font: SkFont }): ReactNode {
   const labels = useWaves(useCallback((context: RowContext) => labelsWithoutGlyphs(sceneOf(context), font), [font]));
   return labels.map((label) => (
-    <TextLabel key={[label.top, label.origin, label.from].join()} label={label} frame={frame} />
+    <TextLabel key={label.key} label={label} frame={frame} />
   ));
 }
 

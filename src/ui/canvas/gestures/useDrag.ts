@@ -15,6 +15,9 @@ type Grip = 'x' | 'y' | CursorName;
 /** How far a pointer can stray and still be pressing. */
 export const slop = 8;
 
+/** A pointer that has stood still for this long is not flinging, though in a browser it keeps its last velocity. */
+const restMs = 150;
+
 function gripOf(frame: Frame, from: Vector, to: Vector): Grip {
   'worklet';
   if (Math.abs(to.y - from.y) > Math.abs(to.x - from.x)) return 'y';
@@ -28,6 +31,7 @@ function gripOf(frame: Frame, from: Vector, to: Vector): Grip {
 export function useDrag(camera: Camera, { carry, drop }: CursorHand, pinched: SharedValue<boolean>): PanGesture {
   const { frame, moveBy, coast, halt } = camera;
   const last = useSharedValue<Vector>({ x: 0, y: 0 });
+  const movedAt = useSharedValue(0);
   const grip = useSharedValue<Grip>('x');
 
   return useMemo(
@@ -40,7 +44,8 @@ export function useDrag(camera: Camera, { carry, drop }: CursorHand, pinched: Sh
           grip.set(pinched.get() ? 'x' : gripOf(frame.get(), last.get(), pointer));
         })
         .onUpdate(({ x, y, pointerType }) => {
-          if (pinched.get()) return;
+          if (pinched.get() || (x === last.get().x && y === last.get().y)) return;
+          movedAt.set(Date.now());
           const gripped = grip.get();
           if (gripped === 'x') moveBy(last.get().x - x, 0);
           else if (gripped === 'y') moveBy(0, last.get().y - y);
@@ -49,9 +54,10 @@ export function useDrag(camera: Camera, { carry, drop }: CursorHand, pinched: Sh
         })
         .onEnd(({ velocityX, velocityY, pointerType }) => {
           const gripped = grip.get();
+          const velocity = gripped === 'x' ? velocityX : velocityY;
           if (gripped !== 'x' && gripped !== 'y') drop(gripped, { x: last.get().x, y: 0, pointerType });
-          else if (!pinched.get()) coast(gripped, gripped === 'x' ? -velocityX : -velocityY);
+          else if (!pinched.get()) coast(gripped, Date.now() - movedAt.get() < restMs ? -velocity : 0);
         }),
-    [frame, moveBy, coast, halt, carry, drop, pinched, last, grip],
+    [frame, moveBy, coast, halt, carry, drop, pinched, last, movedAt, grip],
   );
 }
