@@ -74,8 +74,7 @@ test('a drag keeps to its first axis, and scrolls 5,000 rows from the names too'
   await openTrace(page, file('many.vcd', manySignalsVcd(5000)));
   await expect(text(page, 'Add signals from the tree')).toBeVisible();
   await button(page, 'Signal Tree').first().tap();
-  await button(page, 'top').hover();
-  await longPress(page, await centreOf(button(page, 'top')));
+  await button(page, 'Actions for top').tap();
   await menuItem(page, 'Add All').tap();
   await button(page, 'Close').first().tap();
   await waveform(page).hover();

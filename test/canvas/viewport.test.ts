@@ -88,10 +88,10 @@ test('a window covers the view with a margin, in columns whose number depends on
       const { t0, t1, maxPoints } = windowAround(viewport, width);
       fc.pre(t1 < 2n ** 64n - 1n);
       const column = (t1 - t0 + 1n) / BigInt(maxPoints);
-      expect(t0 === 0n || placeOf(viewport, t0) < -0.3).toBe(true);
-      expect(placeOf(viewport, t1 + 1n)).toBeGreaterThan(1.3);
+      expect(t0 === 0n || placeOf(viewport, t0) * width < -127).toBe(true);
+      expect(placeOf(viewport, t1 + 1n) * width).toBeGreaterThan(width + 127);
       expect([column & (column - 1n), t0 % column]).toEqual([0n, 0n]);
-      expect(maxPoints).toBeLessThan(2.5 * width);
+      expect(maxPoints).toBeLessThanOrEqual(width + 4 * 128);
     }),
   );
 });

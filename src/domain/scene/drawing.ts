@@ -27,15 +27,22 @@ export class Sketch {
   readonly labels: Label[] = [];
   private readonly lines = new Map<Pen, Polyline[]>();
 
-  /** Continues the pen's last line, if that ends where this starts. */
   line(pen: Pen, points: Polyline): void {
+    const lines = this.lines.get(pen);
+    if (lines) lines.push(points);
+    else this.lines.set(pen, [points]);
+  }
+
+  /** Continues the pen's last line, if that ends where this starts. */
+  extend(pen: Pen, points: Polyline): void {
     const last = this.lines.get(pen)?.at(-1);
-    if (last && last.at(-2) === points[0] && last.at(-1) === points[1]) last.push(...points.slice(2));
-    else this.add(pen, points);
+    if (last && last[last.length - 2] === points[0] && last[last.length - 1] === points[1])
+      last.push(...points.slice(2));
+    else this.line(pen, points);
   }
 
   polygon(pen: Pen, points: Polyline): void {
-    this.add(pen, points.concat(points.slice(0, 2)));
+    this.line(pen, points.concat(points.slice(0, 2)));
   }
 
   box(pen: Pen, left: number, top: number, right: number, bottom: number): void {
@@ -47,11 +54,5 @@ export class Sketch {
     // X goes on top, where no neighbour's stroke can hide a sliver of it.
     const ordered = sortBy(figures, [({ pen }) => Number(pen.ink === 'unknown')]);
     return { origin, unitsPerPixel, figures: ordered, labels: this.labels };
-  }
-
-  private add(pen: Pen, points: Polyline): void {
-    const lines = this.lines.get(pen);
-    if (lines) lines.push(points);
-    else this.lines.set(pen, [points]);
   }
 }

@@ -9,6 +9,7 @@ export interface DataWindow extends Omit<WindowQuery, 'rows'> {
 /** No label fits a span of fewer pixels. */
 export const narrowestLabelled = 12;
 
+const tileColumns = 128;
 const lastTime = 0xffff_ffff_ffff_ffffn;
 
 /**
@@ -20,7 +21,7 @@ export function windowAround({ start, fraction, span }: Viewport, width: number)
   const unitsPerPixel = span / width;
   const resolution = Math.pow(2, Math.ceil(Math.log2(unitsPerPixel)));
   const column = Math.max(1, resolution);
-  const tile = BigInt(Math.ceil(Math.ceil(width / 3) * resolution));
+  const tile = BigInt(Math.ceil(tileColumns * resolution));
   const firstTile = start / tile;
   const lastTile = (start + BigInt(Math.ceil(fraction + span))) / tile;
   const t0 = firstTile > 0n ? (firstTile - 1n) * tile : 0n;

@@ -72,7 +72,7 @@ export function selectNeighbour(context: ViewerContext, step: -1 | 1): void {
   const { view } = context.tab;
   const layout = layoutOf(context.tab);
   const selected = layout.byId.get(view.selectedRows.at(-1) ?? '');
-  const next = selected ? layout.rows[selected.index + step] : layout.at(view.scrollY);
+  const next = selected ? layout.rows[selected.index + step] : layout.at(Math.min(view.scrollY, layout.height - 1));
   if (!next) return;
   context.setView({ selectedRows: [next.row.id] });
   revealRow(context, next.row.id);

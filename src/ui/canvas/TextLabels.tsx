@@ -50,9 +50,7 @@ function TextLabel({ label, frame }: { label: PlacedLabel; frame: DerivedValue<F
 /** The labels that the canvas's font cannot draw, such as Chinese, set in the system's fonts. */
 export function TextLabels({ frame, font }: { frame: DerivedValue<Frame>; font: SkFont }): ReactNode {
   const labels = useWaves(useCallback((context: RowContext) => labelsWithoutGlyphs(sceneOf(context), font), [font]));
-  return labels.map((label) => (
-    <TextLabel key={label.key} label={label} frame={frame} />
-  ));
+  return labels.map((label) => <TextLabel key={label.key} label={label} frame={frame} />);
 }
 
 const styles = StyleSheet.create({

@@ -3,7 +3,7 @@ import type { Skia, SkCanvas, SkColor, SkFont, SkPaint, SkPath, SkPicture } from
 import { mapValues, omit } from 'es-toolkit';
 
 import { paintScene } from '../../domain/scene/paint';
-import { strokeWidth, typeface, type Ink, type Painter } from '../../domain/scene/painter';
+import { strokeWidth, typeface, type Ink, type Painter, type Pen } from '../../domain/scene/painter';
 import type { Frame, Scene } from '../../domain/scene/scene';
 import type { Theme } from '../theme/palette';
 
@@ -24,28 +24,52 @@ export function createKit(skia: SkiaApi, font: SkFont, theme: Theme): Kit {
   return { skia, font, colours: mapValues(inks, (colour) => skia.Color(colour)) };
 }
 
+/** Gives the paint in a colour. Most calls ask for the one that it already has. */
+function dipper(paint: SkPaint, colours: Kit['colours']): (ink: Ink, opacity?: number) => SkPaint {
+  'worklet';
+  let lastInk: Ink | undefined;
+  let lastOpacity = 1;
+  return (ink, opacity = 1) => {
+    if (ink === lastInk && opacity === lastOpacity) return paint;
+    paint.setColor(colours[ink]);
+    if (opacity < 1) paint.setAlphaf(opacity);
+    lastInk = ink;
+    lastOpacity = opacity;
+    return paint;
+  };
+}
+
 function skiaPainter({ skia, font, colours }: Kit, canvas: SkCanvas): Painter<SkPath> & { dispose(): void } {
   'worklet';
   const builder = skia.PathBuilder.Make();
-  const filling = skia.Paint();
-  const stroking = skia.Paint();
-  stroking.setStyle(strokeStyle);
-  stroking.setStrokeWidth(strokeWidth);
+  const fillPaint = skia.Paint();
+  const strokePaint = skia.Paint();
+  strokePaint.setStyle(strokeStyle);
+  strokePaint.setStrokeWidth(strokeWidth);
+  const filling = dipper(fillPaint, colours);
+  const stroking = dipper(strokePaint, colours);
 
-  const dipped = (paint: SkPaint, ink: Ink, opacity = 1): SkPaint => {
-    paint.setColor(colours[ink]);
-    if (opacity < 1) paint.setAlphaf(opacity);
-    return paint;
+  const draw = (path: SkPath, { ink, fill, stroke }: Pen): void => {
+    if (fill > 0) canvas.drawPath(path, filling(ink, fill));
+    if (stroke > 0) canvas.drawPath(path, stroking(ink, stroke));
   };
 
   return {
-    rect: (box, ink, opacity) => canvas.drawRect(box, dipped(filling, ink, opacity)),
-    roundedRect: (rect, radius, ink) => canvas.drawRRect({ rect, rx: radius, ry: radius }, dipped(filling, ink)),
-    shape: (shape, { x, y, stretch }, { ink, fill, stroke }) => {
-      const path = builder.addPath(shape).transform([stretch, 0, x, 0, 1, y, 0, 0, 1]).detach();
-      if (fill > 0) canvas.drawPath(path, dipped(filling, ink, fill));
-      if (stroke > 0) canvas.drawPath(path, dipped(stroking, ink, stroke));
-      path.dispose();
+    rect: (box, ink, opacity) => canvas.drawRect(box, filling(ink, opacity)),
+    roundedRect: (rect, radius, ink) => canvas.drawRRect({ rect, rx: radius, ry: radius }, filling(ink)),
+    shape: (shape, { x, y, stretch }, pen) => {
+      const matrix = [stretch, 0, x, 0, 1, y, 0, 0, 1];
+      // Moving the canvas is cheaper than moving every point, but it would stretch a stroke.
+      if (pen.stroke === 0 || Math.abs(stretch - 1) < 1e-6) {
+        canvas.save();
+        canvas.concat(matrix);
+        draw(shape, pen);
+        canvas.restore();
+      } else {
+        const path = builder.addPath(shape).transform(matrix).detach();
+        draw(path, pen);
+        path.dispose();
+      }
     },
     // A call into Skia costs more than placing dozens of glyphs, so a whole line goes in one.
     text: (runs, middle, ink) => {
@@ -57,9 +81,9 @@ function skiaPainter({ skia, font, colours }: Kit, canvas: SkCanvas): Painter<Sk
         for (let index = 0; index < text.length; index++)
           positions.push({ x: x + index * advance, y: middleToBaseline });
       }
-      if (line) canvas.drawGlyphs(font.getGlyphIDs(line), positions, 0, middle, font, dipped(filling, ink));
+      if (line) canvas.drawGlyphs(font.getGlyphIDs(line), positions, 0, middle, font, filling(ink));
     },
-    dispose: () => [builder, filling, stroking].forEach((each) => each.dispose()),
+    dispose: () => [builder, fillPaint, strokePaint].forEach((each) => each.dispose()),
   };
 }
 

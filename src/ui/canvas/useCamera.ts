@@ -86,7 +86,7 @@ export function useCamera(stage: Stage, onSettle: (viewport: Viewport, scrollY: 
     const settle = (): void => {
       'worklet';
       coasting.set(false);
-      scheduleOnRN(onSettle, viewport.get(), scrollY.get());
+      scheduleOnRN(onSettle, flight.get()?.to ?? viewport.get(), scrollY.get());
     };
     const halt = (): void => {
       'worklet';

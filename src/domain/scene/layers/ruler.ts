@@ -34,7 +34,7 @@ export function paintRuler<Shape>({ painter, frame, ticks }: Easel<Shape>): void
   for (const x of ticks.minor)
     painter.rect({ x: Math.floor(x), y: rulerHeight - 4, width: 1, height: 4 }, 'ruler', 0.6);
   painter.rect({ x: 0, y: 0, width: frame.left, height: frame.height }, 'surface');
-  painter.rect({ x: frame.left - 1, y: 0, width: 1, height: frame.height }, 'border');
+  painter.rect({ x: frame.left - 1, y: rulerHeight, width: 1, height: frame.height }, 'border');
   painter.rect({ x: 0, y: rulerHeight - 1, width: right, height: 1 }, 'border');
 
   const base = ticks.base === null ? [] : [{ x: margin, text: ticks.base }];

@@ -26,14 +26,14 @@ export function sketchBit(sketch: Sketch, pieces: Piece[], { changes, colour }: 
       sketch.labels.push({ from, to, text: 'x' });
       level = undefined;
     } else if (flags & SpanFlag.floating) {
-      if (level !== undefined) sketch.line(strong, [from, level, from, middle]);
+      if (level !== undefined) sketch.extend(strong, [from, level, from, middle]);
       sketch.line(floatingPen, [from, middle, to, middle]);
       level = middle;
     } else {
       const state = to - from < narrowestLabelled ? '' : spanValue(changes, span);
       const isWeak = state === 'l' || state === 'h';
       const y = flags & SpanFlag.high ? high : low;
-      sketch.line(isWeak ? weak : strong, [from, level ?? y, from, y, to, y]);
+      sketch.extend(isWeak ? weak : strong, [from, level ?? y, from, y, to, y]);
       if (isWeak) sketch.labels.push({ from, to, text: state.toUpperCase() });
       else if (y === high) sketch.box(underHigh, from, high, to, low);
       level = y;

@@ -12,7 +12,7 @@ export interface Piece {
   span: number;
 }
 
-const narrowest = 2.5;
+const narrowest = 3;
 const runFlags = SpanFlag.busy | SpanFlag.unknown | SpanFlag.floating;
 
 /** A run ends where X or Z starts or stops, so that these keep their place inside a dense region. */

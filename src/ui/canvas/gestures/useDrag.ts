@@ -12,6 +12,13 @@ import type { CursorHand } from './useCursorHand';
 /** What a drag moves. It is chosen once, as the drag starts. */
 type Grip = 'x' | 'y' | CursorName;
 
+/** What the touch in progress has done so far. */
+interface Touch {
+  pinched: SharedValue<boolean>;
+  /** It stopped a fling. */
+  braked: SharedValue<boolean>;
+}
+
 /** How far a pointer can stray and still be pressing. */
 export const slop = 8;
 
@@ -28,8 +35,8 @@ function gripOf(frame: Frame, from: Vector, to: Vector): Grip {
 }
 
 /** One pointer pans, scrolls or carries a flag. It does nothing once the touch has become a pinch. */
-export function useDrag(camera: Camera, { carry, drop }: CursorHand, pinched: SharedValue<boolean>): PanGesture {
-  const { frame, moveBy, coast, halt } = camera;
+export function useDrag(camera: Camera, { carry, drop }: CursorHand, { pinched, braked }: Touch): PanGesture {
+  const { frame, moveBy, coast, halt, brake, settle } = camera;
   const last = useSharedValue<Vector>({ x: 0, y: 0 });
   const movedAt = useSharedValue(0);
   const grip = useSharedValue<Grip>('x');
@@ -38,7 +45,10 @@ export function useDrag(camera: Camera, { carry, drop }: CursorHand, pinched: Sh
     () =>
       Gesture.Pan()
         .minDistance(slop)
-        .onBegin(({ x, y }) => last.set({ x, y }))
+        .onBegin(({ x, y }) => {
+          last.set({ x, y });
+          braked.set(brake());
+        })
         .onStart((pointer) => {
           halt();
           grip.set(pinched.get() ? 'x' : gripOf(frame.get(), last.get(), pointer));
@@ -55,9 +65,13 @@ export function useDrag(camera: Camera, { carry, drop }: CursorHand, pinched: Sh
         .onEnd(({ velocityX, velocityY, pointerType }) => {
           const gripped = grip.get();
           const velocity = gripped === 'x' ? velocityX : velocityY;
-          if (gripped !== 'x' && gripped !== 'y') drop(gripped, { x: last.get().x, y: 0, pointerType });
-          else if (!pinched.get()) coast(gripped, Date.now() - movedAt.get() < restMs ? -velocity : 0);
+          if (gripped !== 'x' && gripped !== 'y') {
+            drop(gripped, { x: last.get().x, y: 0, pointerType });
+            settle();
+          } else if (!pinched.get()) {
+            coast(gripped, Date.now() - movedAt.get() < restMs ? -velocity : 0);
+          }
         }),
-    [frame, moveBy, coast, halt, carry, drop, pinched, last, movedAt, grip],
+    [frame, moveBy, coast, halt, brake, settle, carry, drop, pinched, braked, last, movedAt, grip],
   );
 }

@@ -15,7 +15,7 @@ export function useTouch(camera: Camera): ComposedGesture {
   const pinched = useSharedValue(false);
   const braked = useSharedValue(false);
   const hand = useCursorHand(camera);
-  const drag = useDrag(camera, hand, pinched);
+  const drag = useDrag(camera, hand, { pinched, braked });
   const pinch = usePinch(camera, pinched);
   const { drop } = hand;
 
