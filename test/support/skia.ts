@@ -4,11 +4,15 @@ import loadCanvasKit from 'canvaskit-wasm/bin/full/canvaskit';
 import { readFileSync } from 'node:fs';
 
 import { typeface } from '../../src/domain/scene/painter';
+import type { SkiaApi } from '../../src/ui/canvas/skiaPainter';
 
 export async function loadSkia() {
-  const skia = JsiSkApi(await loadCanvasKit());
+  // The package declares its types once for each of its builds.
+  const skia = JsiSkApi(await loadCanvasKit()) as unknown as SkiaApi;
   const file = readFileSync(
     require.resolve('@expo-google-fonts/jetbrains-mono/400Regular/JetBrainsMono_400Regular.ttf'),
   );
-  return { skia, font: skia.Font(skia.Typeface.MakeFreeTypeFaceFromData(skia.Data.fromBytes(file)), typeface.size) };
+  const face = skia.Typeface.MakeFreeTypeFaceFromData(skia.Data.fromBytes(file));
+  if (!face) throw new Error('Skia cannot read the font');
+  return { skia, font: skia.Font(face, typeface.size) };
 }

@@ -13,7 +13,7 @@ export interface ValueStyle {
 
 const fourStates: Record<string, string> = { u: 'x', w: 'x', '-': 'x', l: '0', h: '1' };
 
-export function toFourStates(bits: string): string {
+function toFourStates(bits: string): string {
   return bits.replace(/[uwlh-]/g, (state) => fourStates[state] ?? state);
 }
 

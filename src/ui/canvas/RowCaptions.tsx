@@ -39,14 +39,10 @@ const RowCaption = memo(function RowCaption(props: Line & { nameWidth: number })
         onPress={() => act(pressRow, row)}
       >
         {selected && <View style={styles.selectionBar} />}
-        <View style={styles.title}>
-          <Text variant="label" tone={problem ? 'muted' : 'text'} numberOfLines={1} style={styles.name}>
-            {name}
-          </Text>
-          <Text variant="tiny" tone="muted">
-            {detail}
-          </Text>
-        </View>
+        <Text variant="label" tone={problem ? 'muted' : 'text'} numberOfLines={1}>
+          {name}
+          {detail && <Text variant="tiny" tone="muted">{` ${detail}`}</Text>}
+        </Text>
         {Boolean(value) && (
           <Text variant="value" tone={isUnknown ? 'unknown' : 'cursorA'} numberOfLines={1}>
             {value}
@@ -79,12 +75,10 @@ export function RowCaptions({ nameWidth }: { nameWidth: number }): ReactNode {
 }
 
 const useStyles = themedStyles((theme) => ({
-  list: { flex: 1, pointerEvents: 'box-none' },
-  row: { position: 'absolute', left: 0, right: 0, flexDirection: 'row', pointerEvents: 'box-none' },
+  list: { flex: 1 },
+  row: { position: 'absolute', left: 0, right: 0, flexDirection: 'row' },
   cell: { paddingLeft: 10, paddingRight: 6, justifyContent: 'center', borderBottomWidth: 1, borderColor: theme.raised },
   selected: { backgroundColor: translucent(theme.accent, selectionOpacity) },
   selectionBar: { position: 'absolute', left: 0, top: 0, bottom: 0, width: 3, backgroundColor: theme.accent },
-  title: { flexDirection: 'row', alignItems: 'baseline', gap: 3 },
-  name: { flexShrink: 1 },
-  status: { flex: 1, maxWidth: 320, paddingHorizontal: 14, justifyContent: 'center', pointerEvents: 'none' },
+  status: { flex: 1, maxWidth: 320, paddingHorizontal: 14, justifyContent: 'center' },
 }));

@@ -1,4 +1,5 @@
 import type { SkFont } from '@shopify/react-native-skia';
+import { groupBy } from 'es-toolkit';
 import { useCallback, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
@@ -54,6 +55,6 @@ export function TextLabels({ frame, font }: { frame: DerivedValue<Frame>; font: 
 }
 
 const styles = StyleSheet.create({
-  label: { position: 'absolute', justifyContent: 'center', pointerEvents: 'none' },
+  label: { position: 'absolute', justifyContent: 'center' },
   text: { paddingHorizontal: 3, fontSize: typeface.size, textAlign: 'center' },
 });

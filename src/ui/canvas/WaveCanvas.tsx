@@ -30,13 +30,13 @@ function Surface({ stage, font }: { stage: Stage; font: SkFont }): ReactNode {
       <GestureDetector gesture={useTouch(camera)}>
         <View collapsable={false} style={styles.fill}>
           <WavePicture frame={frame} font={font} />
-          <VisibleRange left={stage.left} />
           <View style={styles.belowRuler}>
             <Animated.View style={[styles.rows, { height }, scrolled]}>
               <RowCaptions nameWidth={stage.left - 1} />
               <TextLabels frame={frame} font={font} />
             </Animated.View>
           </View>
+          <VisibleRange left={stage.left} />
         </View>
       </GestureDetector>
     </View>
@@ -64,6 +64,6 @@ export function WaveCanvas(): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  belowRuler: { flex: 1, marginTop: rulerHeight, overflow: 'hidden', pointerEvents: 'box-none' },
-  rows: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  belowRuler: { flex: 1, marginTop: rulerHeight, overflow: 'hidden' },
+  rows: { position: 'absolute', left: 0, right: 0 },
 });

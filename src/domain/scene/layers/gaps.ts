@@ -1,4 +1,5 @@
 import { fitLabels } from '../labels';
+import { strokeWidth } from '../painter';
 import { rulerHeight, xOf } from '../scene';
 import type { Easel } from './easel';
 
@@ -15,7 +16,11 @@ export function paintGaps<Shape>({ painter, scene, frame }: Easel<Shape>): void 
     if (from > frame.left + frame.width) break;
     const to = Math.min(xOf(frame, end), frame.left + frame.width);
     if (to <= from) continue;
-    painter.rect({ x: from, y: 0, width: Math.max(1, to - from), height: frame.height }, 'raised', 0.88);
+    painter.rect(
+      { x: from - strokeWidth, y: 0, width: to - from + 2 * strokeWidth, height: frame.height },
+      'raised',
+      0.88,
+    );
     labels.push({ from, to, text: keyword });
   }
   painter.text(fitLabels(labels, { x: 0, stretch: 1 }, frame), rulerHeight + 44, 'muted');

@@ -19,11 +19,17 @@ interface Touch {
   braked: SharedValue<boolean>;
 }
 
+interface Drag extends Touch {
+  last: SharedValue<Vector>;
+  movedAt: SharedValue<number>;
+  grip: SharedValue<Grip>;
+}
+
 /** How far a pointer can stray and still be pressing. */
 export const slop = 8;
 
 /** A pointer that has stood still for this long is not flinging, though in a browser it keeps its last velocity. */
-const restMs = 150;
+const restMs = 200;
 
 function gripOf(frame: Frame, from: Vector, to: Vector): Grip {
   'worklet';
@@ -34,44 +40,47 @@ function gripOf(frame: Frame, from: Vector, to: Vector): Grip {
   return nearest && nearest.distance <= target / 2 && from.y <= target ? nearest.name : 'x';
 }
 
-/** One pointer pans, scrolls or carries a flag. It does nothing once the touch has become a pinch. */
-export function useDrag(camera: Camera, { carry, drop }: CursorHand, { pinched, braked }: Touch): PanGesture {
+function dragGesture(camera: Camera, { carry, drop }: CursorHand, drag: Drag): PanGesture {
   const { frame, moveBy, coast, halt, brake, settle } = camera;
+  const { pinched, braked, last, movedAt, grip } = drag;
+  return Gesture.Pan()
+    .minDistance(slop)
+    .onBegin(({ x, y }) => {
+      last.set({ x, y });
+      braked.set(brake());
+    })
+    .onStart((pointer) => {
+      halt();
+      grip.set(pinched.get() ? 'x' : gripOf(frame.get(), last.get(), pointer));
+    })
+    .onUpdate(({ x, y, pointerType }) => {
+      if (pinched.get() || (x === last.get().x && y === last.get().y)) return;
+      movedAt.set(Date.now());
+      const gripped = grip.get();
+      if (gripped === 'x') moveBy(last.get().x - x, 0);
+      else if (gripped === 'y') moveBy(0, last.get().y - y);
+      else carry(gripped, { x, y: 0, pointerType });
+      last.set({ x, y });
+    })
+    .onEnd(({ velocityX, velocityY, pointerType }) => {
+      const gripped = grip.get();
+      const velocity = gripped === 'x' ? velocityX : velocityY;
+      if (gripped !== 'x' && gripped !== 'y') {
+        drop(gripped, { x: last.get().x, y: 0, pointerType });
+        settle();
+      } else if (!pinched.get()) {
+        coast(gripped, Date.now() - movedAt.get() < restMs ? -velocity : 0);
+      }
+    });
+}
+
+/** One pointer pans, scrolls or carries a flag. It does nothing once the touch has become a pinch. */
+export function useDrag(camera: Camera, hand: CursorHand, { pinched, braked }: Touch): PanGesture {
   const last = useSharedValue<Vector>({ x: 0, y: 0 });
   const movedAt = useSharedValue(0);
   const grip = useSharedValue<Grip>('x');
-
   return useMemo(
-    () =>
-      Gesture.Pan()
-        .minDistance(slop)
-        .onBegin(({ x, y }) => {
-          last.set({ x, y });
-          braked.set(brake());
-        })
-        .onStart((pointer) => {
-          halt();
-          grip.set(pinched.get() ? 'x' : gripOf(frame.get(), last.get(), pointer));
-        })
-        .onUpdate(({ x, y, pointerType }) => {
-          if (pinched.get() || (x === last.get().x && y === last.get().y)) return;
-          movedAt.set(Date.now());
-          const gripped = grip.get();
-          if (gripped === 'x') moveBy(last.get().x - x, 0);
-          else if (gripped === 'y') moveBy(0, last.get().y - y);
-          else carry(gripped, { x, y: 0, pointerType });
-          last.set({ x, y });
-        })
-        .onEnd(({ velocityX, velocityY, pointerType }) => {
-          const gripped = grip.get();
-          const velocity = gripped === 'x' ? velocityX : velocityY;
-          if (gripped !== 'x' && gripped !== 'y') {
-            drop(gripped, { x: last.get().x, y: 0, pointerType });
-            settle();
-          } else if (!pinched.get()) {
-            coast(gripped, Date.now() - movedAt.get() < restMs ? -velocity : 0);
-          }
-        }),
-    [frame, moveBy, coast, halt, brake, settle, carry, drop, pinched, braked, last, movedAt, grip],
+    () => dragGesture(camera, hand, { pinched, braked, last, movedAt, grip }),
+    [camera, hand, pinched, braked, last, movedAt, grip],
   );
 }

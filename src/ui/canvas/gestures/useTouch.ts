@@ -11,7 +11,7 @@ const longPressMs = 450;
 
 /** All that fingers and a mouse's button do on the canvas. */
 export function useTouch(camera: Camera): ComposedGesture {
-  const { stage, brake } = camera;
+  const { stage } = camera;
   const pinched = useSharedValue(false);
   const braked = useSharedValue(false);
   const hand = useCursorHand(camera);
@@ -33,10 +33,9 @@ export function useTouch(camera: Camera): ComposedGesture {
       .hitSlop(wavesOnly)
       .maxDistance(slop)
       .minDuration(longPressMs)
-      .onBegin(() => braked.set(brake()))
       .onStart((pointer) => {
         if (!pinched.get()) drop('cursorB', pointer);
       });
     return Gesture.Simultaneous(pinch, Gesture.Race(drag, longPress, tap));
-  }, [stage, brake, drop, drag, pinch, braked, pinched]);
+  }, [stage, drop, drag, pinch, braked, pinched]);
 }
