@@ -10,6 +10,7 @@ import { pathKey } from '../../trace/paths';
 import type { App } from '../app';
 import { viewerContext } from '../commands/command';
 import { describeError } from '../errors';
+import { perWorkspace } from '../workspace/perWorkspace';
 import type { Workspace, WorkspaceState } from '../workspace/workspace';
 import { kindOf, layoutOf } from './kinds';
 import type { RowContext } from './kinds/kind';
@@ -19,8 +20,6 @@ import { valueReader } from './values';
 
 /** The canvas reports its sight each time it has scrolled this far. Rows are kept ready for twice as far. */
 export const scrollStride = 132;
-
-const stores = new WeakMap<Workspace['store'], WavesStore>();
 
 /** Those of the rows that the trace has a signal for. */
 export function withVariables(rows: Row[], { variables }: WorkspaceState): Wanted[] {
@@ -84,11 +83,7 @@ function feed(app: App, { store, trace, onClose }: Workspace): WavesStore {
 }
 
 /** The data behind a workspace's canvas. Set its `sight`, and the rest follows until the workspace closes. */
-export function wavesOf(app: App, workspace: Workspace): WavesStore {
-  const waves = stores.get(workspace.store) ?? feed(app, workspace);
-  stores.set(workspace.store, waves);
-  return waves;
-}
+export const wavesOf = perWorkspace(feed);
 
 export function rowContext(app: App, workspace: Workspace): RowContext {
   return { ...viewerContext(app, workspace), ...wavesOf(app, workspace).getState() };
