@@ -2,13 +2,12 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { beforeAll, describe, expect, test } from 'vitest';
 
-import { scratchFolder } from '../support/scratch';
-import { filesUnder, readText, run } from './project';
+import { filesUnder, readText, run, suiteFolder } from './project';
 
 const holdsStandIn = (path) => readFileSync(path).includes('STAND_IN');
 
 describe('the phone export', () => {
-  const output = scratchFolder();
+  const output = suiteFolder();
   const exported = (platform, ending) => filesUnder(join(output, '_expo/static/js', platform), ending);
 
   beforeAll(() => {

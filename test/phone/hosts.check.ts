@@ -1,26 +1,26 @@
 import { execFile, spawn } from 'node:child_process';
-import { writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { createInterface } from 'node:readline';
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import { createEngine } from '../../modules/trace-engine/src/client';
-import { scratchFolder } from '../support/scratch';
-import { engineModule, filesUnder, run } from './project';
+import { tempFile, tempFolder } from '../support/engine';
+import { engineModule, filesUnder, run, suiteFolder } from './project';
 
+const output = suiteFolder();
 const libraries = resolve('target/debug');
 const counter = '$timescale 1ns $end $var wire 4 ! count $end $enddefinitions $end\n#0\nb0011 !\n#10\nb1x00 !\n#20\n';
 
 /** Each builds a program and gives its command line. */
 const hosts = {
   C() {
-    const program = join(scratchFolder(), 'host');
+    const program = join(output, 'host');
     const linking = [`-L${libraries}`, `-Wl,-rpath,${libraries}`, '-lwv'];
     run('cc', '-Wall', '-Werror', `-I${engineModule}/ios`, 'test/phone/hosts/host.c', ...linking, '-o', program);
     return [program];
   },
   Kotlin() {
-    const jar = join(scratchFolder(), 'host.jar');
+    const jar = join(output, 'host.jar');
     const sources = ['test/phone/hosts/Host.kt', ...filesUnder(`${engineModule}/android/src`, 'NativeEngine.kt')];
     run('kotlinc', '-language-version', '2.1', ...sources, '-include-runtime', '-d', jar);
     const access = ['--add-opens=java.base/java.io=ALL-UNNAMED', '--enable-native-access=ALL-UNNAMED'];
@@ -39,13 +39,7 @@ function startEngine([command, ...args]) {
     expect(reply).toMatch(/^[\da-f]+$/);
     return new Uint8Array(Buffer.from(reply, 'hex'));
   }
-  return createEngine({ root: scratchFolder(), call: (request) => callWithFile('', request), callWithFile });
-}
-
-function fileWith(text) {
-  const path = join(scratchFolder(), 'attachment');
-  writeFileSync(path, text);
-  return path;
+  return createEngine({ root: tempFolder(), call: (request) => callWithFile('', request), callWithFile });
 }
 
 beforeAll(() => void run('cargo', 'build', '--package', 'trace-engine-ffi'));
@@ -56,7 +50,7 @@ describe.each(Object.keys(hosts))('the native engine, called from %s', (language
 
   test('imports a trace from a descriptor and reads its values', async () => {
     const engine = startEngine(host);
-    expect(await engine.importFile(fileWith(counter), 'a/trace')).toMatchObject({ sizeBytes: counter.length });
+    expect(await engine.importFile(tempFile(counter), 'a/trace')).toMatchObject({ sizeBytes: counter.length });
     const trace = await engine.openTrace('a/trace');
     const [{ signal }] = await trace.hierarchy.resolve([['count']]);
     expect(trace.endTime).toBe(20n);
@@ -65,8 +59,8 @@ describe.each(Object.keys(hosts))('the native engine, called from %s', (language
 
   test('imports from a pipe, as a mail app may serve it, what it does from a file', async () => {
     const engine = startEngine(host);
-    const file = fileWith(counter.repeat(100_000));
-    const pipe = join(scratchFolder(), 'pipe');
+    const file = tempFile(counter.repeat(100_000));
+    const pipe = join(tempFolder(), 'pipe');
     run('mkfifo', pipe);
     const sender = execFile('cp', [file, pipe]);
     onTestFinished(() => void sender.kill());

@@ -4,10 +4,9 @@ import { cpSync, existsSync, symlinkSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { beforeAll, describe, expect, test } from 'vitest';
 
-import { scratchFolder } from '../support/scratch';
-import { autolinking, engineModule, filesUnder, readText, run } from './project';
+import { autolinking, engineModule, filesUnder, readText, run, suiteFolder } from './project';
 
-const project = scratchFolder();
+const project = suiteFolder();
 const languages = ['en', 'zh-Hans', 'ja', 'ko'];
 const captures = (text, pattern) => [...text.matchAll(pattern)].map((match) => match[1]);
 

@@ -6,8 +6,8 @@ import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { acceptDeliveries } from '../../phone/deliveries';
 import { drainQueues, takeShared } from '../../phone/incoming';
+import { tempFolder } from '../support/engine';
 import { expoFiles } from '../support/expoFiles';
-import { scratchFolder } from '../support/scratch';
 
 let inbox, cache, accept;
 
@@ -25,7 +25,7 @@ function arrive(name) {
 }
 
 beforeEach(() => {
-  [inbox, cache] = [scratchFolder(), scratchFolder()];
+  [inbox, cache] = [tempFolder(), tempFolder()];
   accept = launch();
 });
 

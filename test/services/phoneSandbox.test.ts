@@ -1,16 +1,17 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { beforeEach, expect, test } from 'vitest';
 
 import { createSandbox } from '../../phone/sandbox';
+import { tempFolder } from '../support/engine';
 import { expoFiles } from '../support/expoFiles';
-import { scratchFolder } from '../support/scratch';
 
 let storageRoot, sandbox;
-const launch = () => createSandbox(expoFiles(scratchFolder()), storageRoot, 'traces');
+const launch = () => createSandbox(expoFiles(tempFolder()), storageRoot, 'traces');
 
 beforeEach(() => {
-  storageRoot = scratchFolder();
+  storageRoot = join(tempFolder(), 'Application Support');
+  mkdirSync(storageRoot);
   sandbox = launch();
 });
 
