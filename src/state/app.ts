@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '../services';
 import { refreshLibrary, removeStrayFiles, type Library } from './library/library';
-import type { Panes } from './panes';
+import { firstPanes, type Panes } from './panes';
 import type { Screens } from './screens';
 import { loadSettings, type Settings } from './settings';
 import { openStorage, type Storage } from './storage/storage';
@@ -44,7 +44,7 @@ export async function startApp(services: Services, screens: Screens, translator:
     settings: createStore(() => settings),
     library: createStore<Library>(() => ({ traces: [], sessions: [] })),
     workspace: createStore<Workspace | null>(() => null),
-    panes: createStore<Panes>(() => ({ signalTree: true })),
+    panes: createStore(() => firstPanes),
     task: createStore<Task | null>(() => null),
     notice: createStore<Notice | null>(() => null),
     inTurn: pLimit(1),

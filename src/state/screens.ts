@@ -23,6 +23,7 @@ export interface Sheets {
   alert(params: { title: string; message: string }): void;
   confirm(params: { title: string; message: string; action: string; destructive?: boolean }): true;
   menu(params: { title: string; items: MenuItem[]; anchor?: Anchor }): void;
+  panels(params: object): void;
   prompt(params: { title: string; label: string; initial: string; action: string }): string;
   signalTree(params: object): void;
 }

@@ -1,5 +1,5 @@
 import { receiveFiles } from '../library/receiveFiles';
-import { togglePane } from '../panes';
+import { toggleSignalTree } from '../panes';
 import { viewerCommand, type Command } from './command';
 
 export const openFile: Command = {
@@ -26,5 +26,5 @@ export const signalTree = viewerCommand({
   shortTitle: 'tree.shortTitle',
   icon: 'listTree',
   shortcuts: ['s'],
-  run: ({ app }) => togglePane(app, 'signalTree'),
+  run: ({ app }) => toggleSignalTree(app),
 });

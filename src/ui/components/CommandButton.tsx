@@ -19,14 +19,25 @@ function usePress(command: Command): Pick<TouchableProps, 'disabled' | 'onPress'
   return { disabled: !useEnabled(command), onPress: (anchor) => void runCommand(app, command, anchor) };
 }
 
-export function CommandButton({ command, kind }: Props & Pick<ButtonProps, 'kind'>): ReactNode {
+export function CommandButton({ command, ...look }: Props & Pick<ButtonProps, 'kind' | 'style'>): ReactNode {
   const { t } = useTranslation();
-  return <Button title={t(command.title)} icon={command.icon} kind={kind} {...usePress(command)} />;
+  return <Button title={t(command.title)} icon={command.icon} {...look} {...usePress(command)} />;
 }
 
 export function CommandIcon({ command }: Props): ReactNode {
   const { t } = useTranslation();
   return <IconButton label={t(command.title)} icon={command.icon} {...usePress(command)} />;
+}
+
+export function CommandIcons({ commands }: { commands: Command[] }): ReactNode {
+  return commands.map((command) => <CommandIcon key={command.title} command={command} />);
+}
+
+/** The first stands out as the main one. */
+export function CommandButtons({ commands, style }: { commands: Command[] } & Pick<ButtonProps, 'style'>): ReactNode {
+  return commands.map((command, index) => (
+    <CommandButton key={command.title} command={command} kind={index === 0 ? 'primary' : 'secondary'} style={style} />
+  ));
 }
 
 /** An icon over a word, for the toolbar under the thumb. */
@@ -46,7 +57,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     minWidth: target,
-    minHeight: 52,
+    minHeight: target,
     borderRadius: radius.control,
     alignItems: 'center',
     justifyContent: 'center',

@@ -23,6 +23,8 @@ export type SheetProps<Name extends SheetName> = SheetParams<Name> & { close: (a
 
 interface Props {
   title: string;
+  /** Shown in place of the title. */
+  heading?: ReactNode;
   onClose: () => void;
   role?: 'dialog' | 'alertdialog';
   anchor?: Anchor;
@@ -37,7 +39,7 @@ const popoverWidth = 300;
 const margin = 8;
 
 /** Rises from the bottom on a phone. In a larger window it is a dialog, or a popover at its anchor. */
-export function Sheet({ title, onClose, role = 'dialog', anchor, tall, actions, children }: Props): ReactNode {
+export function Sheet({ title, heading, onClose, role = 'dialog', anchor, tall, actions, children }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -73,15 +75,17 @@ export function Sheet({ title, onClose, role = 'dialog', anchor, tall, actions, 
           ]}
         >
           <View style={styles.header}>
-            <Text
-              role="heading"
-              aria-level={2}
-              variant={popover ? 'strong' : 'title'}
-              numberOfLines={2}
-              style={styles.fill}
-            >
-              {title}
-            </Text>
+            {heading ?? (
+              <Text
+                role="heading"
+                aria-level={2}
+                variant={popover ? 'strong' : 'title'}
+                numberOfLines={2}
+                style={styles.title}
+              >
+                {title}
+              </Text>
+            )}
             <IconButton label={t('common.close')} icon="x" tone="muted" onPress={() => onClose()} />
           </View>
           {children}
@@ -118,7 +122,8 @@ const useStyles = themedStyles((theme) => ({
   },
   docked: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0, borderBottomWidth: 0 },
   tall: { height: 700 },
-  header: { flexDirection: 'row', alignItems: 'center', padding: 4, paddingLeft: 16 },
+  header: { flexDirection: 'row', alignItems: 'center', padding: 4 },
+  title: { flex: 1, paddingLeft: 12 },
   body: { padding: 16, paddingTop: 4, gap: 16 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', padding: 16, paddingTop: 4, gap: 8 },
 }));

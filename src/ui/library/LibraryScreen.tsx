@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { openFile } from '../../state/commands/general';
 import { attempt } from '../../state/errors';
 import { openFromLibrary } from '../../state/workspace/open';
-import { CommandButton } from '../components/CommandButton';
+import { CommandButtons } from '../components/CommandButton';
 import { ListRow } from '../components/ListRow';
 import { Page, Section } from '../components/Page';
 import { useApp } from '../context';
+import { startCommands } from './startCommands';
 import { Welcome } from './Welcome';
 
 export function LibraryScreen(): ReactNode {
@@ -18,7 +18,7 @@ export function LibraryScreen(): ReactNode {
   if (traces.length === 0) return <Welcome />;
   return (
     <Page title={t('library.title')}>
-      <CommandButton kind="primary" command={openFile} />
+      <CommandButtons commands={startCommands} />
       <Section title={t('library.traces')}>
         {traces.map((trace) => (
           <ListRow

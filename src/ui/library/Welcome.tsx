@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { openFile } from '../../state/commands/general';
-import { CommandButton } from '../components/CommandButton';
+import { CommandButtons } from '../components/CommandButton';
 import { Page } from '../components/Page';
 import { Text } from '../components/Text';
+import { startCommands } from './startCommands';
 import { WelcomePicture } from './WelcomePicture';
 
 export function Welcome(): ReactNode {
@@ -21,7 +21,7 @@ export function Welcome(): ReactNode {
           <Text tone="muted">{t('library.welcome')}</Text>
         </View>
         <View style={styles.group}>
-          <CommandButton kind="primary" command={openFile} />
+          <CommandButtons commands={startCommands} />
         </View>
         <Text variant="caption" tone="muted">
           {t('library.staysOnDevice')}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { SheetName } from '../../state/screens';
 import type { SheetProps } from '../components/Sheet';
 import { SignalTreeSheet } from '../tree/SignalTreeSheet';
+import { PanelSheet } from '../viewer/PanelHosts';
 import { AlertSheet } from './AlertSheet';
 import { ConfirmSheet } from './ConfirmSheet';
 import { MenuSheet } from './MenuSheet';
@@ -12,6 +13,7 @@ export const sheets: { [Name in SheetName]: (props: SheetProps<Name>) => ReactNo
   alert: AlertSheet,
   confirm: ConfirmSheet,
   menu: MenuSheet,
+  panels: PanelSheet,
   prompt: PromptSheet,
   signalTree: SignalTreeSheet,
 };

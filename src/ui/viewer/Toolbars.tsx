@@ -1,52 +1,61 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { backToLibrary, signalTree } from '../../state/commands/general';
-import { fitAll, nextEdge, previousEdge } from '../../state/commands/navigation';
+import { menuItem, type Command } from '../../state/commands/command';
+import { backToLibrary } from '../../state/commands/general';
+import type { Anchor } from '../../state/screens';
 import { formatTime } from '../../trace/time';
-import { CommandIcon, CommandTile } from '../components/CommandButton';
+import { IconButton } from '../components/Button';
+import { CommandIcon, CommandIcons, CommandTile } from '../components/CommandButton';
 import { Text } from '../components/Text';
-import { useWorkspace } from '../context';
+import { useApp, useWorkspace } from '../context';
 import { themedStyles } from '../theme/useTheme';
+import type { Arrangement } from './arrangement';
 
-const frequent = [signalTree, previousEdge, nextEdge, fitAll];
-
-/** A phone held upright has its frequent actions at the bottom. Anything wider has room for them on top. */
-function useThumbBar(): boolean {
-  return useWindowDimensions().width < 640;
-}
-
-export function Header(): ReactNode {
+export function TraceTitle(): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { entry, trace } = useWorkspace();
-  const shown = useThumbBar() ? [] : frequent;
   const duration = formatTime(trace.endTime - trace.startTime, trace.timescale);
   return (
-    <View style={styles.header}>
-      <CommandIcon command={backToLibrary} />
-      <View style={styles.titles}>
-        <Text role="heading" variant="strong" numberOfLines={1}>
-          {entry.fileName}
-        </Text>
-        <Text variant="caption" tone="muted" numberOfLines={1}>
-          {t('viewer.facts', { duration, count: trace.variableCount })}
-        </Text>
-      </View>
-      {shown.map((command) => (
-        <CommandIcon key={command.title} command={command} />
-      ))}
+    <View style={useStyles().titles}>
+      <Text role="heading" variant="strong" numberOfLines={1}>
+        {entry.fileName}
+      </Text>
+      <Text variant="caption" tone="muted" numberOfLines={1}>
+        {t('viewer.facts', { duration, count: trace.variableCount })}
+      </Text>
     </View>
   );
 }
 
-export function ThumbBar(): ReactNode {
-  const styles = useStyles();
-  if (!useThumbBar()) return null;
+function OverflowButton({ commands }: { commands: Command[] }): ReactNode {
+  const app = useApp();
+  const title = useTranslation().t('viewer.more');
+  function showMenu(anchor?: Anchor): void {
+    void app.screens.show('menu', { title, anchor, items: commands.map((command) => menuItem(app, command, anchor)) });
+  }
+  return <IconButton label={title} icon="ellipsisVertical" onPress={showMenu} />;
+}
+
+/** Its children fill the room between Back and the commands. */
+export function Header({ header, menu, children }: Arrangement & { children: ReactNode }): ReactNode {
   return (
-    <View role="toolbar" style={styles.thumbBar}>
-      {frequent.map((command) => (
+    <View style={useStyles().header}>
+      <CommandIcon command={backToLibrary} />
+      {children}
+      <CommandIcons commands={header} />
+      <OverflowButton commands={menu} />
+    </View>
+  );
+}
+
+/** Along the bottom of an upright phone, and down the side of one held sideways, which has no height to spare. */
+export function ThumbBar({ thumb, posture }: Arrangement): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="toolbar" style={posture === 'sideways' ? styles.rail : styles.bar}>
+      {thumb.map((command) => (
         <CommandTile key={command.title} command={command} />
       ))}
     </View>
@@ -54,7 +63,14 @@ export function ThumbBar(): ReactNode {
 }
 
 const useStyles = themedStyles((theme) => ({
-  header: { minHeight: 52, paddingHorizontal: 2, flexDirection: 'row', alignItems: 'center' },
-  titles: { flex: 1 },
-  thumbBar: { padding: 2, flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth, borderColor: theme.border },
+  header: { paddingHorizontal: 2, flexDirection: 'row', alignItems: 'center' },
+  titles: { flex: 1, minHeight: 52, justifyContent: 'center' },
+  bar: {
+    height: 58,
+    padding: 2,
+    flexDirection: 'row',
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: theme.border,
+  },
+  rail: { width: 72, borderLeftWidth: StyleSheet.hairlineWidth, borderColor: theme.border },
 }));

@@ -1,20 +1,28 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { signalTree } from '../../state/commands/general';
 import { clearCursors } from '../../state/commands/navigation';
 import { WaveCanvas } from '../canvas/WaveCanvas';
-import { CommandButton } from '../components/CommandButton';
+import { CommandButtons, CommandIcons } from '../components/CommandButton';
 import { EmptyState } from '../components/EmptyState';
 import { useApp, useEnabled, useTab } from '../context';
-import { themedStyles, useRoomForPanes } from '../theme/useTheme';
+import { themedStyles } from '../theme/useTheme';
 import { SignalTree } from '../tree/SignalTree';
+import { arrange, type Arrangement } from './arrangement';
+import { banners } from './banners';
+import { emptyViewCommands } from './commandLists';
+import { PanelPane } from './PanelHosts';
 import { Readout } from './Readout';
-import { Header, ThumbBar } from './Toolbars';
-import { TraceWarnings } from './TraceWarnings';
+import { Header, ThumbBar, TraceTitle } from './Toolbars';
+
+function useArrangement(): Arrangement {
+  const window = useWindowDimensions();
+  const { left, right, top, bottom } = useSafeAreaInsets();
+  return arrange(window, { width: window.width - left - right, height: window.height - top - bottom });
+}
 
 function ActiveView(): ReactNode {
   const { t } = useTranslation();
@@ -25,7 +33,7 @@ function ActiveView(): ReactNode {
       {(hasCursors || !isEmpty) && <Readout />}
       {isEmpty ? (
         <EmptyState message={t('viewer.empty')}>
-          <CommandButton command={signalTree} kind="primary" />
+          <CommandButtons commands={emptyViewCommands} />
         </EmptyState>
       ) : (
         <WaveCanvas />
@@ -36,12 +44,19 @@ function ActiveView(): ReactNode {
 
 export function ViewerScreen(): ReactNode {
   const styles = useStyles();
-  const roomy = useRoomForPanes();
+  const arrangement = useArrangement();
+  const { posture } = arrangement;
+  const roomy = posture === 'roomy';
   const panes = useStore(useApp().panes);
   return (
     <SafeAreaView style={styles.screen}>
-      <Header />
-      <TraceWarnings />
+      <Header {...arrangement}>
+        <TraceTitle />
+        <CommandIcons commands={arrangement.tabStrip} />
+      </Header>
+      {banners.map((Banner, index) => (
+        <Banner key={index} />
+      ))}
       <View style={styles.panes}>
         {roomy && panes.signalTree && (
           <View style={styles.side}>
@@ -50,9 +65,15 @@ export function ViewerScreen(): ReactNode {
         )}
         <View style={styles.main}>
           <ActiveView />
+          {roomy && panes.bottom && (
+            <View style={[styles.bottom, { height: panes.bottomHeight }]}>
+              <PanelPane />
+            </View>
+          )}
         </View>
+        {posture === 'sideways' && <ThumbBar {...arrangement} />}
       </View>
-      <ThumbBar />
+      {posture === 'upright' && <ThumbBar {...arrangement} />}
     </SafeAreaView>
   );
 }
@@ -61,5 +82,6 @@ const useStyles = themedStyles((theme) => ({
   screen: { flex: 1, backgroundColor: theme.surface },
   panes: { flex: 1, flexDirection: 'row' },
   side: { width: 290, borderRightWidth: StyleSheet.hairlineWidth, borderColor: theme.border },
+  bottom: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: theme.border, backgroundColor: theme.surface },
   main: { flex: 1, backgroundColor: theme.canvas },
 }));

@@ -1,0 +1,8 @@
+import type { Command } from '../../state/commands/command';
+import { openFile } from '../../state/commands/general';
+
+/** The ways in, on the Welcome screen and above the library's lists. */
+export const startCommands: Command[] = [
+  // The first is the main one
+  openFile,
+];

@@ -1,0 +1,45 @@
+import { difference, union } from 'es-toolkit';
+
+import type { Command } from '../../state/commands/command';
+import { hasRoomForPanes, target } from '../theme/metrics';
+import { headerCommands, menuCommands, tabStripCommands, thumbCommands, toolbarCommands } from './commandLists';
+
+interface Size {
+  width: number;
+  height: number;
+}
+
+export type Posture = 'upright' | 'sideways' | 'roomy';
+
+/** Where each command goes in one window. */
+export interface Arrangement {
+  posture: Posture;
+  header: Command[];
+  tabStrip: Command[];
+  thumb: Command[];
+  menu: Command[];
+}
+
+const narrowestTitle = 96;
+const tileWidth = 52;
+
+function postureOf(window: Size): Posture {
+  if (hasRoomForPanes(window)) return 'roomy';
+  return window.width >= 560 && window.width > window.height ? 'sideways' : 'upright';
+}
+
+/** `safe` is the part of the window that no notch or system bar covers. */
+export function arrange(window: Size, safe: Size): Arrangement {
+  const posture = postureOf(window);
+  // Back and the overflow menu take a slot each.
+  const slots = Math.max(0, Math.floor((safe.width - narrowestTitle) / target) - 2);
+  const tiles = Math.floor(posture === 'sideways' ? safe.height / target - 1 : safe.width / tileWidth);
+
+  const always = headerCommands.slice(0, slots);
+  const header = posture === 'roomy' ? [...toolbarCommands.slice(0, slots - always.length), ...always] : always;
+  const thumb = posture === 'roomy' ? [] : thumbCommands.slice(0, tiles);
+  const tabStrip = posture === 'upright' ? tabStripCommands : [];
+  const wanted = [...headerCommands, ...toolbarCommands, ...thumbCommands];
+  const homeless = difference(wanted, [...header, ...thumb, ...tabStrip]);
+  return { posture, header, tabStrip, thumb, menu: union(homeless, menuCommands) };
+}

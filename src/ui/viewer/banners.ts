@@ -1,0 +1,6 @@
+import type { ComponentType } from 'react';
+
+import { TraceWarnings } from './TraceWarnings';
+
+/** Under the header, from the top. Each draws nothing while it has nothing to say. */
+export const banners: ComponentType[] = [TraceWarnings];

@@ -1,0 +1,19 @@
+import type { ParseKeys } from 'i18next';
+import type { ComponentType } from 'react';
+
+export interface Panel {
+  title: ParseKeys;
+  /** A hook that gives the number beside the title. Zero and `undefined` show none. */
+  useCount?: () => number | undefined;
+  /** It is given a box of a fixed size to fill. */
+  Content: ComponentType;
+}
+
+/** What the bottom pane holds, in the order of its tabs. On a phone they share a sheet. */
+export const panels = {} satisfies Record<string, Panel>;
+
+declare global {
+  interface RegisteredPanels {
+    name: keyof typeof panels;
+  }
+}
