@@ -6,25 +6,32 @@ import type { Row } from '../session/model';
 export interface PlacedRow {
   row: Row;
   index: number;
+  /** How many groups it lies in. */
+  depth: number;
   top: number;
   height: number;
 }
 
-/** Where rows of any heights lie. Looking one up takes no longer among thousands. */
+/** Where rows of any heights lie, each open group's under it. Looking one up takes no longer among thousands. */
 export class Layout {
   readonly rows: PlacedRow[] = [];
   readonly byId = new Map<string, PlacedRow>();
-  readonly height: number = 0;
   private readonly bottoms: number[] = [];
 
-  constructor(rows: Row[], heightOf: (row: Row) => number) {
-    for (const row of rows) {
-      const placed = { row, index: this.rows.length, top: this.height, height: heightOf(row) };
-      this.height += placed.height;
+  constructor(rows: Row[], heightOf: (row: Row) => number, collapsedGroups: string[] = []) {
+    const collapsed = new Set(collapsedGroups);
+    const place = (row: Row, depth: number): void => {
+      const placed = { row, index: this.rows.length, depth, top: this.height, height: heightOf(row) };
       this.rows.push(placed);
       this.byId.set(row.id, placed);
-      this.bottoms.push(this.height);
-    }
+      this.bottoms.push(placed.top + placed.height);
+      if (row.kind === 'group' && !collapsed.has(row.id)) for (const member of row.rows) place(member, depth + 1);
+    };
+    for (const row of rows) place(row, 0);
+  }
+
+  get height(): number {
+    return this.bottoms.at(-1) ?? 0;
   }
 
   at(y: number): PlacedRow | undefined {

@@ -6,32 +6,85 @@ import { colourField, newId, pathField, timeField } from '../fields';
 export const baseFormats = ['hex', 'udec', 'sdec', 'bin', 'oct', 'ascii'] as const;
 export type BaseFormat = (typeof baseFormats)[number];
 
+export const analogModes = ['off', 'fixed', 'float'] as const;
+export type AnalogMode = (typeof analogModes)[number];
+
+export const mostFracBits = 256;
+export const rowHeights = { least: 44, most: 440 };
+
+/** What an imported row meant and cannot show here. */
+const caveat = z.enum(['timeShift', 'processFilter', 'transactionFilter', 'missingFilter', 'unsupportedFormat']);
+export type Caveat = z.infer<typeof caveat>;
+
+const part = z.object({
+  path: pathField,
+  /** Counted from the rightmost bit, whatever the declared range. Without one, the whole signal. */
+  bit: z.int().nonnegative().nullable().default(null),
+  inverted: z.boolean().default(false),
+});
+export type RowPart = z.infer<typeof part>;
+
+export const rowId = z.string().default(newId);
+
 const signalRow = z.object({
   kind: z.literal('signal'),
-  id: z.string(),
+  id: rowId,
+  /** With `parts`, it only gives the row a scope and a name, such as `data[3]`. */
   path: pathField,
-  format: z.enum(baseFormats),
+  /** The members of a bit select or concatenation, leftmost first. */
+  parts: z.array(part).min(1).nullable().default(null),
+  inverted: z.boolean().default(false),
+  reversed: z.boolean().default(false),
+  alias: z.string().nullable().default(null),
+  format: z.enum(baseFormats).default('hex'),
   /** Shows enum labels where there are any, and `format` elsewhere. */
-  enumerated: z.boolean(),
-  colour: colourField.nullable(),
+  enumerated: z.boolean().default(false),
+  /** The translate filter that gives those labels. Without one, the trace's own table does. */
+  enumFilterId: z.string().nullable().default(null),
+  /** A real is a curve in either mode. */
+  analog: z.enum(analogModes).default('off'),
+  fracBits: z.int().min(0).max(mostFracBits).default(0),
+  unsigned: z.boolean().default(false),
+  /** A curve's, in pixels. It is shown within `rowHeights`. */
+  height: z.number().nullable().default(null),
+  colour: colourField.nullable().default(null),
+  caveat: caveat.nullable().default(null),
 });
 export type SignalRow = z.infer<typeof signalRow>;
 
-export type Row = SignalRow;
+/** Without text, it is a blank. */
+const commentRow = z.object({ kind: z.literal('comment'), id: rowId, text: z.string().default('') });
+export type CommentRow = z.infer<typeof commentRow>;
+
+/** Every kind of row that holds no others. */
+const leafRows = [signalRow, commentRow] as const;
+
+export interface GroupRow {
+  kind: 'group';
+  id: string;
+  name: string;
+  rows: Row[];
+}
+
+export type Row = z.infer<(typeof leafRows)[number]> | GroupRow;
+
+const rows: z.ZodType<Row[]> = z.lazy(() => z.array(z.discriminatedUnion('kind', [...leafRows, groupRow])));
+const groupRow = z.object({ kind: z.literal('group'), id: rowId, name: z.string(), rows });
 
 /** What undo covers. */
-const tabContent = z.object({ rows: z.array(signalRow) });
+const tabContent = z.object({ rows });
 export type TabContent = z.infer<typeof tabContent>;
 
 /** What undo leaves alone, so that it never moves the picture. */
 const tabView = z.object({
   zoomStart: timeField,
   zoomEnd: timeField,
-  scrollY: z.number(),
-  cursorA: timeField.nullable(),
-  cursorB: timeField.nullable(),
-  openScopes: z.array(pathField),
-  selectedRows: z.array(z.string()),
+  scrollY: z.number().default(0),
+  cursorA: timeField.nullable().default(null),
+  cursorB: timeField.nullable().default(null),
+  openScopes: z.array(pathField).default([]),
+  selectedRows: z.array(z.string()).default([]),
+  collapsedGroups: z.array(z.string()).default([]),
 });
 export type TabView = z.infer<typeof tabView>;
 
@@ -50,8 +103,18 @@ export type Session = z.infer<typeof sessionSchema>;
 
 type Extent = Pick<TraceInfo, 'startTime' | 'endTime'>;
 
+const plainSignalRow = signalRow.parse({ kind: 'signal', path: [] });
+
 export function newSignalRow(path: Path, format: BaseFormat): SignalRow {
-  return { kind: 'signal', id: newId(), path, format, enumerated: false, colour: null };
+  return { ...plainSignalRow, id: newId(), path, format };
+}
+
+export function newGroupRow(name: string, members: Row[]): GroupRow {
+  return { kind: 'group', id: newId(), name, rows: members };
+}
+
+export function newCommentRow(text: string): CommentRow {
+  return { kind: 'comment', id: newId(), text };
 }
 
 export function newTab(title: string, { startTime, endTime }: Extent): ViewTab {
@@ -67,6 +130,7 @@ export function newTab(title: string, { startTime, endTime }: Extent): ViewTab {
       cursorB: null,
       openScopes: [],
       selectedRows: [],
+      collapsedGroups: [],
     },
   };
 }

@@ -6,11 +6,11 @@ import { activeTab, type Row } from '../../domain/session/model';
 import { signalRows } from '../../domain/session/rows';
 import { windowAround } from '../../domain/viewport/window';
 import { Cancelled } from '../../trace/engine';
-import { pathKey } from '../../trace/paths';
 import type { App } from '../app';
 import { viewerContext } from '../commands/command';
 import { describeError } from '../errors';
 import { perWorkspace } from '../workspace/perWorkspace';
+import { variableOf } from '../workspace/variables';
 import type { Workspace, WorkspaceState } from '../workspace/workspace';
 import { kindOf, layoutOf } from './kinds';
 import type { RowContext } from './kinds/kind';
@@ -21,11 +21,11 @@ import { valueReader } from './values';
 /** The canvas reports its sight each time it has scrolled this far. Rows are kept ready for twice as far. */
 export const scrollStride = 132;
 
-/** Those of the rows that the trace has a signal for. */
-export function withVariables(rows: Row[], { variables }: WorkspaceState): Wanted[] {
-  return signalRows(rows).flatMap(({ id, path }) => {
-    const variable = variables.get(pathKey(path));
-    return variable ? [{ id, variable }] : [];
+/** Those of the rows, and of their members, that the trace has a signal for. */
+export function withVariables(rows: Row[], state: WorkspaceState): Wanted[] {
+  return signalRows(rows).flatMap((row) => {
+    const variable = variableOf(row, state);
+    return variable ? [{ id: row.id, variable }] : [];
   });
 }
 
@@ -60,7 +60,7 @@ function feed(app: App, { store, trace, onClose }: Workspace): WavesStore {
     const rows = layout.between(sight.scrollY - 2 * scrollStride, sight.scrollY + sight.height + 2 * scrollStride);
     if (!isEqual(rows, before)) waves.setState({ rows });
     wanted = withVariables(
-      rows.map(({ row }) => row),
+      rows.map(({ row }) => row).filter(({ kind }) => kind !== 'group'),
       state,
     );
     loader.want({

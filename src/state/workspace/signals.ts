@@ -14,7 +14,7 @@ export function addVariables({ app, edit }: ViewerContext, variables: Variable[]
 
 export function removeVariable({ app, edit }: ViewerContext, { path }: Variable): void {
   edit(app.t('tree.removed', { name: path.at(-1) }), (content) =>
-    removeRows(content, (row) => pathKey(row.path) === pathKey(path)),
+    removeRows(content, (row) => row.kind === 'signal' && pathKey(row.path) === pathKey(path)),
   );
 }
 

@@ -12,7 +12,7 @@ export interface WorkspaceState {
   session: Session;
   /** By tab id. */
   histories: Record<string, history.History>;
-  /** What each row's path names in this trace, by `pathKey`: `null` if nothing, and absent until it is looked up. */
+  /** What the rows name in this trace. Read it with `variableOf`. */
   variables: ReadonlyMap<string, Variable | null>;
 }
 

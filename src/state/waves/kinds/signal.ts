@@ -4,7 +4,7 @@ import { drawWave } from '../../../domain/scene/waves';
 import { waveRowHeight } from '../../../domain/scene/waves/look';
 import type { SignalRow } from '../../../domain/session/model';
 import type { Variable } from '../../../trace/messages';
-import { pathKey } from '../../../trace/paths';
+import { variableOf } from '../../workspace/variables';
 import type { Loaded } from '../model';
 import type { RowKind } from './kind';
 
@@ -18,8 +18,8 @@ export const signal: RowKind<SignalRow> = {
   height: () => waveRowHeight,
 
   caption(row, { app, variables, loads, values }) {
-    const name = row.path.at(-1) ?? '';
-    const variable = variables.get(pathKey(row.path));
+    const name = row.alias ?? row.path.at(-1) ?? '';
+    const variable = variableOf(row, { variables });
     if (variable === null) return { name, problem: app.t('canvas.missing') };
     if (!variable) return { name };
 
@@ -34,7 +34,7 @@ export const signal: RowKind<SignalRow> = {
   },
 
   drawing(row, { variables, loads }) {
-    const variable = variables.get(pathKey(row.path));
+    const variable = variableOf(row, { variables });
     const load = loads.get(row.id);
     if (!variable || load?.status !== 'loaded') return null;
     const known = drawn.get(load);
