@@ -1,26 +1,42 @@
-import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { openAsBlob } from 'node:fs';
+import { mkdir, open, readdir, rm, writeFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 
 import { createEngine } from '../modules/trace-engine/src/client';
 import { nodeTransport } from '../modules/trace-engine/wasm/node';
-import type { IncomingFile, Sandbox } from '../src/services';
+import type { IncomingFile, Sandbox, Zip } from '../src/services';
 import type { TraceEngine } from '../src/trace/engine';
+import { type StreamedFiles, streamingZip } from '../web/zip/streamingZip';
 
 export interface NodeEngine {
   /** It also opens absolute paths, and writes nothing beside them. */
   engine: TraceEngine;
   sandbox: Sandbox;
+  zip: Zip;
   incomingFile(path: string): IncomingFile;
 }
+
+const streamedFiles = (root: string): StreamedFiles => ({
+  openBlob: (path) => openAsBlob(join(root, path)),
+  async writeStream(path, fill) {
+    await mkdir(dirname(join(root, path)), { recursive: true });
+    const file = await open(join(root, path), 'w');
+    await fill(new WritableStream({ write: (bytes: Uint8Array) => file.appendFile(bytes) })).finally(() =>
+      file.close(),
+    );
+  },
+});
 
 /** `root` is an existing folder, which becomes the sandbox. */
 export function createNodeEngine(root: string): NodeEngine {
   const engine = createEngine(nodeTransport(root));
+  const files = streamedFiles(root);
   return {
     engine,
+    zip: streamingZip(files),
     sandbox: {
       list: () => readdir(root),
-      read: (path) => readFile(join(root, path)),
+      read: async (path, limit) => new Uint8Array(await (await files.openBlob(path)).slice(0, limit).arrayBuffer()),
       async write(path, bytes) {
         await mkdir(dirname(join(root, path)), { recursive: true });
         await writeFile(join(root, path), bytes);

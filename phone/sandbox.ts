@@ -4,6 +4,8 @@ import type { Sandbox } from '../src/services';
 
 export type FileSystem = Pick<typeof ExpoFiles, 'Directory' | 'File' | 'Paths'>;
 
+export const fileUri = (absolutePath: string): string => encodeURI(`file://${absolutePath}`);
+
 /** A sandbox in the folder `name`, which it creates under the absolute path `parentPath`. */
 export function createSandbox({ Directory, File }: FileSystem, parentPath: string, name: string): Sandbox {
   // In Android's no-backup folder, expo-file-system refuses to write to a path that does not exist yet,
@@ -12,11 +14,20 @@ export function createSandbox({ Directory, File }: FileSystem, parentPath: strin
     const folder = new Directory(parent, child);
     return folder.exists ? folder : parent.createDirectory(child);
   };
-  const root = enter(new Directory(encodeURI(`file://${parentPath}`)), name);
+  const root = enter(new Directory(fileUri(parentPath)), name);
 
   return {
     list: async () => root.list().map((entry) => entry.name),
-    read: async (path) => new File(root, path).bytes(),
+    async read(path, limit) {
+      const file = new File(root, path);
+      if (limit === undefined || file.size <= limit) return file.bytes();
+      const handle = file.open();
+      try {
+        return handle.readBytes(limit);
+      } finally {
+        handle.close();
+      }
+    },
     async write(path, bytes) {
       const file = new File(root, path);
       const folder = path.split('/').slice(0, -1).reduce(enter, root);

@@ -6,13 +6,16 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import * as sharing from 'expo-sharing';
 import { Linking, Platform } from 'react-native';
+import * as zipArchive from 'react-native-zip-archive';
 
 import { nativeEngine } from '../modules/trace-engine';
 import { createEngine } from '../modules/trace-engine/src/client';
 import type { Services, Unsubscribe } from '../src/services';
 import { type Accept, acceptDeliveries } from './deliveries';
 import { drainQueues, type IncomingQueue, takeShared } from './incoming';
+import { createShareFile } from './outgoing';
 import { createSandbox } from './sandbox';
+import { createPhoneZip } from './zip';
 
 // Beside the database, since the app removes what it does not know from its sandbox.
 const SANDBOX_FOLDER = 'traces';
@@ -42,8 +45,10 @@ function incomingQueues(accept: Accept): IncomingQueue[] {
 export function createPhoneServices(): Services {
   const storageRoot = nativeEngine.storageRoot();
   const database = open({ name: 'library.db', location: storageRoot });
+  const sandbox = createSandbox(fileSystem, storageRoot, SANDBOX_FOLDER);
+  const sandboxPath = `${storageRoot}/${SANDBOX_FOLDER}`;
   const engine = createEngine<string>({
-    root: `${storageRoot}/${SANDBOX_FOLDER}`,
+    root: sandboxPath,
     call: (request) => nativeEngine.call(request),
     callWithFile: (uri, request) => nativeEngine.callWithFile(uri, request),
   });
@@ -51,7 +56,9 @@ export function createPhoneServices(): Services {
   const [{ languageCode, regionCode }] = getLocales();
   return {
     engine,
-    sandbox: createSandbox(fileSystem, storageRoot, SANDBOX_FOLDER),
+    sandbox,
+    shareFile: createShareFile(fileSystem, sharing, sandboxPath),
+    zip: createPhoneZip(fileSystem, zipArchive, sandbox, sandboxPath),
     sql: async (statement, parameters) => (await database.execute(statement, parameters)).rows,
     async pickFiles() {
       // The picker's own copying shows no progress. iOS hands over a copy all the same.

@@ -23,11 +23,28 @@ export interface IncomingFile {
 export interface Sandbox {
   /** The names at its top level. */
   list(): Promise<string[]>;
-  read(path: string): Promise<Uint8Array>;
+  /** The whole file, or no more than its first `limit` bytes. */
+  read(path: string, limit?: number): Promise<Uint8Array>;
   /** Creates the folder if need be. */
   write(path: string, bytes: Uint8Array): Promise<void>;
   /** Removes a file, or a folder with all in it, if there is one. */
   remove(path: string): Promise<void>;
+}
+
+/** A sandbox file, and the name that it has outside the app. The name holds no folder. */
+export interface NamedFile {
+  path: string;
+  name: string;
+}
+
+export interface OutgoingFile extends NamedFile {
+  mimeType: string;
+}
+
+/** Zip archives in the sandbox. They are streamed, so their size does not matter. */
+export interface Zip {
+  /** Creates the target's folder if need be. */
+  pack(files: NamedFile[], target: string, job?: Job): Promise<void>;
 }
 
 export interface Locale {
@@ -74,6 +91,9 @@ export interface Services {
   pickFiles(): Promise<IncomingFile[]>;
   /** Files that are shared in or dropped, including any that arrived before this call. */
   onIncomingFiles(listener: (files: IncomingFile[]) => void): Unsubscribe;
+  /** Hands a copy to the share sheet, or downloads it. The sandbox file can be removed afterwards. */
+  shareFile(file: OutgoingFile): Promise<void>;
+  zip: Zip;
   locale: Locale;
   copyText(text: string): Promise<void>;
   /** Keeps the screen on until the result is called. */

@@ -1,14 +1,18 @@
 import { type Remote, wrap } from 'comlink';
 
 import { createEngine } from '../modules/trace-engine/src/client';
-import type { IncomingFile, Sandbox } from '../src/services';
+import type { IncomingFile, OutgoingFile, Sandbox, Zip } from '../src/services';
 import type { TraceEngine } from '../src/trace/engine';
+import { download } from './download';
 import type { EngineWorker } from './worker';
+import { createWebZip } from './zip';
 
 export interface WebEngine {
   engine: TraceEngine;
   sandbox: Sandbox;
+  zip: Zip;
   incomingFile(file: File): IncomingFile;
+  shareFile(file: OutgoingFile): Promise<void>;
 }
 
 /** SQLite keeps its files in the same file system. */
@@ -37,10 +41,13 @@ export function createWebEngine(): WebEngine {
     engine,
     sandbox: {
       list: () => ask((remote) => remote.listFolder(ROOT)),
-      read: (path) => ask((remote) => remote.readFile(`${ROOT}/${path}`)),
+      read: (path, limit) => ask((remote) => remote.readFile(`${ROOT}/${path}`, limit)),
       write: (path, bytes) => ask((remote) => remote.writeFile(`${ROOT}/${path}`, bytes)),
       remove: (path) => ask((remote) => remote.remove(`${ROOT}/${path}`)),
     },
+    zip: createWebZip(ROOT),
+    shareFile: async ({ path, name, mimeType }) =>
+      download(await ask((remote) => remote.copyToBlob(`${ROOT}/${path}`, mimeType)), name),
     incomingFile: (file) => ({ name: file.name, copyTo: (path, job) => engine.importFile(file, path, job) }),
   };
 }

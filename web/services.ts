@@ -31,12 +31,11 @@ function keepAwake(): Unsubscribe {
 }
 
 export async function createWebServices(): Promise<Services> {
-  const { engine, sandbox, incomingFile } = createWebEngine();
+  const { incomingFile, ...fileServices } = createWebEngine();
   const database = await openDatabaseAsync('library.db');
   const { language, region } = new Intl.Locale(navigator.language);
   return {
-    engine,
-    sandbox,
+    ...fileServices,
     sql: (statement, parameters = []) => database.getAllAsync(statement, parameters),
     async pickFiles() {
       const { assets } = await getDocumentAsync({ multiple: true, base64: false });

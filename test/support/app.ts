@@ -24,7 +24,11 @@ export async function testServices() {
 
 /** Starting twice on the same services is a restart. */
 export async function startTestApp(given = {}) {
-  const services = { ...(await testServices()), ...given };
+  /** Every file that was sent out, with its `name`, `mimeType` and `bytes`. */
+  const shared = [];
+  const shareFile = async ({ path, ...file }) =>
+    void shared.push({ ...file, bytes: await services.sandbox.read(path) });
+  const services = { ...(await testServices()), ...given, shareFile };
   /** Every sheet that was asked for, in order. */
   const shown = [];
   /** What the user says on a sheet, by its name. A sheet with no entry is dismissed. */
@@ -48,6 +52,7 @@ export async function startTestApp(given = {}) {
     app,
     services,
     shown,
+    shared,
     answers,
     viewer,
     incoming,

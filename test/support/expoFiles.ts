@@ -18,6 +18,11 @@ class File extends Entry {
     return fs.existsSync(this.path) && fs.statSync(this.path).isFile();
   }
   bytes = async () => new Uint8Array(fs.readFileSync(this.path));
+  get size() {
+    return fs.statSync(this.path).size;
+  }
+  open = () => ({ readBytes: (count) => new Uint8Array(fs.readFileSync(this.path)).slice(0, count), close() {} });
+  copy = async (target) => fs.copyFileSync(this.path, target.path, fs.constants.COPYFILE_EXCL);
   moveSync = (target) => fs.renameSync(this.path, target.path);
   write(bytes) {
     fs.accessSync(this.path);

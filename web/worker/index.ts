@@ -4,7 +4,7 @@ import { expose, transfer } from 'comlink';
 import wasmUrl from '../../modules/trace-engine/wasm/engine.wasm';
 import { type Call, runEngine } from '../../modules/trace-engine/wasm/instance';
 import { host, pickedFile, release, reserve } from './host';
-import { listFolder, readFile, remove, writeFile } from './opfs';
+import { listFolder, openBlob, readFile, remove, writeFile } from './opfs';
 
 async function loadEngine(): Promise<Call> {
   // Not compileStreaming, which fails on a server that does not know the type of a .wasm file.
@@ -25,7 +25,10 @@ const worker = {
   reserve,
   release,
   listFolder,
-  readFile: (path: string) => readFile(path).then(handOver),
+  readFile: (path: string, limit?: number) => readFile(path, limit).then(handOver),
+  /** A copy that outlives the file. The browser holds it, outside the page's memory. */
+  copyToBlob: async (path: string, type: string) =>
+    new Response((await openBlob(path)).stream(), { headers: { 'Content-Type': type } }).blob(),
   writeFile,
   remove,
   /** Takes a lock for as long as this Worker lives, and gives its name. */

@@ -36,9 +36,23 @@ export async function listFolder(path: string): Promise<string[]> {
   return names;
 }
 
-export async function readFile(path: string): Promise<Uint8Array<ArrayBuffer>> {
-  const file = await (await fileAt(path, false)).getFile();
-  return new Uint8Array(await file.arrayBuffer());
+/** It reads from the file, so it fails once that has changed or gone. */
+export async function openBlob(path: string): Promise<Blob> {
+  return (await fileAt(path, false)).getFile();
+}
+
+export async function readFile(path: string, limit?: number): Promise<Uint8Array<ArrayBuffer>> {
+  return new Uint8Array(await (await openBlob(path)).slice(0, limit).arrayBuffer());
+}
+
+export async function writeStream(path: string, fill: (sink: WritableStream) => Promise<unknown>): Promise<void> {
+  const file = await openFile(path, true);
+  try {
+    file.truncate(0);
+    await fill(new WritableStream({ write: (bytes: Uint8Array) => void writeAll(file, bytes, file.getSize()) }));
+  } finally {
+    file.close();
+  }
 }
 
 export async function writeFile(path: string, bytes: Uint8Array): Promise<void> {

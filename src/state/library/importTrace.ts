@@ -3,6 +3,7 @@ import type { CopiedFile, IncomingFile } from '../../services';
 import type { Job, Trace } from '../../trace/engine';
 import { timescaleFs } from '../../trace/time';
 import type { App } from '../app';
+import { runTask } from '../tasks';
 import type { TraceEntry } from './entries';
 
 /** A file in a sandbox folder of its own. The folder is removed unless a library entry takes its id. */
@@ -21,6 +22,14 @@ export async function stageFile({ t }: App, file: IncomingFile, job: Job): Promi
   const id = newId();
   const path = `${id}/trace`;
   return { id, path, name: file.name || t('library.unnamed'), ...(await file.copyTo(path, job)) };
+}
+
+export async function stageFiles(app: App, files: IncomingFile[]): Promise<StagedFile[]> {
+  const staged: StagedFile[] = [];
+  for (const file of files) {
+    staged.push(await runTask(app, app.t('library.copying', { name: file.name }), (job) => stageFile(app, file, job)));
+  }
+  return staged;
 }
 
 export async function openEntry({ services }: App, entry: TraceEntry, job: Job): Promise<OpenedTrace> {

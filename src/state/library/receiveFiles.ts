@@ -3,27 +3,28 @@ import type { App } from '../app';
 import { attempt } from '../errors';
 import { runTask } from '../tasks';
 import { showTrace } from '../workspace/open';
-import { importTrace, stageFile, type StagedFile } from './importTrace';
+import { importTrace, stageFiles, type StagedFile } from './importTrace';
 import { refreshLibrary, removeStrayFiles } from './library';
+import type { Opener } from './opener';
 
-/** The one way in for files, whether picked, dropped or shared. One bad file does not stop the others. */
-export function receiveFiles(app: App, files: IncomingFile[]): Promise<void> {
+/** In order. What none of them takes is opened as a trace. */
+const OPENERS: Opener[] = [];
+
+/**
+ * The one way in for files, whether picked, dropped or shared. One bad file does not stop the others.
+ * The `expected` openers go first, for when the user has said what the files are.
+ */
+export function receiveFiles(app: App, files: IncomingFile[], expected: Opener[] = []): Promise<void> {
   return app.inTurn(async () => {
     try {
-      for (const file of await stageAll(app, files)) await attempt(app, () => openAsTrace(app, file), file.name);
+      let rest = await stageFiles(app, files);
+      for (const open of [...expected, ...OPENERS]) rest = await open(app, rest);
+      for (const file of rest) await attempt(app, () => openAsTrace(app, file), file.name);
     } finally {
       await removeStrayFiles(app);
       await refreshLibrary(app);
     }
   });
-}
-
-async function stageAll(app: App, files: IncomingFile[]): Promise<StagedFile[]> {
-  const staged: StagedFile[] = [];
-  for (const file of files) {
-    staged.push(await runTask(app, app.t('library.copying', { name: file.name }), (job) => stageFile(app, file, job)));
-  }
-  return staged;
 }
 
 async function openAsTrace(app: App, file: StagedFile): Promise<void> {

@@ -1,0 +1,32 @@
+import type { Directory } from 'expo-file-system';
+import type * as ExpoSharing from 'expo-sharing';
+
+import type { NamedFile, Services } from '../src/services';
+import { type FileSystem, fileUri } from './sandbox';
+
+/** Copies sandbox files, under their outside names, to a cache folder that then holds nothing else. */
+export async function copyToCache(
+  { Directory, File, Paths }: FileSystem,
+  sandboxPath: string,
+  files: NamedFile[],
+  folderName: string,
+): Promise<Directory> {
+  const folder = new Directory(Paths.cache, folderName);
+  if (folder.exists) folder.delete();
+  folder.create();
+  for (const { path, name } of files) await new File(fileUri(sandboxPath), path).copy(new File(folder, name));
+  return folder;
+}
+
+export function createShareFile(
+  fileSystem: FileSystem,
+  { shareAsync }: Pick<typeof ExpoSharing, 'shareAsync'>,
+  sandboxPath: string,
+): Services['shareFile'] {
+  // Android lets other apps read only from the cache, and they do so after the sheet has closed.
+  // So the copy stays until the next one replaces it.
+  return async (file) => {
+    const folder = await copyToCache(fileSystem, sandboxPath, [file], 'outgoing');
+    await shareAsync(new fileSystem.File(folder, file.name).uri, { mimeType: file.mimeType });
+  };
+}
