@@ -1,4 +1,5 @@
 import { open } from '@op-engineering/op-sqlite';
+import { Asset } from 'expo-asset';
 import { setStringAsync } from 'expo-clipboard';
 import { getDocumentAsync } from 'expo-document-picker';
 import * as fileSystem from 'expo-file-system';
@@ -10,6 +11,7 @@ import * as zipArchive from 'react-native-zip-archive';
 
 import { nativeEngine } from '../modules/trace-engine';
 import { createEngine } from '../modules/trace-engine/src/client';
+import { sampleAssets } from '../sample/assets';
 import type { Services, Unsubscribe } from '../src/services';
 import { type Accept, acceptDeliveries } from './deliveries';
 import { drainQueues, type IncomingQueue, takeShared } from './incoming';
@@ -66,6 +68,11 @@ export function createPhoneServices(): Services {
       return assets?.map(({ uri, name }) => accept({ uri, name, isCopy: Platform.OS === 'ios' })) ?? [];
     },
     onIncomingFiles: drainQueues(incomingQueues(accept)),
+    async sampleFile(run) {
+      // In a release this reads the app's own package, not the network.
+      const { localUri, uri } = await Asset.fromModule(sampleAssets[run]).downloadAsync();
+      return accept({ uri: localUri ?? uri, name: `${run}.fst`, isCopy: false });
+    },
     locale: { language: languageCode ?? 'en', region: regionCode },
     copyText: async (text) => void (await setStringAsync(text)),
     keepAwake,

@@ -19,6 +19,9 @@ export interface IncomingFile {
   copyTo(path: string, job?: Job): Promise<CopiedFile>;
 }
 
+/** The bundled simulation, with its bus hang and without. */
+export type SampleRun = 'failing' | 'fixed';
+
 /** The app's private folder, which is not backed up. Its paths are the engine's too. */
 export interface Sandbox {
   /** The names at its top level. */
@@ -94,6 +97,7 @@ export interface Services {
   /** Hands a copy to the share sheet, or downloads it. The sandbox file can be removed afterwards. */
   shareFile(file: OutgoingFile): Promise<void>;
   zip: Zip;
+  sampleFile(run: SampleRun): Promise<IncomingFile>;
   locale: Locale;
   copyText(text: string): Promise<void>;
   /** Keeps the screen on until the result is called. */

@@ -1,6 +1,8 @@
+import { Asset } from 'expo-asset';
 import { getDocumentAsync } from 'expo-document-picker';
 import { openDatabaseAsync } from 'expo-sqlite';
 
+import { sampleAssets } from '../sample/assets';
 import type { Services, Unsubscribe } from '../src/services';
 import { desk, listen } from './desk';
 import { createWebEngine } from './engine';
@@ -42,6 +44,10 @@ export async function createWebServices(): Promise<Services> {
       return assets?.flatMap(({ file }) => (file ? incomingFile(file) : [])) ?? [];
     },
     onIncomingFiles: (listener) => onDrop((files) => listener(files.map(incomingFile))),
+    async sampleFile(run) {
+      const response = await fetch(Asset.fromModule(sampleAssets[run]).uri);
+      return incomingFile(new File([await response.blob()], `${run}.fst`));
+    },
     locale: { language, region: region ?? null },
     copyText: (text) => navigator.clipboard.writeText(text),
     keepAwake,

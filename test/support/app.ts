@@ -1,4 +1,5 @@
 // The app without its screens, on the real engine and real SQLite.
+import { resolve } from 'node:path';
 import { onTestFinished } from 'vitest';
 
 import { startApp } from '../../src/state/app';
@@ -11,8 +12,10 @@ import { tempFile, testEngine } from './engine';
 import { memorySql } from './sql';
 
 export async function testServices() {
+  const engine = testEngine();
   return {
-    ...testEngine(),
+    ...engine,
+    sampleFile: async (run) => engine.incomingFile(resolve(`sample/${run}.fst`)),
     sql: await memorySql(),
     pickFiles: async () => [],
     onIncomingFiles: () => () => {},

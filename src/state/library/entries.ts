@@ -13,6 +13,7 @@ export const traceEntry = z.object({
   contentHash: z.string(),
   timescaleFs: z.string(),
   endTime: timeField,
+  isSample: z.boolean(),
   importedAt: z.int(),
   openedAt: z.int(),
 });

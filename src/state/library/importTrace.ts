@@ -11,6 +11,7 @@ export interface StagedFile extends CopiedFile {
   id: string;
   name: string;
   path: string;
+  isSample?: boolean;
 }
 
 export interface OpenedTrace {
@@ -52,6 +53,7 @@ export async function importTrace(app: App, file: StagedFile, job: Job): Promise
     contentHash: file.contentHash,
     timescaleFs: timescaleFs(trace.timescale),
     endTime: trace.endTime,
+    isSample: file.isSample ?? false,
     importedAt: now,
     openedAt: now,
   };

@@ -12,6 +12,7 @@ const migrations: string[][] = [
       contentHash TEXT NOT NULL UNIQUE,
       timescaleFs TEXT NOT NULL,
       endTime TEXT NOT NULL,
+      isSample INTEGER NOT NULL,
       importedAt INTEGER NOT NULL,
       openedAt INTEGER NOT NULL
     )`,

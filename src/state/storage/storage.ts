@@ -4,7 +4,7 @@ import { sessionSchema, type Session } from '../../domain/session/model';
 import type { Sql } from '../../services';
 import { sessionEntry, traceEntry, type SessionEntry, type TraceEntry } from '../library/entries';
 import { migrate } from './migrations';
-import { jsonColumn, table, type Table } from './table';
+import { booleanColumn, jsonColumn, table, type Table } from './table';
 import pLimit from 'p-limit';
 
 export interface Tables {
@@ -20,13 +20,14 @@ export interface Storage extends Tables {
   transaction<Result>(work: (tables: Tables) => Promise<Result>): Promise<Result>;
 }
 
+const traceRow = traceEntry.extend({ isSample: booleanColumn });
 // A session is one row, so that one statement saves it whole.
 const sessionRow = sessionSchema.extend({ tabs: jsonColumn(sessionSchema.shape.tabs) });
 const settingRow = z.object({ id: z.string(), value: jsonColumn(z.unknown()) });
 
 function tablesOn(sql: Sql): Tables {
   return {
-    traces: table(sql, 'traces', traceEntry),
+    traces: table(sql, 'traces', traceRow),
     sessions: table(sql, 'sessions', sessionRow),
     sessionEntries: table(sql, 'sessions', sessionEntry),
     settings: table(sql, 'settings', settingRow),

@@ -42,6 +42,8 @@ export function table<Schema extends z.ZodObject & z.ZodType<{ id: string }, Col
   };
 }
 
+export const booleanColumn = z.codec(z.number(), z.boolean(), { decode: Boolean, encode: Number });
+
 export function jsonColumn<Schema extends z.ZodType>(schema: Schema): z.ZodCodec<z.ZodString, Schema> {
   return z.codec(z.string(), schema, { decode: (text) => JSON.parse(text), encode: (value) => JSON.stringify(value) });
 }

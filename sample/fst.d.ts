@@ -1,0 +1,4 @@
+declare module '*.fst' {
+  const asset: number | string;
+  export default asset;
+}
