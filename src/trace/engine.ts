@@ -6,6 +6,8 @@ import type {
   Fault,
   Page,
   Path,
+  SamplePage,
+  SampleQuery,
   ScopeQuery,
   SearchQuery,
   SignalId,
@@ -61,6 +63,8 @@ export interface Trace extends TraceInfo {
   findChange(signals: SignalId[], from: Time, direction: Direction, job?: Job): Promise<Time | null>;
   /** Exact changes, from the first at or after `from`. A page can hold fewer than `limit`: follow its `next`. */
   listChanges(signal: SignalId, from: Time, limit: number, job?: Job): Promise<ChangePage>;
+  /** Several signals together, at each edge of a clock or at each of their own changes. */
+  sample(query: SampleQuery, job?: Job): Promise<SamplePage>;
   /** A signal made of bits of others, leftmost slice first. */
   deriveSignal(slices: Slice[]): Promise<SignalId>;
   /** Ends its jobs, which reject with `Cancelled`, and frees its files. */

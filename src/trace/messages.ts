@@ -23,6 +23,7 @@ export type Answers = {
   valuesAt: Array<string>;
   findChange: bigint | null;
   listChanges: ChangePage;
+  sample: SamplePage;
   derive: number;
 };
 
@@ -127,6 +128,7 @@ export type Query =
   | { valuesAt: { signals: Array<number>; time: bigint } }
   | { findChange: { signals: Array<number>; from: bigint; direction: Direction } }
   | { listChanges: { signal: number; from: bigint; limit: number } }
+  | { sample: { query: SampleQuery } }
   | { derive: { slices: Array<Slice> } };
 
 /**
@@ -149,6 +151,81 @@ export type Request =
   | { step: { job: number } }
   | { drop: { job: number } }
   | { close: { trace: number } };
+
+export type SampleClock = { signal: number; rising: boolean };
+
+/**
+ * Runs of equal samples that are evenly spaced in time. Each column has an entry per run.
+ */
+export type SamplePage = {
+  /**
+   * A run starts at `era` × 2^48 + its offset, so that floats hold any time exactly.
+   */
+  era: number;
+  offsets: Float64Array;
+  /**
+   * The time from each of a run's samples to the next.
+   */
+  periods: Float64Array;
+  counts: Uint32Array;
+  /**
+   * The bits of the lines that are 1 or h.
+   */
+  high: Uint32Array;
+  /**
+   * The bits of the lines that are neither high nor low.
+   */
+  unknown: Uint32Array;
+  /**
+   * Of each run, each word in turn: 1 if all its bits are known and 2 if not, then its lanes, lowest first.
+   */
+  words: Uint32Array;
+  /**
+   * Where the next page starts.
+   */
+  next: bigint | null;
+};
+
+export type SampleQuery = {
+  /**
+   * With a clock, a sample holds what stood before an edge. Without one, it holds what stands at `from`, or after a
+   * later change of any of the signals.
+   */
+  clock: SampleClock | null;
+  lines: Array<SampledLine>;
+  words: Array<SampledWord>;
+  from: bigint;
+  /**
+   * The most runs in the page. It can hold fewer, or none: follow its `next`.
+   */
+  limit: number;
+};
+
+/**
+ * A control signal. All the lines of a sample share 32 bits.
+ */
+export type SampledLine = {
+  signal: number;
+  /**
+   * Where its rightmost bit goes.
+   */
+  shift: number;
+  /**
+   * Reads z as 1.
+   */
+  pulledUp: boolean;
+};
+
+/**
+ * An address or data bus.
+ */
+export type SampledWord = {
+  signal: number;
+  /**
+   * It is padded to this many times 32 bits.
+   */
+  lanes: number;
+};
 
 export type Scope = { path: Array<string>; ownVariables: number; allVariables: number };
 

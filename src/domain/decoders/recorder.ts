@@ -1,0 +1,127 @@
+import { StatusCode } from './codes';
+import { Block, BLOCK_BITS, BLOCK_ROWS, type Field, FieldState, type RowStore } from './rowStore';
+
+// Bundlers turn each use of an import into a getter call, which an interpreter does not remove.
+const SHIFT = BLOCK_BITS;
+const MASK = BLOCK_ROWS - 1;
+const { ok: OK, error: ERROR, unanswered: UNANSWERED } = StatusCode;
+const { known: KNOWN, unknown: UNKNOWN, bytes: BYTES } = FieldState;
+const OPEN = 0;
+
+/** How a state machine writes rows. They open and close at the current sample, so they are in order of start. */
+export class Recorder {
+  /** The current sample's time. */
+  era = 0;
+  offset = 0;
+  /** The current sample's words start at `wordsAt`. */
+  words: Int32Array = new Int32Array();
+  wordsAt = 0;
+
+  readonly address: Field;
+  readonly data: Field;
+  /** For a protocol with several words in a row. */
+  readonly allData: Field[];
+  private readonly blocks: Block[];
+  private readonly stride: number;
+  private count = 0;
+
+  constructor(private readonly store: RowStore) {
+    this.address = store.address;
+    this.data = store.data[0]!;
+    this.allData = store.data;
+    this.blocks = store.blocks;
+    this.stride = store.stride;
+  }
+
+  open(kind: number): number {
+    const row = this.count++;
+    const at = row & MASK;
+    if (at === 0) this.blocks.push(new Block(this.stride));
+    const block = this.blocks[row >> SHIFT]!;
+    block.startEras[at] = this.era;
+    block.startOffsets[at] = this.offset;
+    block.kinds[at] = kind;
+    return row;
+  }
+
+  /** With a reason, the row is an error. */
+  close(row: number, reason: number): void {
+    const at = row & MASK;
+    const block = this.blocks[row >> SHIFT]!;
+    block.endEras[at] = this.era;
+    block.endOffsets[at] = this.offset;
+    if (reason === 0) {
+      block.statuses[at] = OK;
+    } else {
+      block.statuses[at] = ERROR;
+      block.reasons[at] = reason;
+      this.store.errors++;
+    }
+  }
+
+  /** For a row that ends between two samples. */
+  closeAfter(row: number, duration: number, reason: number): void {
+    this.close(row, reason);
+    const at = row & MASK;
+    const block = this.blocks[row >> SHIFT]!;
+    block.endEras[at] = block.startEras[at]!;
+    block.endOffsets[at] = block.startOffsets[at]! + duration;
+  }
+
+  setKind(row: number, kind: number): void {
+    this.blocks[row >> SHIFT]!.kinds[row & MASK] = kind;
+  }
+
+  /** Says why a row is still open. */
+  explain(row: number, reason: number): void {
+    this.blocks[row >> SHIFT]!.reasons[row & MASK] = reason;
+  }
+
+  /** Fills a field from one of the current sample's words. */
+  copy(row: number, field: Field, word: number): void {
+    const { fields } = this.blocks[row >> SHIFT]!;
+    const { words } = this;
+    const from = this.wordsAt + word;
+    const to = (row & MASK) * this.stride + field.offset;
+    fields[to] = words[from]!;
+    for (let lane = field.lanes; lane > 0; lane--) fields[to + lane] = words[from + lane]!;
+  }
+
+  /** Fills 32 bits of a field. One unknown lane makes the field unknown. */
+  setLane(row: number, field: Field, lane: number, bits: number, known: boolean): void {
+    const { fields } = this.blocks[row >> SHIFT]!;
+    const to = (row & MASK) * this.stride + field.offset;
+    if (fields[to] !== UNKNOWN) fields[to] = known ? KNOWN : UNKNOWN;
+    fields[to + 1 + lane] = bits;
+  }
+
+  /** Adds to the data of the newest row, which must be 64 bits wide. */
+  appendByte(row: number, byte: number, known: boolean): void {
+    const { fields, bytes } = this.blocks[row >> SHIFT]!;
+    const to = (row & MASK) * this.stride + this.data.offset;
+    if (fields[to] !== BYTES) fields[to + 1] = bytes.length;
+    fields[to] = BYTES;
+    fields[to + 2] = bytes.push(known ? byte : -1);
+  }
+
+  closeAll(reason: number): void {
+    for (let row = this.settle(); row < this.count; row = this.settle()) this.close(row, reason);
+  }
+
+  /** Ends the rows that are still open, as unanswered. */
+  finish(): void {
+    for (let row = this.settle(); row < this.count; row = this.settle()) {
+      this.close(row, 0);
+      this.blocks[row >> SHIFT]!.statuses[row & MASK] = UNANSWERED;
+      this.store.unanswered.push(row);
+    }
+  }
+
+  /** Lets readers see the rows before the first open one, and returns their count. */
+  settle(): number {
+    const { store } = this;
+    // The unused rows of the last block look open too.
+    const open = store.indexOf(OPEN, store.settled);
+    return (store.settled = open < 0 ? this.count : open);
+  }
+}

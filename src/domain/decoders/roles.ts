@@ -1,0 +1,72 @@
+// What a decoder can ask of a signal. Each function takes the role's usual names besides its own, likeliest first.
+
+interface Common {
+  required: boolean;
+  minWidth: number;
+  maxWidth: number;
+  /** In lower case, without the prefix or suffix that a bus gives all its signals. */
+  names: string[];
+}
+
+export interface LineRole extends Common {
+  use: 'line';
+  /** What it reads as while no signal is mapped. */
+  highIfUnmapped?: boolean;
+  /** Reads z as 1. */
+  pulledUp?: boolean;
+  /** Picks one of the devices that share the other signals, so detection proposes the bus once for each. */
+  selects?: boolean;
+}
+
+export interface ResetRole extends Common {
+  use: 'reset';
+  activeHigh: boolean;
+}
+
+export type Role = LineRole | ResetRole | (Common & { use: 'clock' | 'address' | 'data' | 'unread' });
+
+const WIDEST_BUS = 1024;
+
+const oneBit = (names: string[]): Common => ({ required: true, minWidth: 1, maxWidth: 1, names });
+
+const anyWidth = (names: string[]): Common => ({ ...oneBit(names), maxWidth: WIDEST_BUS });
+
+export const clock = (...names: string[]): Role => ({ use: 'clock', ...oneBit([...names, 'clk', 'clock']) });
+
+export const bit = (...names: string[]): LineRole => ({ use: 'line', ...oneBit(names) });
+
+/** Holds a transfer up while it is low, and never if it is left out. */
+export const gate = (...names: string[]): LineRole => ({ ...optional(bit(...names)), highIfUnmapped: true });
+
+export const address = (...names: string[]): Role => ({ use: 'address', ...anyWidth(names) });
+
+export const data = (...names: string[]): Role => ({ use: 'data', ...anyWidth(names) });
+
+/** Belongs to the bus, and changes no transaction. */
+export const unread = (...names: string[]): Role => optional({ use: 'unread', ...anyWidth(names) });
+
+const resetNames = ['rst', 'reset', 'areset', 'arst', 'srst', 'hreset', 'preset'];
+
+export const activeHighReset = (): Role => optional({ use: 'reset', activeHigh: true, ...oneBit(resetNames) });
+
+export function activeLowReset(): Role {
+  const endings = ['n', '_n', '_ni', 'b', '_b', '_l'];
+  const names = resetNames.flatMap((name) => [...endings.map((ending) => name + ending), `n${name}`, `n_${name}`]);
+  return optional({ use: 'reset', activeHigh: false, ...oneBit(names) });
+}
+
+export function optional<Kind extends Role>(role: Kind): Kind {
+  return { ...role, required: false };
+}
+
+export function selecting(role: LineRole): LineRole {
+  return { ...role, selects: true };
+}
+
+export function sized(role: Role, minWidth: number, maxWidth = minWidth): Role {
+  return { ...role, minWidth, maxWidth };
+}
+
+export function fitsRole({ minWidth, maxWidth }: Role, width: number): boolean {
+  return width >= minWidth && width <= maxWidth;
+}

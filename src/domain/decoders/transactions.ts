@@ -1,0 +1,152 @@
+import type { Direction, Time } from '../../trace/messages';
+import { type Kind, kinds, type Reason, reasons, type Status, StatusCode, statuses } from './codes';
+import type { Decoder, Params } from './decoder';
+import { ERA_LENGTH, eraOf, offsetOf, timeOf } from './eras';
+import { transferLabel } from './labels';
+import { type Block, BLOCK_BITS, BLOCK_ROWS, type Field, FieldState, type RowStore } from './rowStore';
+
+const SHIFT = BLOCK_BITS;
+const MASK = BLOCK_ROWS - 1;
+
+/** What a row carries. Each word is hex digits at its full width, or `x` if some of its bits are unknown. */
+export interface Content {
+  kind: Kind;
+  address: string | undefined;
+  data: string[];
+}
+
+/**
+ * A bus's transactions, numbered from 0 in order of start. `count` grows while the bus is decoded, and a row that has
+ * been counted never changes. Nothing is formatted until it is asked for.
+ */
+export class Transactions {
+  constructor(
+    private readonly store: RowStore,
+    private readonly decoder: Decoder,
+    private readonly params: Params,
+  ) {}
+
+  get count(): number {
+    return this.store.settled;
+  }
+
+  get errorCount(): number {
+    return this.store.errors;
+  }
+
+  /** The rows that are open when the trace ends, in order. Empty until decoding is done. */
+  get unanswered(): readonly number[] {
+    return this.store.unanswered;
+  }
+
+  start(row: number): Time {
+    const block = this.blockOf(row);
+    return timeOf(block.startEras[row & MASK]!, block.startOffsets[row & MASK]!);
+  }
+
+  /** An unanswered row ends with the trace. Rows can overlap, so ends are not in order. */
+  end(row: number): Time {
+    const block = this.blockOf(row);
+    return timeOf(block.endEras[row & MASK]!, block.endOffsets[row & MASK]!);
+  }
+
+  /** `start` for loops over many rows: it needs no BigInt, and is rounded past 2^53. */
+  roughStart(row: number): number {
+    const block = this.blockOf(row);
+    return block.startEras[row & MASK]! * ERA_LENGTH + block.startOffsets[row & MASK]!;
+  }
+
+  /** From start to end, in timescale units. It needs no BigInt either. */
+  latency(row: number): number {
+    const { startEras, startOffsets, endEras, endOffsets } = this.blockOf(row);
+    const at = row & MASK;
+    return (endEras[at]! - startEras[at]!) * ERA_LENGTH + (endOffsets[at]! - startOffsets[at]!);
+  }
+
+  kind(row: number): Kind {
+    return kinds[this.blockOf(row).kinds[row & MASK]!]!;
+  }
+
+  status(row: number): Status {
+    return statuses[this.blockOf(row).statuses[row & MASK]! - 1]!;
+  }
+
+  /** Every error has one, and so has a request that was never accepted. */
+  reason(row: number): Reason | undefined {
+    const code = this.blockOf(row).reasons[row & MASK]!;
+    return code === 0 ? undefined : reasons[code - 1];
+  }
+
+  /** Spelled as in `Content`. */
+  address(row: number): string | undefined {
+    return this.wordsOf(row, this.store.address)[0];
+  }
+
+  /** Spelled as in `Content`. */
+  data(row: number): string[] {
+    return this.store.data.flatMap((field) => this.wordsOf(row, field));
+  }
+
+  /** An instruction's disassembly, or a frame's character. */
+  text(row: number): string | undefined {
+    return this.decoder.text?.(this.contentOf(row), this.params);
+  }
+
+  /** Such as `R 4010 → 2a`. It holds no words to translate, so the status and the reason are the caller's to add. */
+  label(row: number): string {
+    return (this.decoder.label ?? transferLabel)(this.contentOf(row), this.text(row));
+  }
+
+  /** The first row that starts at or after `time`, or `count`. */
+  firstFrom(time: Time): number {
+    const [era, offset] = [eraOf(time), offsetOf(time)];
+    let [low, high] = [0, this.count];
+    while (low < high) {
+      const middle = (low + high) >>> 1;
+      const block = this.blockOf(middle);
+      const order = block.startEras[middle & MASK]! - era || block.startOffsets[middle & MASK]! - offset;
+      if (order < 0) low = middle + 1;
+      else high = middle;
+    }
+    return low;
+  }
+
+  /** The nearest row with this status, starting at `from` itself. */
+  find(status: Status, from: number, direction: Direction): number | null {
+    const row =
+      direction === 'next'
+        ? this.store.indexOf(StatusCode[status], Math.max(from, 0))
+        : this.store.lastIndexOf(StatusCode[status], Math.min(from, this.count - 1));
+    return row >= 0 && row < this.count ? row : null;
+  }
+
+  private blockOf(row: number): Block {
+    return this.store.blocks[row >> SHIFT]!;
+  }
+
+  private contentOf(row: number): Content {
+    return { kind: this.kind(row), address: this.address(row), data: this.data(row) };
+  }
+
+  private wordsOf(row: number, { width, offset, lanes }: Field): string[] {
+    const { fields, bytes } = this.blockOf(row);
+    const at = (row & MASK) * this.store.stride + offset;
+    switch (fields[at]) {
+      case FieldState.known: {
+        let digits = hex(fields[at + lanes]!, Math.ceil(width / 4) - 8 * (lanes - 1));
+        for (let lane = lanes - 1; lane > 0; lane--) digits += hex(fields[at + lane]!, 8);
+        return [digits];
+      }
+      case FieldState.unknown:
+        return ['x'];
+      case FieldState.bytes:
+        return bytes.slice(fields[at + 1], fields[at + 2]).map((byte) => (byte < 0 ? 'x' : hex(byte, 2)));
+      default:
+        return [];
+    }
+  }
+}
+
+function hex(lane: number, digits: number): string {
+  return (lane >>> 0).toString(16).padStart(digits, '0');
+}
