@@ -48,6 +48,8 @@ export interface Hierarchy {
   resolve(paths: Path[]): Promise<(Variable | null)[]>;
   /** Looks up paths that are joined with dots, as other tools spell them. */
   resolveJoined(names: string[]): Promise<(Variable | null)[]>;
+  /** The `size` lowest 32-bit hashes of the variables' paths, in rising order. */
+  pathSketch(size: number): Promise<number[]>;
   enumTable(id: number): Promise<EnumEntry[]>;
 }
 

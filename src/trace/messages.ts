@@ -18,6 +18,7 @@ export type Answers = {
   variablesIn: Page<Variable>;
   resolve: Array<Variable | null>;
   resolveJoined: Array<Variable | null>;
+  pathSketch: Array<number>;
   enumTable: Array<EnumEntry>;
   window: Array<Changes>;
   valuesAt: Array<string>;
@@ -123,6 +124,7 @@ export type Query =
   | { variablesIn: { query: ScopeQuery } }
   | { resolve: { paths: Array<Array<string>> } }
   | { resolveJoined: { names: Array<string> } }
+  | { pathSketch: { size: number } }
   | { enumTable: { id: number } }
   | { window: { query: WindowQuery } }
   | { valuesAt: { signals: Array<number>; time: bigint } }
