@@ -1,5 +1,8 @@
 // How state asks for a screen without knowing React.
+import type { Entry } from '../domain/transactions/merged';
+import type { Path } from '../trace/messages';
 import type { IconName } from './commands/command';
+import type { NamedBus } from './decoders/edits';
 
 /** Where a menu was asked for, in window pixels. With room to spare, it opens there. */
 export interface Anchor {
@@ -22,10 +25,15 @@ export interface MenuItem {
 export interface Sheets {
   alert(params: { title: string; message: string }): void;
   confirm(params: { title: string; message: string; action: string; destructive?: boolean }): true;
+  decoder(params: { editing?: NamedBus }): NamedBus;
+  decoderSummary(params: object): void;
   menu(params: { title: string; items: MenuItem[]; anchor?: Anchor }): void;
   panels(params: object): void;
   prompt(params: { title: string; label: string; initial: string; action: string }): string;
+  signalPicker(params: { role: string; near?: Path }): Path;
   signalTree(params: object): void;
+  /** Answers if the user wants to see it on the canvas. */
+  transaction(params: { entry: Entry }): true;
 }
 
 export type SheetName = keyof Sheets;

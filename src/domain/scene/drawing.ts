@@ -7,6 +7,8 @@ import type { Pen, Polyline } from './painter';
 export interface Label {
   from: number;
   to: number;
+  /** How far below the row's middle it stands. */
+  dy?: number;
   text: string;
 }
 

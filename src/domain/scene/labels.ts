@@ -21,7 +21,7 @@ export function fitLabels(labels: Label[], { x, stretch }: Omit<Placement, 'y'>,
     const fits = label.text.length <= room;
     if (!fits && room < 2) continue;
     const text = fits ? label.text : `${label.text.slice(0, room - 1)}…`;
-    runs.push({ x: (from + to - text.length * advance) / 2, text });
+    runs.push({ x: (from + to - text.length * advance) / 2, dy: label.dy, text });
   }
   return runs;
 }

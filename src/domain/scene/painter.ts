@@ -13,6 +13,7 @@ export type Ink =
   | 'muted'
   | 'accent'
   | 'onFill'
+  | 'warning'
   | 'bit'
   | 'bus'
   | 'unknown'
@@ -47,6 +48,8 @@ export interface Placement {
 /** `x` is its left end. */
 export interface TextRun {
   x: number;
+  /** How far below the line it stands. */
+  dy?: number;
   text: string;
 }
 

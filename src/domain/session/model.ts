@@ -56,8 +56,19 @@ export type SignalRow = z.infer<typeof signalRow>;
 const commentRow = z.object({ kind: z.literal('comment'), id: rowId, text: z.string().default('') });
 export type CommentRow = z.infer<typeof commentRow>;
 
+/** Its roles and parameters are stored unread, so that a protocol unknown here is saved back unchanged. */
+const decoderRow = z.object({
+  kind: z.literal('decoder'),
+  id: rowId,
+  name: z.string(),
+  protocol: z.string(),
+  roles: z.unknown().optional(),
+  params: z.unknown().optional(),
+});
+export type DecoderRow = z.infer<typeof decoderRow>;
+
 /** Every kind of row that holds no others. */
-const leafRows = [signalRow, commentRow] as const;
+const leafRows = [signalRow, commentRow, decoderRow] as const;
 
 export interface GroupRow {
   kind: 'group';

@@ -1,7 +1,8 @@
 import type { Command } from './command';
+import * as decoders from './decoders';
 import * as editing from './editing';
 import * as general from './general';
 import * as navigation from './navigation';
 
 /** Every action in the app. Each module here exports commands and nothing else. */
-export const commands: Command[] = [editing, general, navigation].flatMap((module) => Object.values(module));
+export const commands: Command[] = [decoders, editing, general, navigation].flatMap((module) => Object.values(module));

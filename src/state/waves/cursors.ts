@@ -1,10 +1,12 @@
-import { minBy, uniq } from 'es-toolkit';
+import { isNotNil, minBy, uniq } from 'es-toolkit';
 import pLimit from 'p-limit';
 
 import type { CursorName } from '../../domain/scene/scene';
-import type { Job } from '../../trace/engine';
-import type { Direction, Time } from '../../trace/messages';
+import type { Source } from '../../domain/transactions/merged';
+import type { Job, Trace } from '../../trace/engine';
+import type { Direction, SignalId, Time } from '../../trace/messages';
 import type { ViewerContext } from '../commands/command';
+import { sourcesOf } from '../decoders/table';
 import { runTask } from '../tasks';
 import { layoutOf } from './kinds';
 import type { RowContext } from './kinds/kind';
@@ -23,20 +25,34 @@ export interface Aim {
 /** Each move waits for the engine, and has to start from where the one before it ended. */
 const inTurn = pLimit(1);
 
+const distance = (one: Time, other: Time): number => Math.abs(Number(one - other));
+
+function nearest(edges: (Time | null)[], time: Time): Time | null {
+  return minBy(edges.filter(isNotNil), (edge) => distance(edge, time)) ?? null;
+}
+
+/** A signal's edges are its changes, and a decoder's are the starts of its transactions. */
+async function edgeOf(
+  trace: Trace,
+  { signals, decoders }: { signals: SignalId[]; decoders: Source[] },
+  from: Time,
+  direction: Direction,
+  job?: Job,
+): Promise<Time | null> {
+  const change = signals.length > 0 ? await trace.findChange(signals, from, direction, job) : null;
+  return nearest([change, ...decoders.map(({ timeline }) => timeline.findStart(from, direction))], from);
+}
+
 async function snapped(context: RowContext, ids: string[], { time, reach }: Aim): Promise<Time> {
   // A row that shows no edges yet has none to aim at.
   const drawn = context.rows
     .map(({ row }) => row)
     .filter(({ id }) => ids.includes(id) && context.loads.get(id)?.status === 'loaded');
   const signals = withVariables(drawn, context).map(({ variable }) => variable.signal);
-  if (signals.length === 0) return time;
-  const edges = await Promise.all([
-    context.trace.findChange(signals, time + 1n, 'previous'),
-    context.trace.findChange(signals, time, 'next'),
-  ]);
-  const distance = (edge: Time): number => Math.abs(Number(edge - time));
-  const near = edges.filter((edge) => edge !== null).filter((edge) => distance(edge) <= reach);
-  return minBy(near, distance) ?? time;
+  const rows = { signals, decoders: sourcesOf(context).filter(({ id }) => ids.includes(id)) };
+  const edges = [edgeOf(context.trace, rows, time + 1n, 'previous'), edgeOf(context.trace, rows, time, 'next')];
+  const edge = nearest(await Promise.all(edges), time);
+  return edge !== null && distance(edge, time) <= reach ? edge : time;
 }
 
 /** Placing cursor A on a row also selects it, and below the last row selects none. */
@@ -54,11 +70,14 @@ async function findEdge(context: RowContext, direction: Direction): Promise<Time
   const { cursorA, zoomStart, zoomEnd, selectedRows } = tab.view;
   const chosen = new Set(selectedRows);
   const all = withVariables(tab.content.rows, context).filter(({ id }) => loads.get(id)?.status !== 'failed');
-  const selected = all.filter(({ id }) => chosen.has(id));
-  const rows = selected.length > 0 ? selected : all;
+  const sources = sourcesOf(context);
+  const isAnyChosen = [...all, ...sources].some(({ id }) => chosen.has(id));
+  const counts = ({ id }: { id: string }): boolean => !isAnyChosen || chosen.has(id);
+  const rows = all.filter(counts);
+  const decoders = sources.filter(counts);
   const signals = uniq(rows.map(({ variable }) => variable.signal));
   const from = cursorA ?? (direction === 'next' ? zoomStart : zoomEnd);
-  const find = (job?: Job): Promise<Time | null> => trace.findChange(signals, from, direction, job);
+  const find = (job?: Job): Promise<Time | null> => edgeOf(trace, { signals, decoders }, from, direction, job);
   const isQuick = rows.every(({ id }) => loads.get(id)?.status === 'loaded');
   return isQuick ? find() : runTask(app, app.t('canvas.findingEdge'), find);
 }

@@ -2,9 +2,11 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { LabelSource } from '../../domain/formats/value';
 import type { PlacedRow } from '../../domain/scene/layout';
+import type { DecoderRow } from '../../domain/session/model';
 import type { Viewport } from '../../domain/viewport/viewport';
 import type { DataWindow } from '../../domain/viewport/window';
 import type { Changes, Variable } from '../../trace/messages';
+import type { Decoding } from '../decoders/scheduler';
 
 /** What the canvas is looking at. During a gesture this runs ahead of the tab's view. */
 export interface Sight {
@@ -39,6 +41,8 @@ export interface WavesState {
   loads: ReadonlyMap<string, Load>;
   /** The raw values at cursor A, by row id. */
   values: ReadonlyMap<string, string>;
+  /** All of the tab's decoders, from top to bottom, since the table lists those out of view too. */
+  decodings: ReadonlyMap<DecoderRow, Decoding>;
 }
 
 export type WavesStore = StoreApi<WavesState>;

@@ -8,6 +8,7 @@ import { windowAround } from '../../domain/viewport/window';
 import { Cancelled } from '../../trace/engine';
 import type { App } from '../app';
 import { viewerContext } from '../commands/command';
+import { followDecoders } from '../decoders/follow';
 import { describeError } from '../errors';
 import { perWorkspace } from '../workspace/perWorkspace';
 import { variableOf } from '../workspace/variables';
@@ -40,8 +41,15 @@ function reporter({ t, notice }: App): (error: unknown) => void {
   };
 }
 
-function feed(app: App, { store, trace, onClose }: Workspace): WavesStore {
-  const waves = createStore<WavesState>(() => ({ sight: null, rows: [], loads: new Map(), values: new Map() }));
+function feed(app: App, workspace: Workspace): WavesStore {
+  const { store, trace, onClose } = workspace;
+  const waves = createStore<WavesState>(() => ({
+    sight: null,
+    rows: [],
+    loads: new Map(),
+    values: new Map(),
+    decodings: new Map(),
+  }));
   const report = reporter(app);
   const loader = new Loader(trace, waves, report);
   const readValues = valueReader(trace, waves, report);
@@ -79,6 +87,7 @@ function feed(app: App, { store, trace, onClose }: Workspace): WavesStore {
     }),
   );
   onClose(() => loader.want(null));
+  followDecoders(app, workspace, waves);
   return waves;
 }
 

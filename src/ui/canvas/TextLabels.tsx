@@ -40,7 +40,7 @@ function TextLabel({ label, frame }: { label: PlacedLabel; frame: DerivedValue<F
     return { left: from, width: to - from, opacity: to - from < narrowest ? 0 : 1 };
   });
   return (
-    <Animated.View style={[styles.label, { top: label.top, height: label.height }, visiblePart]}>
+    <Animated.View style={[styles.label, { top: label.top + (label.dy ?? 0), height: label.height }, visiblePart]}>
       <Text variant="value" numberOfLines={1} style={styles.text}>
         {label.text}
       </Text>

@@ -76,10 +76,10 @@ function skiaPainter({ skia, font, colours }: Kit, canvas: SkCanvas): Painter<Sk
       let line = '';
       const positions = [];
       const { advance, middleToBaseline } = typeface;
-      for (const { x, text } of runs) {
+      for (const { x, dy = 0, text } of runs) {
         line += text;
         for (let index = 0; index < text.length; index++)
-          positions.push({ x: x + index * advance, y: middleToBaseline });
+          positions.push({ x: x + index * advance, y: dy + middleToBaseline });
       }
       if (line) canvas.drawGlyphs(font.getGlyphIDs(line), positions, 0, middle, font, filling(ink));
     },

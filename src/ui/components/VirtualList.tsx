@@ -11,6 +11,9 @@ const nearEndRows = 200;
 const spareRows = 8;
 const scrubberFromRows = 200;
 
+/** What a list of this length takes from its rows' width. */
+export const scrubberWidth = (count: number): number => (count < scrubberFromRows ? 0 : target);
+
 export interface VirtualListHandle {
   /** Brings a row to the middle, unless it is in view. */
   reveal(index: number): void;

@@ -1,11 +1,14 @@
 // One import per icon: the bundler would otherwise ship all of Lucide.
 export { default as activity } from 'lucide-react-native/icons/activity';
 export { default as arrowDown } from 'lucide-react-native/icons/arrow-down';
+export { default as arrowDownToLine } from 'lucide-react-native/icons/arrow-down-to-line';
 export { default as arrowLeft } from 'lucide-react-native/icons/arrow-left';
 export { default as arrowLeftToLine } from 'lucide-react-native/icons/arrow-left-to-line';
 export { default as arrowRight } from 'lucide-react-native/icons/arrow-right';
 export { default as arrowRightToLine } from 'lucide-react-native/icons/arrow-right-to-line';
 export { default as arrowUp } from 'lucide-react-native/icons/arrow-up';
+export { default as cable } from 'lucide-react-native/icons/cable';
+export { default as chartColumn } from 'lucide-react-native/icons/chart-column';
 export { default as check } from 'lucide-react-native/icons/check';
 export { default as chevronDown } from 'lucide-react-native/icons/chevron-down';
 export { default as chevronLeft } from 'lucide-react-native/icons/chevron-left';
@@ -13,15 +16,20 @@ export { default as chevronRight } from 'lucide-react-native/icons/chevron-right
 export { default as chevronsUpDown } from 'lucide-react-native/icons/chevrons-up-down';
 export { default as ellipsisVertical } from 'lucide-react-native/icons/ellipsis-vertical';
 export { default as eraser } from 'lucide-react-native/icons/eraser';
+export { default as fileSpreadsheet } from 'lucide-react-native/icons/file-spreadsheet';
 export { default as folderOpen } from 'lucide-react-native/icons/folder-open';
+export { default as info } from 'lucide-react-native/icons/info';
 export { default as library } from 'lucide-react-native/icons/library';
 export { default as listPlus } from 'lucide-react-native/icons/list-plus';
 export { default as listTree } from 'lucide-react-native/icons/list-tree';
 export { default as maximize } from 'lucide-react-native/icons/maximize';
+export { default as octagonAlert } from 'lucide-react-native/icons/octagon-alert';
+export { default as pencil } from 'lucide-react-native/icons/pencil';
 export { default as plus } from 'lucide-react-native/icons/plus';
 export { default as redo2 } from 'lucide-react-native/icons/redo-2';
 export { default as search } from 'lucide-react-native/icons/search';
 export { default as settings } from 'lucide-react-native/icons/settings';
+export { default as table } from 'lucide-react-native/icons/table';
 export { default as triangleAlert } from 'lucide-react-native/icons/triangle-alert';
 export { default as undo2 } from 'lucide-react-native/icons/undo-2';
 export { default as x } from 'lucide-react-native/icons/x';

@@ -1,8 +1,10 @@
 import type { Command } from '../../state/commands/command';
+import { openSample } from '../../state/commands/decoders';
 import { openFile } from '../../state/commands/general';
 
 /** The ways in, on the Welcome screen and above the library's lists. */
 export const startCommands: Command[] = [
   // The first is the main one
+  openSample,
   openFile,
 ];

@@ -2,6 +2,10 @@ import type { ReactNode } from 'react';
 
 import type { SheetName } from '../../state/screens';
 import type { SheetProps } from '../components/Sheet';
+import { DecoderSheet } from '../decoders/DecoderSheet';
+import { SignalPickerSheet } from '../decoders/SignalPickerSheet';
+import { SummarySheet } from '../transactions/SummarySheet';
+import { TransactionSheet } from '../transactions/TransactionSheet';
 import { SignalTreeSheet } from '../tree/SignalTreeSheet';
 import { PanelSheet } from '../viewer/PanelHosts';
 import { AlertSheet } from './AlertSheet';
@@ -12,8 +16,12 @@ import { PromptSheet } from './PromptSheet';
 export const sheets: { [Name in SheetName]: (props: SheetProps<Name>) => ReactNode } = {
   alert: AlertSheet,
   confirm: ConfirmSheet,
+  decoder: DecoderSheet,
+  decoderSummary: SummarySheet,
   menu: MenuSheet,
   panels: PanelSheet,
   prompt: PromptSheet,
+  signalPicker: SignalPickerSheet,
   signalTree: SignalTreeSheet,
+  transaction: TransactionSheet,
 };

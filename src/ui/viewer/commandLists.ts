@@ -1,5 +1,6 @@
 // Which commands the Viewer shows where. Whatever a window has no room for moves into the overflow menu.
 import type { Command } from '../../state/commands/command';
+import { addDecoder, transactions } from '../../state/commands/decoders';
 import { signalTree } from '../../state/commands/general';
 import { fitAll, nextEdge, previousEdge } from '../../state/commands/navigation';
 
@@ -14,6 +15,7 @@ export const thumbCommands: Command[] = [
   // Moving about
   previousEdge,
   nextEdge,
+  transactions,
 ];
 
 /** In the header, on a tablet or desktop. */
@@ -23,6 +25,7 @@ export const toolbarCommands: Command[] = [
   previousEdge,
   nextEdge,
   fitAll,
+  transactions,
 ];
 
 /** At the end of the tab strip, on an upright phone. */
@@ -31,10 +34,12 @@ export const tabStripCommands: Command[] = [fitAll];
 /** Always in the overflow menu. */
 export const menuCommands: Command[] = [
   // The most used first
+  addDecoder,
 ];
 
 /** Offered by a view with no rows. */
 export const emptyViewCommands: Command[] = [
   // The first is the main one
   signalTree,
+  addDecoder,
 ];

@@ -1,6 +1,9 @@
 import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
 
+import { TransactionsPanel } from '../transactions/TransactionsPanel';
+import { useTransactionCount } from '../transactions/useTable';
+
 export interface Panel {
   title: ParseKeys;
   /** A hook that gives the number beside the title. Zero and `undefined` show none. */
@@ -10,7 +13,9 @@ export interface Panel {
 }
 
 /** What the bottom pane holds, in the order of its tabs. On a phone they share a sheet. */
-export const panels = {} satisfies Record<string, Panel>;
+export const panels = {
+  transactions: { title: 'transactions.title', useCount: useTransactionCount, Content: TransactionsPanel },
+} satisfies Record<string, Panel>;
 
 declare global {
   interface RegisteredPanels {

@@ -1,11 +1,12 @@
 import { Layout } from '../../../domain/scene/layout';
 import type { Row, ViewTab } from '../../../domain/session/model';
 import { comment } from './comment';
+import { decoder } from './decoder';
 import { group } from './group';
 import type { RowKind } from './kind';
 import { signal } from './signal';
 
-const kinds: { [Kind in Row['kind']]: RowKind<Extract<Row, { kind: Kind }>> } = { signal, group, comment };
+const kinds: { [Kind in Row['kind']]: RowKind<Extract<Row, { kind: Kind }>> } = { signal, group, comment, decoder };
 
 export function kindOf(row: Row): RowKind<Row> {
   return kinds[row.kind];

@@ -5,6 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { rulerHeight, type CursorName } from '../../../domain/scene/scene';
 import { roundTimeAt } from '../../../domain/viewport/viewport';
+import { pickOnCanvas } from '../../../state/decoders/navigate';
 import { placeCursor, type Aim } from '../../../state/waves/cursors';
 import { useViewerAction } from '../../context';
 import type { Camera } from '../useCamera';
@@ -33,7 +34,10 @@ export function useCursorHand({ frame, bounds, held, placeAt }: Camera): CursorH
   return useMemo(() => {
     const store = (name: CursorName, aim: Aim): void => act(placeCursor, name, aim);
     const storeAndLetGo = (name: CursorName, aim: Aim): void =>
-      act((context) => placeCursor(context, name, aim).finally(() => held.set({})));
+      act(async (context) => {
+        await placeCursor(context, name, aim).finally(() => held.set({}));
+        if (name === 'cursorA' && aim.y !== null) pickOnCanvas(context, aim.y);
+      });
 
     const aimOf = ({ x, y, pointerType }: Pointer): Aim => {
       'worklet';
