@@ -1,4 +1,4 @@
-import { applyPatches, enablePatches, produceWithPatches, type Draft, type Objectish, type Patch } from 'immer';
+import { enablePatches, produceWithPatches, type Draft, type Patch } from 'immer';
 
 enablePatches();
 
@@ -34,18 +34,21 @@ export function edit<Value>(
   return { value, history: { done, undone: [] } };
 }
 
-export function undo<Value extends Objectish>(tracked: Tracked<Value>): Tracked<Value> {
+/** Applies one direction of an entry. `opposite` is the other. */
+export type Apply<Value> = (value: Value, patches: Patch[], opposite: Patch[]) => Value;
+
+export function undo<Value>(tracked: Tracked<Value>, apply: Apply<Value>): Tracked<Value> {
   const { done, undone } = tracked.history;
   const entry = done.at(-1);
   if (!entry) return tracked;
   const history = { done: done.slice(0, -1), undone: [...undone, entry] };
-  return { value: applyPatches(tracked.value, entry.backward), history };
+  return { value: apply(tracked.value, entry.backward, entry.forward), history };
 }
 
-export function redo<Value extends Objectish>(tracked: Tracked<Value>): Tracked<Value> {
+export function redo<Value>(tracked: Tracked<Value>, apply: Apply<Value>): Tracked<Value> {
   const { done, undone } = tracked.history;
   const entry = undone.at(-1);
   if (!entry) return tracked;
   const history = { done: [...done, entry], undone: undone.slice(0, -1) };
-  return { value: applyPatches(tracked.value, entry.forward), history };
+  return { value: apply(tracked.value, entry.forward, entry.backward), history };
 }

@@ -24,6 +24,22 @@ const migrations: string[][] = [
       tabs TEXT NOT NULL,
       updatedAt INTEGER NOT NULL
     )`,
+    `CREATE TABLE annotations (
+      id TEXT PRIMARY KEY,
+      originId TEXT NOT NULL,
+      traceId TEXT NOT NULL REFERENCES traces ON DELETE CASCADE,
+      signalPath TEXT NOT NULL,
+      derivation TEXT NOT NULL,
+      kind TEXT NOT NULL,
+      t0 TEXT NOT NULL,
+      t1 TEXT,
+      text TEXT NOT NULL,
+      colour TEXT NOT NULL,
+      recordedValue TEXT NOT NULL,
+      createdAt INTEGER NOT NULL,
+      updatedAt INTEGER NOT NULL,
+      UNIQUE (traceId, originId)
+    )`,
     'CREATE TABLE settings (id TEXT PRIMARY KEY, value TEXT NOT NULL)',
   ],
 ];

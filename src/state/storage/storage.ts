@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { noteSchema, type Note } from '../../domain/notes/model';
 import { sessionSchema, type Session } from '../../domain/session/model';
 import type { Sql } from '../../services';
 import { sessionEntry, traceEntry, type SessionEntry, type TraceEntry } from '../library/entries';
@@ -12,6 +13,7 @@ export interface Tables {
   sessions: Table<Session>;
   /** Sessions without their tabs, for the library's list. */
   sessionEntries: Pick<Table<SessionEntry>, 'all'>;
+  annotations: Table<Note>;
   settings: Table<{ id: string; value: unknown }>;
 }
 
@@ -23,6 +25,10 @@ export interface Storage extends Tables {
 const traceRow = traceEntry.extend({ isSample: booleanColumn });
 // A session is one row, so that one statement saves it whole.
 const sessionRow = sessionSchema.extend({ tabs: jsonColumn(sessionSchema.shape.tabs) });
+const noteRow = noteSchema.extend({
+  signalPath: jsonColumn(noteSchema.shape.signalPath),
+  derivation: jsonColumn(noteSchema.shape.derivation),
+});
 const settingRow = z.object({ id: z.string(), value: jsonColumn(z.unknown()) });
 
 function tablesOn(sql: Sql): Tables {
@@ -30,6 +36,7 @@ function tablesOn(sql: Sql): Tables {
     traces: table(sql, 'traces', traceRow),
     sessions: table(sql, 'sessions', sessionRow),
     sessionEntries: table(sql, 'sessions', sessionEntry),
+    annotations: table(sql, 'annotations', noteRow),
     settings: table(sql, 'settings', settingRow),
   };
 }

@@ -1,27 +1,38 @@
 import { throttle } from 'es-toolkit';
+import pLimit from 'p-limit';
 
 import type { App } from '../app';
 import { describeError } from '../errors';
-import type { Workspace } from './workspace';
+import type { Tables } from '../storage/storage';
+import type { Workspace, WorkspaceState } from './workspace';
 
 const intervalMs = 400;
 
-/** Saves the session as it changes, and once more on closing. */
-export function saveContinuously({ storage, notice, t }: App, { store, onClose }: Workspace): void {
-  let saved = store.getState().session;
+async function write({ sessions, annotations }: Tables, state: WorkspaceState, saved: WorkspaceState): Promise<void> {
+  await sessions.put({ ...state.session, updatedAt: Date.now() });
+  for (const id of Object.keys(saved.notes)) if (!state.notes[id]) await annotations.remove(id);
+  for (const note of Object.values(state.notes)) if (note !== saved.notes[note.id]) await annotations.put(note);
+}
 
-  async function save(): Promise<void> {
-    const { session } = store.getState();
-    if (session === saved) return;
+/** Saves the session and the notes together as they change, and once more on closing. */
+export function saveContinuously({ storage, notice, t }: App, { store, onClose }: Workspace): void {
+  let saved = store.getState();
+
+  async function saveChanges(): Promise<void> {
+    const state = store.getState();
+    if (state.session === saved.session && state.notes === saved.notes) return;
     try {
-      await storage.sessions.put({ ...session, updatedAt: Date.now() });
-      saved = session;
+      await storage.transaction((tables) => write(tables, state, saved));
+      saved = state;
     } catch (error) {
       const message = t('viewer.notSaved', { reason: describeError(t, error) });
       notice.setState({ message, action: { title: t('common.retry'), run: save } }, true);
     }
   }
 
+  // Each save writes what differs from the one before it, so it has to wait for that one.
+  const inTurn = pLimit(1);
+  const save = (): Promise<void> => inTurn(saveChanges);
   const saveSoon = throttle(save, intervalMs);
   const unsubscribe = store.subscribe(saveSoon);
   onClose(() => {

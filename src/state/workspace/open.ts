@@ -7,6 +7,7 @@ import type { App } from '../app';
 import type { TraceEntry } from '../library/entries';
 import { openEntry, type OpenedTrace } from '../library/importTrace';
 import { refreshLibrary } from '../library/library';
+import { followNotes } from '../notes/follow';
 import { runTask } from '../tasks';
 import { saveContinuously } from './autosave';
 import { followVariables } from './variables';
@@ -32,6 +33,7 @@ export async function showTrace(app: App, { entry, trace }: OpenedTrace, session
 
     const workspace = createWorkspace(entry, trace, session);
     await followVariables(app, workspace);
+    await followNotes(app, workspace);
     saveContinuously(app, workspace);
     workspace.onClose(app.services.keepAwake());
     app.workspace.setState(workspace, true);

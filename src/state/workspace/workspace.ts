@@ -1,7 +1,10 @@
-import { produce, type Draft } from 'immer';
+import { applyPatches, produce, type Draft } from 'immer';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { newId } from '../../domain/fields';
+import type { Notes } from '../../domain/notes/model';
+import { safePatches } from '../../domain/notes/patches';
+import type { Observations } from '../../domain/notes/staleness';
 import * as history from '../../domain/session/history';
 import { activeTab, type Session, type TabContent, type TabView } from '../../domain/session/model';
 import type { Trace } from '../../trace/engine';
@@ -14,6 +17,12 @@ export interface WorkspaceState {
   histories: Record<string, history.History>;
   /** What the rows name in this trace. Read it with `variableOf`. */
   variables: ReadonlyMap<string, Variable | null>;
+  /** They belong to the trace, so every tab and session has the same. */
+  notes: Notes;
+  /** What the trace holds where the notes point. */
+  observations: Observations;
+  /** How often an undo or redo has left a note alone, because another tab had changed it. */
+  noteConflicts: number;
 }
 
 /** An open trace with the session that shows it. Its methods act on the active tab. */
@@ -23,8 +32,8 @@ export interface Workspace {
   entry: TraceEntry;
   trace: Trace;
   store: StoreApi<WorkspaceState>;
-  /** The one writer of a tab's content. Each call is one undo entry. */
-  edit(label: string, change: (content: Draft<TabContent>) => void): void;
+  /** The one writer of a tab's content and of the notes. Each call is one undo entry. */
+  edit(label: string, change: (content: Draft<TabContent>, notes: Notes) => void): void;
   undo(): void;
   redo(): void;
   setView(view: Partial<TabView>): void;
@@ -33,22 +42,42 @@ export interface Workspace {
   close(): Promise<void>;
 }
 
-type Tracked = history.Tracked<TabContent>;
+interface Edited {
+  content: TabContent;
+  notes: Notes;
+}
+
+type Tracked = history.Tracked<Edited>;
 
 export function activeHistory({ session, histories }: WorkspaceState): history.History {
   return histories[activeTab(session).id] ?? history.emptyHistory;
 }
 
 export function createWorkspace(entry: TraceEntry, trace: Trace, session: Session): Workspace {
-  const store = createStore<WorkspaceState>(() => ({ session, histories: {}, variables: new Map() }));
+  const store = createStore<WorkspaceState>(() => ({
+    session,
+    histories: {},
+    variables: new Map(),
+    notes: {},
+    observations: new Map(),
+    noteConflicts: 0,
+  }));
   const cleanUps: (() => unknown)[] = [];
 
-  function track(step: (tracked: Tracked) => Tracked): void {
+  function track(step: (tracked: Tracked, apply: history.Apply<Edited>) => Tracked): void {
     const state = store.getState();
     const tab = activeTab(state.session);
-    const next = step({ value: tab.content, history: activeHistory(state) });
+    let { noteConflicts } = state;
+    const apply: history.Apply<Edited> = (value, patches, opposite) => {
+      const safe = safePatches(value.notes, patches, opposite);
+      noteConflicts += patches.length - safe.length;
+      return applyPatches(value, safe);
+    };
+    const next = step({ value: { content: tab.content, notes: state.notes }, history: activeHistory(state) }, apply);
     store.setState({
-      session: produce(state.session, (draft) => void (activeTab(draft).content = next.value)),
+      session: produce(state.session, (draft) => void (activeTab(draft).content = next.value.content)),
+      notes: next.value.notes,
+      noteConflicts,
       histories: { ...state.histories, [tab.id]: next.history },
     });
   }
@@ -58,7 +87,8 @@ export function createWorkspace(entry: TraceEntry, trace: Trace, session: Sessio
     entry,
     trace,
     store,
-    edit: (label, change) => track((tracked) => history.edit(tracked, label, change)),
+    edit: (label, change) =>
+      track((tracked) => history.edit(tracked, label, ({ content, notes }) => change(content, notes))),
     undo: () => track(history.undo),
     redo: () => track(history.redo),
     setView: (view) =>

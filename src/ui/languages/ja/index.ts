@@ -2,6 +2,7 @@ export { default as canvas } from './canvas.json';
 export { default as common } from './common.json';
 export { default as faults } from './faults.json';
 export { default as library } from './library.json';
+export { default as notes } from './notes.json';
 export { default as rows } from './rows.json';
 export { default as sample } from './sample.json';
 export { default as settings } from './settings.json';
