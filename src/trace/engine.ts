@@ -61,6 +61,8 @@ export interface Trace extends TraceInfo {
   getWindow(query: WindowQuery, job?: Job): Promise<Changes[]>;
   /** Settled values, spelled as `Encoding` says. */
   valuesAt(signals: SignalId[], time: Time, job?: Job): Promise<string[]>;
+  /** How often a one-bit signal goes from 0 to 1 after `from`, up to and at `to`. */
+  countRises(clock: SignalId, from: Time, to: Time, job?: Job): Promise<bigint>;
   /** The nearest change of any of the signals, strictly after or before `from`. */
   findChange(signals: SignalId[], from: Time, direction: Direction, job?: Job): Promise<Time | null>;
   /** Exact changes, from the first at or after `from`. A page can hold fewer than `limit`: follow its `next`. */

@@ -22,6 +22,7 @@ export type Answers = {
   enumTable: Array<EnumEntry>;
   window: Array<Changes>;
   valuesAt: Array<string>;
+  countRises: bigint;
   findChange: bigint | null;
   listChanges: ChangePage;
   sample: SamplePage;
@@ -128,6 +129,7 @@ export type Query =
   | { enumTable: { id: number } }
   | { window: { query: WindowQuery } }
   | { valuesAt: { signals: Array<number>; time: bigint } }
+  | { countRises: { clock: number; from: bigint; to: bigint } }
   | { findChange: { signals: Array<number>; from: bigint; direction: Direction } }
   | { listChanges: { signal: number; from: bigint; limit: number } }
   | { sample: { query: SampleQuery } }
