@@ -86,6 +86,14 @@ export interface Desk {
   onRightClick(view: unknown, listener: (at: { x: number; y: number }) => void): Unsubscribe;
 }
 
+/** A browser's Back button. A phone's reaches the navigator by itself. */
+export interface BackButton {
+  /** Makes sure that this many presses reach the app before one leaves it. */
+  expect(presses: number): void;
+  /** The listener returns whether there was anything to go back from. */
+  onPress(listener: () => boolean): Unsubscribe;
+}
+
 export interface Services {
   engine: TraceEngine;
   sql: Sql;
@@ -103,4 +111,5 @@ export interface Services {
   /** Keeps the screen on until the result is called. */
   keepAwake(): Unsubscribe;
   desk?: Desk;
+  backButton?: BackButton;
 }

@@ -4,6 +4,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import { sampleAssets } from '../sample/assets';
 import type { Services, Unsubscribe } from '../src/services';
+import { createBackButton } from './backButton';
 import { desk, listen } from './desk';
 import { createWebEngine } from './engine';
 
@@ -52,5 +53,6 @@ export async function createWebServices(): Promise<Services> {
     copyText: (text) => navigator.clipboard.writeText(text),
     keepAwake,
     desk,
+    backButton: createBackButton(),
   };
 }

@@ -14,7 +14,7 @@ export interface Panes {
   bottom: boolean;
   panelSheet: boolean;
   /** The panel in front, in the bottom pane or the sheet. */
-  panel: PanelName | null;
+  panel: PanelName;
   sideWidth: number;
   bottomHeight: number;
 }
@@ -23,7 +23,7 @@ export const firstPanes: Panes = {
   signalTree: true,
   bottom: false,
   panelSheet: false,
-  panel: null,
+  panel: 'markers',
   sideWidth: 290,
   bottomHeight: 290,
 };

@@ -27,7 +27,9 @@ export interface Sheets {
   confirm(params: { title: string; message: string; action: string; destructive?: boolean }): true;
   decoder(params: { editing?: NamedBus }): NamedBus;
   decoderSummary(params: object): void;
+  goToTime(params: object): void;
   menu(params: { title: string; items: MenuItem[]; anchor?: Anchor }): void;
+  palette(params: object): void;
   panels(params: object): void;
   prompt(params: { title: string; label: string; initial: string; action: string }): string;
   signalPicker(params: { role: string; near?: Path }): Path;

@@ -21,7 +21,7 @@ export const rowOf = (name) => ({ ...newSignalRow(['top', name], 'hex'), id: nam
 export async function openViewer(vcd, names) {
   const trace = await openVcd(vcd);
   const app = { t: createTranslator('en').t, notice: createStore(() => null), task: createStore(() => null) };
-  const tab = { ...newTab('', trace), content: { rows: names.map(rowOf) } };
+  const tab = { ...newTab('', trace), content: { rows: names.map(rowOf), markers: [] } };
   const workspace = createWorkspace({}, trace, newSession('', '', tab));
   onTestFinished(() => workspace.close());
   await followVariables(app, workspace);

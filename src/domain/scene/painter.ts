@@ -19,6 +19,7 @@ export type Ink =
   | 'unknown'
   | 'floating'
   | 'cursorA'
+  | 'marker'
   | 'cursorB';
 
 /** x, y, x, y and so on. One that ends where it starts is closed. */

@@ -1,4 +1,5 @@
 import type { Time, TimeRange, Timescale } from '../../trace/messages';
+import type { Marker } from '../session/model';
 import { placeOf, type Viewport } from '../viewport/viewport';
 import type { Drawing } from './drawing';
 import type { Placement, Polyline } from './painter';
@@ -22,6 +23,7 @@ export interface SceneRow<Shape = Polyline[]> {
 export interface Scene<Shape = Polyline[]> {
   timescale: Timescale;
   gaps: TimeRange[];
+  markers: Marker[];
   rows: SceneRow<Shape>[];
 }
 

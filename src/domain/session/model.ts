@@ -82,8 +82,11 @@ export type Row = z.infer<(typeof leafRows)[number]> | GroupRow;
 const rows: z.ZodType<Row[]> = z.lazy(() => z.array(z.discriminatedUnion('kind', [...leafRows, groupRow])));
 const groupRow = z.object({ kind: z.literal('group'), id: rowId, name: z.string(), rows });
 
+const marker = z.object({ id: z.string().default(newId), time: timeField, label: z.string() });
+export type Marker = z.infer<typeof marker>;
+
 /** What undo covers. */
-const tabContent = z.object({ rows });
+const tabContent = z.object({ rows, markers: z.array(marker).default([]) });
 export type TabContent = z.infer<typeof tabContent>;
 
 /** What undo leaves alone, so that it never moves the picture. */
@@ -93,6 +96,8 @@ const tabView = z.object({
   scrollY: z.number().default(0),
   cursorA: timeField.nullable().default(null),
   cursorB: timeField.nullable().default(null),
+  /** The delta is also counted in this signal's cycles. */
+  clock: pathField.nullable().default(null),
   openScopes: z.array(pathField).default([]),
   selectedRows: z.array(z.string()).default([]),
   collapsedGroups: z.array(z.string()).default([]),
@@ -132,13 +137,14 @@ export function newTab(title: string, { startTime, endTime }: Extent): ViewTab {
   return {
     id: newId(),
     title,
-    content: { rows: [] },
+    content: { rows: [], markers: [] },
     view: {
       zoomStart: startTime,
       zoomEnd: endTime,
       scrollY: 0,
       cursorA: null,
       cursorB: null,
+      clock: null,
       openScopes: [],
       selectedRows: [],
       collapsedGroups: [],

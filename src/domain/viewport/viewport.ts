@@ -58,6 +58,13 @@ function wholeSpan({ start, end }: TimeRange): number {
   return Math.max(1, Number(end - start));
 }
 
+/** Where the view's middle is and how much it shows, both as parts of the whole trace. */
+export function shareOf({ start, fraction, span }: Viewport, extent: TimeRange): { middle: number; size: number } {
+  'worklet';
+  const whole = wholeSpan(extent);
+  return { middle: (Number(start - extent.start) + fraction + span / 2) / whole, size: span / whole };
+}
+
 /** Where the two zoom limits conflict, the whole trace wins. */
 function allowedSpan(span: number, bounds: Bounds): number {
   'worklet';

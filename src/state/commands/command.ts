@@ -72,3 +72,7 @@ export function menuItem(app: App, command: Command, anchor?: Anchor): MenuItem 
     run: () => command.run(app, anchor),
   };
 }
+
+export async function showCommandMenu(app: App, title: string, commands: Command[], anchor?: Anchor): Promise<void> {
+  await app.screens.show('menu', { title, anchor, items: commands.map((command) => menuItem(app, command, anchor)) });
+}

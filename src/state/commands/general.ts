@@ -1,4 +1,5 @@
 import { receiveFiles } from '../library/receiveFiles';
+import { saveNamedCopy } from '../library/sessions';
 import { toggleSignalTree } from '../panes';
 import { viewerCommand, type Command } from './command';
 
@@ -27,4 +28,18 @@ export const signalTree = viewerCommand({
   icon: 'listTree',
   shortcuts: ['s'],
   run: ({ app }) => toggleSignalTree(app),
+});
+
+export const commandPalette: Command = {
+  title: 'palette.title',
+  icon: 'command',
+  shortcuts: ['Mod+k'],
+  run: (app) => app.screens.show('palette', {}),
+};
+
+export const saveSession = viewerCommand({
+  title: 'library.saveSession',
+  icon: 'save',
+  shortcuts: ['Mod+s'],
+  run: saveNamedCopy,
 });

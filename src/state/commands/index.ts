@@ -2,7 +2,9 @@ import type { Command } from './command';
 import * as decoders from './decoders';
 import * as editing from './editing';
 import * as general from './general';
+import * as measuring from './measuring';
 import * as navigation from './navigation';
+import * as tabs from './tabs';
 
 /** Every action in the app. Each module here exports commands and nothing else. */
-export const commands: Command[] = [decoders, editing, general, navigation].flatMap((module) => Object.values(module));
+export const commands: Command[] = [decoders, editing, general, measuring, navigation, tabs].flatMap((module) => Object.values(module));

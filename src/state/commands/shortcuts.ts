@@ -1,3 +1,5 @@
+import { upperFirst } from 'es-toolkit';
+
 import type { KeyPress } from '../../services';
 
 /** `Mod+Shift+z` has the modifiers `Mod` and `Shift`; in `Mod++` the key is the plus sign. */
@@ -15,4 +17,18 @@ export function matchesShortcut(shortcut: string, press: KeyPress): boolean {
     modifiers.includes('Mod') === press.command &&
     (isSign || modifiers.includes('Shift') === press.shift)
   );
+}
+
+const keyCaps: Record<string, string> = {
+  ArrowLeft: '←',
+  ArrowRight: '→',
+  ArrowUp: '↑',
+  ArrowDown: '↓',
+  Escape: 'Esc',
+};
+
+/** What is printed on each of its keys. */
+export function keysOf(shortcut: string, commandKey: string): string[] {
+  const { key, modifiers } = parse(shortcut);
+  return [...modifiers.map((name) => (name === 'Mod' ? commandKey : name)), keyCaps[key] ?? upperFirst(key)];
 }

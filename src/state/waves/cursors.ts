@@ -43,7 +43,7 @@ async function edgeOf(
   return nearest([change, ...decoders.map(({ timeline }) => timeline.findStart(from, direction))], from);
 }
 
-async function snapped(context: RowContext, ids: string[], { time, reach }: Aim): Promise<Time> {
+export async function snapped(context: RowContext, ids: string[], { time, reach }: Aim): Promise<Time> {
   // A row that shows no edges yet has none to aim at.
   const drawn = context.rows
     .map(({ row }) => row)

@@ -103,6 +103,7 @@ export function sceneOf(context: RowContext): Scene {
   return {
     timescale: trace.timescale,
     gaps: trace.gaps,
+    markers: tab.content.markers,
     rows: rows.map(({ row, top, height }) => ({
       top,
       height,

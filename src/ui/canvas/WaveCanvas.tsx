@@ -1,6 +1,6 @@
 import { useFont, type SkFont } from '@shopify/react-native-skia';
 import { clamp } from 'es-toolkit';
-import { useRef, useState, type ReactNode } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -14,13 +14,20 @@ import { useTouch } from './gestures/useTouch';
 import { useWheel } from './gestures/useWheel';
 import { RowCaptions } from './RowCaptions';
 import { TextLabels } from './TextLabels';
+import type { Camera } from './useCamera';
 import { useStoredCamera } from './useStoredCamera';
 import { VisibleRange } from './VisibleRange';
 import { WavePicture } from './WavePicture';
 
-function Surface({ stage, font }: { stage: Stage; font: SkFont }): ReactNode {
+interface Props {
+  /** For what moves with the waves, and lies outside the canvas. */
+  cameraRef: Ref<Camera>;
+}
+
+function Surface({ stage, font, cameraRef }: Props & { stage: Stage; font: SkFont }): ReactNode {
   const view = useRef<View>(null);
   const camera = useStoredCamera(stage);
+  useImperativeHandle(cameraRef, () => camera, [camera]);
   const { frame } = camera;
   const height = useTab((tab) => layoutOf(tab).height);
   const scrolled = useAnimatedStyle(() => ({ transform: [{ translateY: -Math.round(frame.get().scrollY) }] }));
@@ -44,7 +51,7 @@ function Surface({ stage, font }: { stage: Stage; font: SkFont }): ReactNode {
 }
 
 /** The active tab's ruler, names and waves. */
-export function WaveCanvas(): ReactNode {
+export function WaveCanvas({ cameraRef }: Props): ReactNode {
   const font = useFont(fontFiles.jetBrainsMono, typeface.size);
   const tabId = useTab(({ id }) => id);
   const [stage, setStage] = useState<Stage>();
@@ -57,7 +64,7 @@ export function WaveCanvas(): ReactNode {
 
   return (
     <View style={styles.fill} onLayout={({ nativeEvent }) => measure(nativeEvent.layout)}>
-      {stage && font && <Surface key={tabId} stage={stage} font={font} />}
+      {stage && font && <Surface key={tabId} stage={stage} font={font} cameraRef={cameraRef} />}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { runCommand, type Command } from '../../state/commands/command';
+import { runCommand, showCommandMenu, type Command, type IconName } from '../../state/commands/command';
 import { useApp, useEnabled } from '../context';
 import { radius, target } from '../theme/metrics';
 import { Button, IconButton, type ButtonProps } from './Button';
@@ -31,6 +31,19 @@ export function CommandIcon({ command }: Props): ReactNode {
 
 export function CommandIcons({ commands }: { commands: Command[] }): ReactNode {
   return commands.map((command) => <CommandIcon key={command.title} command={command} />);
+}
+
+export function CommandMenu({
+  title,
+  icon,
+  commands,
+}: {
+  title: string;
+  icon: IconName;
+  commands: Command[];
+}): ReactNode {
+  const app = useApp();
+  return <IconButton label={title} icon={icon} onPress={(anchor) => showCommandMenu(app, title, commands, anchor)} />;
 }
 
 /** The first stands out as the main one. */

@@ -2,7 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { radius, readingWidth } from '../theme/metrics';
+import { radius, readingWidth, target } from '../theme/metrics';
 import { themedStyles } from '../theme/useTheme';
 import { Text } from './Text';
 
@@ -11,16 +11,19 @@ interface Props {
   children: ReactNode;
 }
 
-/** The scrolling column of a main tab. */
-export function Page({ title, children }: Props): ReactNode {
+/** The scrolling column of a main tab. `action` stands beside its title. */
+export function Page({ title, action, children }: Props & { action?: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.page}>
       <ScrollView contentContainerStyle={styles.column}>
         {title ? (
-          <Text role="heading" variant="display">
-            {title}
-          </Text>
+          <View style={styles.heading}>
+            <Text role="heading" variant="display">
+              {title}
+            </Text>
+            {action}
+          </View>
         ) : null}
         {children}
       </ScrollView>
@@ -56,6 +59,7 @@ const useStyles = themedStyles((theme) => ({
     paddingTop: 24,
     gap: 20,
   },
+  heading: { minHeight: target, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   section: { gap: 8 },
   card: {
     borderRadius: radius.control,

@@ -17,6 +17,8 @@ import { SettingsScreen } from '../settings/SettingsScreen';
 import type { Theme } from '../theme/palette';
 import { useTheme } from '../theme/useTheme';
 import { ViewerScreen } from '../viewer/ViewerScreen';
+import { stepsBack } from './back';
+import { Layer } from './Layer';
 import { isViewerShown, navigation, openSheets, settleClosedSheets, type HomeTabs, type Routes } from './screens';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -62,7 +64,8 @@ function navigationTheme({ dark, accent, canvas, surface, text, border, danger }
 export function Navigator({ onReady }: { onReady: () => void }): ReactNode {
   const app = useApp();
   const { t } = useTranslation();
-  function releaseWhatLeft(): void {
+  function followScreens(): void {
+    app.services.backButton?.expect(stepsBack());
     settleClosedSheets();
     if (!isViewerShown()) void attempt(app, () => closeWorkspace(app));
   }
@@ -72,9 +75,12 @@ export function Navigator({ onReady }: { onReady: () => void }): ReactNode {
       theme={navigationTheme(useTheme())}
       documentTitle={{ formatter: () => app.workspace.getState()?.entry.fileName ?? t('common.appName') }}
       onReady={onReady}
-      onStateChange={releaseWhatLeft}
+      onStateChange={followScreens}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <Layer>{children}</Layer>}
+      >
         <Stack.Screen name="Home" component={Home} />
         {/* A swipe to the right pans the waveform; it must not leave the trace. */}
         <Stack.Screen name="Viewer" component={Viewer} options={{ gestureEnabled: false }} />

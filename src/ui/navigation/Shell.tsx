@@ -8,6 +8,7 @@ import { receiveFiles } from '../../state/library/receiveFiles';
 import { AppContext } from '../context';
 import { themes } from '../theme/themes';
 import { ThemeContext } from '../theme/useTheme';
+import { goBack } from './back';
 import { handleKey } from './keyboard';
 import { Navigator } from './Navigator';
 import { TaskOverlay } from './TaskOverlay';
@@ -24,6 +25,10 @@ export function Shell({ app }: { app: App }): ReactNode {
 
   useEffect(() => {
     if (navigable) return app.services.desk?.onKey((press) => handleKey(app, press));
+  }, [app, navigable]);
+
+  useEffect(() => {
+    if (navigable) return app.services.backButton?.onPress(() => goBack(app));
   }, [app, navigable]);
 
   return (

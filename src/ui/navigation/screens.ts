@@ -1,12 +1,11 @@
 import { createNavigationContainerRef, StackActions, type NavigatorScreenParams } from '@react-navigation/native';
 import type { ComponentType, ReactNode } from 'react';
-import { Dimensions } from 'react-native';
 
 import { newId } from '../../domain/fields';
 import type { Screens, SheetAnswer, SheetName, SheetParams } from '../../state/screens';
-import type { SheetProps } from '../components/Sheet';
 import { sheets } from '../sheets';
 import { hasRoomForPanes } from '../theme/metrics';
+import { windowSize } from '../theme/windowSize';
 
 export type HomeTabs = { Library: undefined; Settings: undefined };
 export type Routes = { Home: NavigatorScreenParams<HomeTabs>; Viewer: undefined; Sheet: { id: string } };
@@ -57,7 +56,7 @@ export function isViewerShown(): boolean {
 
 export const screens: Screens = {
   show,
-  hasRoomForPanes: () => hasRoomForPanes(Dimensions.get('window')),
+  hasRoomForPanes: () => hasRoomForPanes(windowSize.getState()),
   showViewer() {
     if (isViewerShown()) return navigation.dispatch(StackActions.popTo('Viewer'));
     screens.showLibrary();

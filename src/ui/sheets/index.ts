@@ -6,6 +6,8 @@ import { DecoderSheet } from '../decoders/DecoderSheet';
 import { SignalPickerSheet } from '../decoders/SignalPickerSheet';
 import { SummarySheet } from '../transactions/SummarySheet';
 import { TransactionSheet } from '../transactions/TransactionSheet';
+import { GoToTimeSheet } from '../measure/GoToTimeSheet';
+import { PaletteSheet } from '../palette/PaletteSheet';
 import { SignalTreeSheet } from '../tree/SignalTreeSheet';
 import { PanelSheet } from '../viewer/PanelHosts';
 import { AlertSheet } from './AlertSheet';
@@ -18,7 +20,9 @@ export const sheets: { [Name in SheetName]: (props: SheetProps<Name>) => ReactNo
   confirm: ConfirmSheet,
   decoder: DecoderSheet,
   decoderSummary: SummarySheet,
+  goToTime: GoToTimeSheet,
   menu: MenuSheet,
+  palette: PaletteSheet,
   panels: PanelSheet,
   prompt: PromptSheet,
   signalPicker: SignalPickerSheet,

@@ -1,10 +1,12 @@
 import { memoize } from 'es-toolkit';
 import { createContext, useContext } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 
 import { hasRoomForPanes } from './metrics';
 import type { Theme } from './palette';
 import { themes } from './themes';
+import { windowSize } from './windowSize';
 
 export const ThemeContext = createContext(themes.dark);
 
@@ -23,5 +25,5 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
 }
 
 export function useRoomForPanes(): boolean {
-  return hasRoomForPanes(useWindowDimensions());
+  return useStore(windowSize, hasRoomForPanes);
 }

@@ -1,53 +1,57 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { PanelName } from '../../state/panes';
 import { IconButton } from '../components/Button';
 import { Sheet, type SheetProps } from '../components/Sheet';
-import { TabButton } from '../components/TabButton';
+import { Tab, TabList } from '../components/Tabs';
 import { useApp } from '../context';
 import { themedStyles } from '../theme/useTheme';
 import { panels, type Panel } from './panels';
 
-const listed = Object.entries(panels) as [PanelName, Panel][];
+const names = Object.keys(panels) as PanelName[];
 
 const useNoCount = (): undefined => undefined;
 
-function useFrontPanel(): Panel | undefined {
-  const front = useStore(useApp().panes, ({ panel }) => panel);
-  return listed.find(([name]) => name === front)?.[1];
+function useFrontName(): PanelName {
+  return useStore(useApp().panes, ({ panel }) => panel);
 }
 
-function PanelTab({ name, title, useCount = useNoCount }: Panel & { name: PanelName }): ReactNode {
+function PanelTab({ name }: { name: PanelName }): ReactNode {
   const { t } = useTranslation();
   const { panes } = useApp();
+  const { title, useCount = useNoCount }: Panel = panels[name];
   const number = useCount();
   return (
-    <TabButton
+    <Tab
       title={number ? `${t(title)} ${t('common.number', { number })}` : t(title)}
-      selected={useStore(panes, ({ panel }) => panel === name)}
+      selected={useFrontName() === name}
       onPress={() => panes.setState({ panel: name })}
     />
   );
 }
 
 function PanelTabs(): ReactNode {
+  const { t } = useTranslation();
   return (
-    <ScrollView horizontal role="tablist" showsHorizontalScrollIndicator={false}>
-      {listed.map(([name, panel]) => (
-        <PanelTab key={name} name={name} {...panel} />
-      ))}
-    </ScrollView>
+    <View style={useStyles().tabs}>
+      <TabList
+        label={t('viewer.panels')}
+        ids={names}
+        selected={useFrontName()}
+        tabOf={(name) => <PanelTab name={name} />}
+      />
+    </View>
   );
 }
 
 function FrontPanel(): ReactNode {
-  const panel = useFrontPanel();
+  const { Content }: Panel = panels[useFrontName()];
   return (
     <View role="tabpanel" style={useStyles().content}>
-      {panel && <panel.Content />}
+      <Content />
     </View>
   );
 }
@@ -73,10 +77,9 @@ export function PanelPane(): ReactNode {
 
 export function PanelSheet({ close }: SheetProps<'panels'>): ReactNode {
   const { t } = useTranslation();
-  const panel = useFrontPanel();
-  if (!panel) return null;
+  const { title }: Panel = panels[useFrontName()];
   return (
-    <Sheet tall title={t(panel.title)} heading={<PanelTabs />} onClose={close}>
+    <Sheet tall title={t(title)} heading={<PanelTabs />} onClose={close}>
       <FrontPanel />
     </Sheet>
   );
@@ -84,5 +87,6 @@ export function PanelSheet({ close }: SheetProps<'panels'>): ReactNode {
 
 const useStyles = themedStyles((theme) => ({
   header: { paddingHorizontal: 2, flexDirection: 'row' },
+  tabs: { flex: 1, flexDirection: 'row' },
   content: { flex: 1, borderTopWidth: StyleSheet.hairlineWidth, borderColor: theme.border },
 }));

@@ -2,14 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { menuItem, type Command } from '../../state/commands/command';
 import { backToLibrary } from '../../state/commands/general';
-import type { Anchor } from '../../state/screens';
 import { formatTime } from '../../trace/time';
-import { IconButton } from '../components/Button';
-import { CommandIcon, CommandIcons, CommandTile } from '../components/CommandButton';
+import { CommandIcon, CommandIcons, CommandMenu, CommandTile } from '../components/CommandButton';
 import { Text } from '../components/Text';
-import { useApp, useWorkspace } from '../context';
+import { useWorkspace } from '../context';
 import { themedStyles } from '../theme/useTheme';
 import type { Arrangement } from './arrangement';
 
@@ -29,23 +26,15 @@ export function TraceTitle(): ReactNode {
   );
 }
 
-function OverflowButton({ commands }: { commands: Command[] }): ReactNode {
-  const app = useApp();
-  const title = useTranslation().t('viewer.more');
-  function showMenu(anchor?: Anchor): void {
-    void app.screens.show('menu', { title, anchor, items: commands.map((command) => menuItem(app, command, anchor)) });
-  }
-  return <IconButton label={title} icon="ellipsisVertical" onPress={showMenu} />;
-}
-
 /** Its children fill the room between Back and the commands. */
 export function Header({ header, menu, children }: Arrangement & { children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
   return (
     <View style={useStyles().header}>
       <CommandIcon command={backToLibrary} />
       {children}
       <CommandIcons commands={header} />
-      <OverflowButton commands={menu} />
+      <CommandMenu title={t('viewer.more')} icon="ellipsisVertical" commands={menu} />
     </View>
   );
 }

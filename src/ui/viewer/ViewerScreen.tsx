@@ -1,78 +1,96 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { clearCursors } from '../../state/commands/navigation';
-import { WaveCanvas } from '../canvas/WaveCanvas';
-import { CommandButtons, CommandIcons } from '../components/CommandButton';
-import { EmptyState } from '../components/EmptyState';
-import { useApp, useEnabled, useTab } from '../context';
+import { CommandIcons } from '../components/CommandButton';
+import { useApp, useEnabled } from '../context';
+import { Readout } from '../measure/Readout';
 import { themedStyles } from '../theme/useTheme';
+import { windowSize } from '../theme/windowSize';
 import { SignalTree } from '../tree/SignalTree';
+import { ActiveView, useIsEmptyView } from './ActiveView';
 import { arrange, type Arrangement } from './arrangement';
 import { banners } from './banners';
-import { emptyViewCommands } from './commandLists';
 import { PanelPane } from './PanelHosts';
-import { Readout } from './Readout';
+import { ResizablePane } from './ResizablePane';
 import { Header, ThumbBar, TraceTitle } from './Toolbars';
+import { TabStrip } from './TabStrip';
 
 function useArrangement(): Arrangement {
-  const window = useWindowDimensions();
+  const window = useStore(windowSize);
   const { left, right, top, bottom } = useSafeAreaInsets();
   return arrange(window, { width: window.width - left - right, height: window.height - top - bottom });
 }
 
-function ActiveView(): ReactNode {
-  const { t } = useTranslation();
-  const isEmpty = useTab(({ content }) => content.rows.length === 0);
-  const hasCursors = useEnabled(clearCursors);
+/** An empty view has nothing to measure, unless cursors are left in it. */
+function useHasReadout(): boolean {
+  const isEmpty = useIsEmptyView();
+  return useEnabled(clearCursors) || !isEmpty;
+}
+
+/** The tabs and the readout, a line each. */
+function ViewBars({ tabStrip, posture }: Arrangement): ReactNode {
+  const styles = useStyles();
+  const hasReadout = useHasReadout();
   return (
     <>
-      {(hasCursors || !isEmpty) && <Readout />}
-      {isEmpty ? (
-        <EmptyState message={t('viewer.empty')}>
-          <CommandButtons commands={emptyViewCommands} />
-        </EmptyState>
-      ) : (
-        <WaveCanvas />
+      <View style={styles.bar}>
+        <TabStrip style={styles.fill} />
+        <CommandIcons commands={tabStrip} />
+      </View>
+      {hasReadout && (
+        <View style={styles.bar}>
+          <Readout compact={posture !== 'roomy'} />
+        </View>
       )}
     </>
   );
 }
 
+/** A phone held sideways has both in its header, in place of the title. */
+function HeaderBars(): ReactNode {
+  const styles = useStyles();
+  const hasReadout = useHasReadout();
+  return (
+    <View style={styles.across}>
+      <TabStrip style={styles.tabsInHeader} />
+      {hasReadout && <Readout compact />}
+    </View>
+  );
+}
+
 export function ViewerScreen(): ReactNode {
   const styles = useStyles();
+  const { panes } = useApp();
   const arrangement = useArrangement();
   const { posture } = arrangement;
-  const roomy = posture === 'roomy';
-  const panes = useStore(useApp().panes);
+  const hasSidePane = useStore(panes, ({ signalTree }) => signalTree && posture === 'roomy');
+  const hasBottomPane = useStore(panes, ({ bottom }) => bottom && posture === 'roomy');
   return (
     <SafeAreaView style={styles.screen}>
-      <Header {...arrangement}>
-        <TraceTitle />
-        <CommandIcons commands={arrangement.tabStrip} />
-      </Header>
+      <Header {...arrangement}>{posture === 'sideways' ? <HeaderBars /> : <TraceTitle />}</Header>
       {banners.map((Banner, index) => (
         <Banner key={index} />
       ))}
-      <View style={styles.panes}>
-        {roomy && panes.signalTree && (
-          <View style={styles.side}>
+      <KeyboardAvoidingView behavior="padding" enabled={posture === 'roomy'} style={styles.across}>
+        {hasSidePane && (
+          <ResizablePane edge="side">
             <SignalTree />
-          </View>
+          </ResizablePane>
         )}
         <View style={styles.main}>
+          {posture !== 'sideways' && <ViewBars {...arrangement} />}
           <ActiveView />
-          {roomy && panes.bottom && (
-            <View style={[styles.bottom, { height: panes.bottomHeight }]}>
+          {hasBottomPane && (
+            <ResizablePane edge="bottom">
               <PanelPane />
-            </View>
+            </ResizablePane>
           )}
         </View>
         {posture === 'sideways' && <ThumbBar {...arrangement} />}
-      </View>
+      </KeyboardAvoidingView>
       {posture === 'upright' && <ThumbBar {...arrangement} />}
     </SafeAreaView>
   );
@@ -80,8 +98,15 @@ export function ViewerScreen(): ReactNode {
 
 const useStyles = themedStyles((theme) => ({
   screen: { flex: 1, backgroundColor: theme.surface },
-  panes: { flex: 1, flexDirection: 'row' },
-  side: { width: 290, borderRightWidth: StyleSheet.hairlineWidth, borderColor: theme.border },
-  bottom: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: theme.border, backgroundColor: theme.surface },
+  fill: { flex: 1 },
+  across: { flex: 1, flexDirection: 'row' },
   main: { flex: 1, backgroundColor: theme.canvas },
+  bar: {
+    paddingRight: 2,
+    flexDirection: 'row',
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: theme.border,
+    backgroundColor: theme.surface,
+  },
+  tabsInHeader: { maxWidth: '42%', alignItems: 'center' },
 }));

@@ -1,13 +1,13 @@
 // Which commands the Viewer shows where. Whatever a window has no room for moves into the overflow menu.
 import type { Command } from '../../state/commands/command';
 import { addDecoder, transactions } from '../../state/commands/decoders';
-import { signalTree } from '../../state/commands/general';
+import { clearCanvas, redo, undo } from '../../state/commands/editing';
+import { commandPalette, saveSession, signalTree } from '../../state/commands/general';
+import { addMarker, goToTime, listMarkers } from '../../state/commands/measuring';
 import { fitAll, nextEdge, previousEdge } from '../../state/commands/navigation';
 
 /** At the end of the header, in any window. */
-export const headerCommands: Command[] = [
-  // Undo, Redo, Command Palette
-];
+export const headerCommands: Command[] = [undo, redo, commandPalette];
 
 /** Under the thumb, on a phone. */
 export const thumbCommands: Command[] = [
@@ -15,6 +15,8 @@ export const thumbCommands: Command[] = [
   // Moving about
   previousEdge,
   nextEdge,
+  // Marking and listing
+  addMarker,
   transactions,
 ];
 
@@ -24,17 +26,23 @@ export const toolbarCommands: Command[] = [
   // Moving about
   previousEdge,
   nextEdge,
+  goToTime,
   fitAll,
+  // Marking and listing
+  addMarker,
   transactions,
 ];
 
 /** At the end of the tab strip, on an upright phone. */
-export const tabStripCommands: Command[] = [fitAll];
+export const tabStripCommands: Command[] = [goToTime, fitAll];
 
 /** Always in the overflow menu. */
 export const menuCommands: Command[] = [
   // The most used first
+  clearCanvas,
   addDecoder,
+  listMarkers,
+  saveSession,
 ];
 
 /** Offered by a view with no rows. */

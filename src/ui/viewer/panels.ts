@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 
 import { TransactionsPanel } from '../transactions/TransactionsPanel';
 import { useTransactionCount } from '../transactions/useTable';
+import { markersPanel } from '../measure/MarkersPanel';
 
 export interface Panel {
   title: ParseKeys;
@@ -15,6 +16,7 @@ export interface Panel {
 /** What the bottom pane holds, in the order of its tabs. On a phone they share a sheet. */
 export const panels = {
   transactions: { title: 'transactions.title', useCount: useTransactionCount, Content: TransactionsPanel },
+  markers: markersPanel,
 } satisfies Record<string, Panel>;
 
 declare global {

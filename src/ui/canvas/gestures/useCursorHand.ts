@@ -18,6 +18,7 @@ interface Pointer {
 
 /** Worklets that put a cursor where a pointer is. */
 export interface CursorHand {
+  aimOf(pointer: Pointer): Aim;
   carry(name: CursorName, pointer: Pointer): void;
   drop(name: CursorName, pointer: Pointer): void;
 }
@@ -50,6 +51,7 @@ export function useCursorHand({ frame, bounds, held, placeAt }: Camera): CursorH
     };
 
     return {
+      aimOf,
       carry: (name, pointer) => {
         'worklet';
         const aim = aimOf(pointer);

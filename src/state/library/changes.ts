@@ -1,0 +1,22 @@
+import type { App } from '../app';
+import type { Tables } from '../storage/storage';
+import { closeWorkspace } from '../workspace/open';
+import { refreshLibrary, removeStrayFiles } from './library';
+
+/** Changes what is stored about a trace. An open trace closes first, or its next save would undo the change. */
+export function changeLibrary(app: App, traceId: string, change: (tables: Tables) => Promise<void>): Promise<void> {
+  return app.inTurn(async () => {
+    if (app.workspace.getState()?.entry.id === traceId) {
+      await closeWorkspace(app);
+      app.screens.showLibrary();
+    }
+    await app.storage.transaction(change);
+    await refreshLibrary(app);
+    await removeStrayFiles(app);
+  });
+}
+
+export function confirmDeletion({ t, screens }: App, name: string, message: string): Promise<true | undefined> {
+  const title = t('library.deleteNamed', { name });
+  return screens.show('confirm', { title, message, action: t('library.delete'), destructive: true });
+}

@@ -1,0 +1,82 @@
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { clamp } from 'react-native-redash';
+
+import { cursorNames } from '../../domain/scene/scene';
+import { panned, shareOf } from '../../domain/viewport/viewport';
+import type { Camera } from '../canvas/useCamera';
+import { translucent } from '../theme/palette';
+import { themedStyles } from '../theme/useTheme';
+import { overviewLayers } from '../viewer/overviewLayers';
+import { CursorMark } from './OverviewMarks';
+
+const narrowestWindow = 8;
+
+/** A touch beside the window centres it there. One inside takes hold of it as it is. */
+function useScrubbing({ viewport, bounds, stage, halt, settle }: Camera): PanGesture {
+  const grip = useSharedValue(0);
+  return useMemo(() => {
+    const width = stage.left + stage.width;
+    const follow = (x: number): void => {
+      'worklet';
+      const { middle, size } = shareOf(viewport.get(), bounds);
+      viewport.set(panned(viewport.get(), (x / width - grip.get() - middle) / size, bounds));
+    };
+    return Gesture.Pan()
+      .minDistance(0)
+      .onBegin(({ x }) => {
+        const { middle, size } = shareOf(viewport.get(), bounds);
+        const offCentre = x / width - middle;
+        halt();
+        grip.set(Math.abs(offCentre) <= size / 2 ? offCentre : 0);
+        follow(x);
+      })
+      .onUpdate(({ x }) => follow(x))
+      .onFinalize(() => settle());
+  }, [viewport, bounds, stage, halt, settle, grip]);
+}
+
+function Strip({ camera }: { camera: Camera }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { viewport, bounds, stage } = camera;
+  const placed = useAnimatedStyle(() => {
+    const whole = stage.left + stage.width;
+    const { middle, size } = shareOf(viewport.get(), bounds);
+    const width = Math.max(narrowestWindow, size * whole);
+    return { width, transform: [{ translateX: clamp(middle * whole - width / 2, 0, whole - width) }] };
+  });
+  return (
+    <GestureDetector gesture={useScrubbing(camera)}>
+      <View accessible role="img" aria-label={t('measure.overview')} style={styles.strip}>
+        <Animated.View style={[styles.window, placed]} />
+        {overviewLayers.map((Layer, index) => (
+          <Layer key={index} />
+        ))}
+        {cursorNames.map((name) => (
+          <CursorMark key={name} name={name} />
+        ))}
+      </View>
+    </GestureDetector>
+  );
+}
+
+/** The whole trace, and the part of it that the canvas shows. It holds its place until the canvas has a camera. */
+export function Overview({ camera }: { camera: Camera | null }): ReactNode {
+  return <View style={useStyles().track}>{camera && <Strip camera={camera} />}</View>;
+}
+
+const useStyles = themedStyles((theme) => ({
+  track: { height: 24, backgroundColor: theme.raised },
+  strip: { flex: 1, overflow: 'hidden', cursor: 'pointer' },
+  window: {
+    flex: 1,
+    borderWidth: 1,
+    borderRadius: 3,
+    borderColor: theme.accent,
+    backgroundColor: translucent(theme.accent, 0.16),
+  },
+}));

@@ -1,0 +1,41 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import type { Camera } from '../canvas/useCamera';
+import { WaveCanvas } from '../canvas/WaveCanvas';
+import { CommandButtons } from '../components/CommandButton';
+import { EmptyState } from '../components/EmptyState';
+import { useTab } from '../context';
+import { MarkerFlags } from '../measure/MarkerFlags';
+import { Overview } from '../measure/Overview';
+import { emptyViewCommands } from './commandLists';
+
+export function useIsEmptyView(): boolean {
+  return useTab(({ content }) => content.rows.length === 0);
+}
+
+export function ActiveView(): ReactNode {
+  const { t } = useTranslation();
+  const [camera, setCamera] = useState<Camera | null>(null);
+  if (useIsEmptyView()) {
+    return (
+      <ScrollView style={styles.fill} contentContainerStyle={styles.grow}>
+        <EmptyState message={t('viewer.empty')}>
+          <CommandButtons commands={emptyViewCommands} />
+        </EmptyState>
+      </ScrollView>
+    );
+  }
+  return (
+    <>
+      <Overview camera={camera} />
+      <View style={styles.fill}>
+        <WaveCanvas cameraRef={setCamera} />
+        {camera && <MarkerFlags camera={camera} />}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, grow: { flexGrow: 1 } });

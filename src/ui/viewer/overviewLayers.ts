@@ -1,0 +1,6 @@
+import type { ComponentType } from 'react';
+
+import { MarkerMarks } from '../measure/OverviewMarks';
+
+/** What the overview strip shows under the cursors, from back to front. Each draws some `OverviewMarks`. */
+export const overviewLayers: ComponentType[] = [MarkerMarks];
