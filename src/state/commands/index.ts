@@ -7,4 +7,6 @@ import * as navigation from './navigation';
 import * as tabs from './tabs';
 
 /** Every action in the app. Each module here exports commands and nothing else. */
-export const commands: Command[] = [decoders, editing, general, measuring, navigation, tabs].flatMap((module) => Object.values(module));
+export const commands: Command[] = [decoders, editing, general, measuring, navigation, tabs].flatMap((module) =>
+  Object.values(module),
+);
