@@ -50,6 +50,10 @@ export interface Hierarchy {
   resolveJoined(names: string[]): Promise<(Variable | null)[]>;
   /** The `size` lowest 32-bit hashes of the variables' paths, in rising order. */
   pathSketch(size: number): Promise<number[]>;
+  /** Takes joined paths without a range, in any case and with `(1)` for `[1]`. One that fits several finds none. */
+  resolveLoosely(names: string[]): Promise<(Variable | null)[]>;
+  /** The scopes that fit any of these joined paths, as loosely. */
+  scopesNamed(names: string[]): Promise<Path[]>;
   enumTable(id: number): Promise<EnumEntry[]>;
 }
 

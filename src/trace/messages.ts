@@ -19,6 +19,8 @@ export type Answers = {
   resolve: Array<Variable | null>;
   resolveJoined: Array<Variable | null>;
   pathSketch: Array<number>;
+  resolveLoosely: Array<Variable | null>;
+  scopesNamed: Array<Array<string>>;
   enumTable: Array<EnumEntry>;
   window: Array<Changes>;
   valuesAt: Array<string>;
@@ -126,6 +128,8 @@ export type Query =
   | { resolve: { paths: Array<Array<string>> } }
   | { resolveJoined: { names: Array<string> } }
   | { pathSketch: { size: number } }
+  | { resolveLoosely: { names: Array<string> } }
+  | { scopesNamed: { names: Array<string> } }
   | { enumTable: { id: number } }
   | { window: { query: WindowQuery } }
   | { valuesAt: { signals: Array<number>; time: bigint } }
