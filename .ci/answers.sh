@@ -8,3 +8,4 @@ fi
 ../shared/check reported
 ../shared/check traces --only .vcd.expected
 ../shared/check traces --only .fst.expected
+../shared/check buses riscv detect

@@ -18,4 +18,19 @@ program
   .argument('[path...]', 'scopes and name joined with dots, such as tb.dut.data')
   .action(runVerb(async () => (await import('./verbs/read')).read));
 
+program
+  .command('decode')
+  .description("print a bus's transactions")
+  .argument('<trace>', 'a trace file')
+  .argument('<protocol>', 'such as uart or axi4lite')
+  .requiredOption('--roles <json>', 'each role and its path, such as {"tx": "tb.dut.txd"}')
+  .option('--params <json>', 'such as {"baud": 9600}', '{}')
+  .action(runVerb(async () => (await import('./verbs/decode')).decode));
+
+program
+  .command('buses')
+  .description('print the buses found in a trace, with the roles and parameters that decode takes')
+  .argument('<trace>', 'a trace file')
+  .action(runVerb(async () => (await import('./verbs/buses')).buses));
+
 void program.parseAsync();

@@ -160,8 +160,6 @@ export type Request =
   | { drop: { job: number } }
   | { close: { trace: number } };
 
-export type SampleClock = { signal: number; rising: boolean };
-
 /**
  * Runs of equal samples that are evenly spaced in time. Each column has an entry per run.
  */
@@ -196,10 +194,10 @@ export type SamplePage = {
 
 export type SampleQuery = {
   /**
-   * With a clock, a sample holds what stood before an edge. Without one, it holds what stands at `from`, or after a
-   * later change of any of the signals.
+   * With a clock, a sample holds what stood before a rising edge. Without one, it holds what stands at `from`, or
+   * after a later change of any of the signals.
    */
-  clock: SampleClock | null;
+  clock: number | null;
   lines: Array<SampledLine>;
   words: Array<SampledWord>;
   from: bigint;

@@ -1,12 +1,11 @@
 // A decoder is a declaration and a state machine. Its form, its validation and its detection come from the declaration.
 import type * as z from 'zod';
 
-import type { Job, Trace } from '../../trace/engine';
 import type { Path, Timescale, Variable } from '../../trace/messages';
 import type { Recorder } from './recorder';
 import type { Role } from './roles';
 import type { Widths } from './rowStore';
-import type { Content } from './transactions';
+import type { Content, Transactions } from './transactions';
 
 export type Params = Record<string, unknown>;
 
@@ -18,8 +17,8 @@ export interface Bus {
 }
 
 /** What a state machine is built from. */
-export interface Wiring<Name extends string, Values> {
-  /** Each line's lowest bit in a sample, as a mask. */
+export interface Wiring<Name extends string, Values = unknown> {
+  /** Each line's bits in a sample, as a mask. */
   lines: Record<Name, number>;
   /** Each address or data bus's place in a sample, for the recorder to copy from. */
   words: Record<Name, number>;
@@ -40,23 +39,33 @@ export interface Machine {
   finish?(): void;
 }
 
+/** A run of equal samples. */
+export interface Sample {
+  /** Since the start of the trace. */
+  time: number;
+  count: number;
+  high: number;
+  unknown: number;
+  /** The lines that went from 0 to 1, or from 1 to 0. */
+  changed: number;
+}
+
 /** Signals whose names fit a protocol. */
-export interface Candidate<Name extends string = string> {
-  trace: Trace;
-  mapped: Partial<Record<Name, Variable>>;
-  job: Job;
+export interface Candidate<Name extends string> extends Pick<Wiring<Name>, 'lines' | 'mapped' | 'timescale'> {
+  /** It loads no address or data bus. */
+  firstSamples(): Promise<Sample[]>;
+  /** Decodes the start of the bus's traffic. */
+  firstRows(params: Params): Promise<Transactions>;
 }
 
 export interface Decoder<Name extends string = string, Values extends Params = Params> {
   protocol: string;
   /** The same in every language. */
   name: string;
-  /** With a clock among them, the machine steps at each of its edges. Without, at each change of any line. */
+  /** With a clock among them, the machine steps at each of its rising edges. Without, at each change of any line. */
   roles: Record<Name, Role>;
   /** Each has a default. */
   params: z.ZodType<Values> & Pick<z.ZodObject, 'shape'>;
-  /** The default is the rising edge. */
-  samplesOnFallingEdge?(params: Values): boolean;
   /** The default is the widest address bus and the widest data bus. */
   widths?(params: Values): Widths;
   start(wiring: Wiring<Name, Values>): Machine;
@@ -67,6 +76,10 @@ export interface Decoder<Name extends string = string, Values extends Params = P
   detection: {
     /** Texts, one of which is in the name of some signal of every such bus. The rarer the quicker. */
     anchors: string[];
+    /** The roles whose values tell one bus from another. */
+    keys: NoInfer<Name>[];
+    /** Proposes the bus without a select line too, where it has some. */
+    alsoUnselected?: boolean;
     /** Names that show a bus to be of a related protocol, which this decoder would misread. */
     foreign?: string[];
     /** Gives the parameters that the signals show, or null if they do not behave like this protocol. */

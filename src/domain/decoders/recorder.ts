@@ -1,4 +1,5 @@
 import { StatusCode } from './codes';
+import { ERA_LENGTH } from './eras';
 import { Block, BLOCK_BITS, BLOCK_ROWS, type Field, FieldState, type RowStore } from './rowStore';
 
 // Bundlers turn each use of an import into a getter call, which an interpreter does not remove.
@@ -16,6 +17,8 @@ export class Recorder {
   /** The current sample's words start at `wordsAt`. */
   words: Int32Array = new Int32Array();
   wordsAt = 0;
+  /** The rows opened so far, which is also the next one's number. */
+  count = 0;
 
   readonly address: Field;
   readonly data: Field;
@@ -23,7 +26,6 @@ export class Recorder {
   readonly allData: Field[];
   private readonly blocks: Block[];
   private readonly stride: number;
-  private count = 0;
 
   constructor(private readonly store: RowStore) {
     this.address = store.address;
@@ -31,6 +33,18 @@ export class Recorder {
     this.allData = store.data;
     this.blocks = store.blocks;
     this.stride = store.stride;
+  }
+
+  isKnown(word: number): boolean {
+    return this.words[this.wordsAt + word] === KNOWN;
+  }
+
+  lowestLane(word: number): number {
+    return this.words[this.wordsAt + word + 1]!;
+  }
+
+  timeSince(era: number, offset: number): number {
+    return this.offset - offset + (era === this.era ? 0 : (this.era - era) * ERA_LENGTH);
   }
 
   open(kind: number): number {
@@ -42,6 +56,13 @@ export class Recorder {
     block.startOffsets[at] = this.offset;
     block.kinds[at] = kind;
     return row;
+  }
+
+  /** For a row that is recognised only some time after its start. No row may have started since. */
+  backdate(row: number, era: number, offset: number): void {
+    const block = this.blocks[row >> SHIFT]!;
+    block.startEras[row & MASK] = era;
+    block.startOffsets[row & MASK] = offset;
   }
 
   /** With a reason, the row is an error. */
@@ -66,6 +87,10 @@ export class Recorder {
     const block = this.blocks[row >> SHIFT]!;
     block.endEras[at] = block.startEras[at]!;
     block.endOffsets[at] = block.startOffsets[at]! + duration;
+  }
+
+  kindOf(row: number): number {
+    return this.blocks[row >> SHIFT]!.kinds[row & MASK]!;
   }
 
   setKind(row: number, kind: number): void {

@@ -4,7 +4,7 @@ interface Common {
   required: boolean;
   minWidth: number;
   maxWidth: number;
-  /** In lower case, without the prefix or suffix that a bus gives all its signals. */
+  /** In lower case, without the prefix or suffix that a bus gives all its signals. Underscores do not count. */
   names: string[];
 }
 
@@ -49,10 +49,11 @@ const resetNames = ['rst', 'reset', 'areset', 'arst', 'srst', 'hreset', 'preset'
 
 export const activeHighReset = (): Role => optional({ use: 'reset', activeHigh: true, ...oneBit(resetNames) });
 
-export function activeLowReset(): Role {
-  const endings = ['n', '_n', '_ni', 'b', '_b', '_l'];
-  const names = resetNames.flatMap((name) => [...endings.map((ending) => name + ending), `n${name}`, `n_${name}`]);
-  return optional({ use: 'reset', activeHigh: false, ...oneBit(names) });
+export const activeLowReset = (): Role =>
+  optional({ use: 'reset', activeHigh: false, ...oneBit(activeLowNames(resetNames)) });
+
+export function activeLowNames(names: string[]): string[] {
+  return names.flatMap((name) => [...['n', 'ni', 'no', 'b', 'l'].map((mark) => `${name}_${mark}`), `n_${name}`]);
 }
 
 export function optional<Kind extends Role>(role: Kind): Kind {
@@ -63,7 +64,7 @@ export function selecting(role: LineRole): LineRole {
   return { ...role, selects: true };
 }
 
-export function sized(role: Role, minWidth: number, maxWidth = minWidth): Role {
+export function sized<Kind extends Role>(role: Kind, minWidth: number, maxWidth = minWidth): Kind {
   return { ...role, minWidth, maxWidth };
 }
 

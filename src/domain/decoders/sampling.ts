@@ -23,14 +23,14 @@ export function widthsOf({ decoder, mapped, params }: ValidBus): Widths {
   return decoder.widths?.(params) ?? { address: widest('address'), data: [widest('data')] };
 }
 
-export function planSampling({ decoder, mapped, params }: ValidBus, store: RowStore): Sampling {
+export function planSampling({ decoder, mapped }: ValidBus, store: RowStore): Sampling {
   const query: Sampling['query'] = { clock: null, lines: [], words: [] };
   const plan: Sampling = { query, lines: {}, words: {}, stride: 0, alwaysHigh: 0, resets: 0, activeLowResets: 0 };
   let shift = 0;
   for (const [name, role] of Object.entries(decoder.roles)) {
     const signal = mapped[name]?.signal;
     if (role.use === 'line') {
-      plan.lines[name] = 1 << shift;
+      plan.lines[name] = ((1 << role.maxWidth) - 1) << shift;
       if (signal !== undefined) query.lines.push({ signal, shift, pulledUp: role.pulledUp ?? false });
       else if (role.highIfUnmapped) plan.alwaysHigh |= 1 << shift;
       shift += role.maxWidth;
@@ -41,7 +41,7 @@ export function planSampling({ decoder, mapped, params }: ValidBus, store: RowSt
       if (!role.activeHigh) plan.activeLowResets |= 1 << shift;
       query.lines.push({ signal, shift: shift++, pulledUp: false });
     } else if (role.use === 'clock') {
-      query.clock = { signal, rising: !decoder.samplesOnFallingEdge?.(params) };
+      query.clock = signal;
     } else {
       const { lanes } = role.use === 'address' ? store.address : store.data[0]!;
       plan.words[name] = plan.stride;

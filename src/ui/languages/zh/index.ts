@@ -1,3 +1,4 @@
+export { default as busOptions } from './busOptions.json';
 export { default as canvas } from './canvas.json';
 export { default as common } from './common.json';
 export { default as faults } from './faults.json';
