@@ -57,12 +57,15 @@ export interface Locale {
   region: string | null;
 }
 
-export interface KeyPress {
-  /** As in a DOM keyboard event. */
-  key: string;
+export interface Modifiers {
   /** Cmd or Ctrl. */
   command: boolean;
   shift: boolean;
+}
+
+export interface KeyPress extends Modifiers {
+  /** As in a DOM keyboard event. */
+  key: string;
   /** Whether a text field has the focus. */
   typing: boolean;
 }

@@ -1,4 +1,6 @@
 // How state asks for a screen without knowing React.
+import type { Colour } from '../domain/fields';
+import type { AnalogSettings } from '../domain/formats/analog';
 import type { Entry } from '../domain/transactions/merged';
 import type { Path } from '../trace/messages';
 import type { IconName } from './commands/command';
@@ -13,6 +15,8 @@ export interface Anchor {
 export interface MenuItem {
   title: string;
   icon?: IconName;
+  /** A dot in place of the icon. `null` is an empty one. */
+  swatch?: Colour | null;
   /** Shown at the end of the line, such as a count or the current choice. */
   detail?: string;
   checked?: boolean;
@@ -24,6 +28,7 @@ export interface MenuItem {
 /** Each sheet, as a function from what it shows to what the user can answer. */
 export interface Sheets {
   alert(params: { title: string; message: string }): void;
+  analog(params: { initial: AnalogSettings; onlyReals: boolean; whyNoFloat?: string }): Partial<AnalogSettings>;
   confirm(params: { title: string; message: string; action: string; destructive?: boolean }): true;
   decoder(params: { editing?: NamedBus }): NamedBus;
   decoderSummary(params: object): void;

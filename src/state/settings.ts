@@ -15,6 +15,8 @@ const settingsSchema = z.object({
   /** Without one, the device's language is used. */
   language: z.enum(languages).nullable().default(null),
   defaultFormat: z.enum(baseFormats).default('hex'),
+  /** Of the name column, in pixels. Without one, it follows the window. */
+  nameWidth: z.number().nullable().default(null),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

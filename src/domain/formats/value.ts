@@ -1,5 +1,6 @@
 import type { Encoding, EnumEntry } from '../../trace/messages';
 import type { BaseFormat } from '../session/model';
+import { numberText, type NumberStyle } from './analog';
 import { bases, withoutLeadingZeros } from './bases';
 
 /** Names some of a signal's values. `bits` is over `01xz`. */
@@ -9,6 +10,8 @@ export interface ValueStyle {
   encoding: Encoding;
   format: BaseFormat;
   labels?: LabelSource;
+  /** A curve's. It takes the place of the format and the labels. */
+  number?: NumberStyle | null;
 }
 
 const fourStates: Record<string, string> = { u: 'x', w: 'x', '-': 'x', l: '0', h: '1' };
@@ -30,10 +33,11 @@ export function enumLabels(entries: EnumEntry[]): LabelSource {
 }
 
 /** A value from the engine, as the user reads it. */
-export function formatValue(raw: string, { encoding, format, labels }: ValueStyle): string {
+export function formatValue(raw: string, { encoding, format, labels, number }: ValueStyle): string {
   if (encoding === 'real') return String(Number(raw));
   if (encoding !== 'bits') return raw;
   const bits = toFourStates(raw);
+  if (number) return /[xz]/.test(bits) ? paddedText(bits, format) : numberText(bits, number);
   const label = labels?.(bits, format);
   if (label !== undefined) return label;
   const printed = paddedText(bits, format);

@@ -51,6 +51,12 @@ export class Sketch {
     this.polygon(pen, [left, top, right, top, right, bottom, left, bottom]);
   }
 
+  moveDown(pixels: number): void {
+    for (const points of [...this.lines.values()].flat()) {
+      for (let at = 1; at < points.length; at += 2) points[at] = (points[at] ?? 0) + pixels;
+    }
+  }
+
   finish(origin: Time, unitsPerPixel: number): Drawing {
     const figures = [...this.lines].map(([pen, shape]) => ({ shape, pen }));
     // X goes on top, where no neighbour's stroke can hide a sliver of it.

@@ -8,6 +8,8 @@ export interface PlacedRow {
   index: number;
   /** How many groups it lies in. */
   depth: number;
+  /** Whether it is a group that shows its members. */
+  isOpen: boolean;
   top: number;
   height: number;
 }
@@ -21,11 +23,12 @@ export class Layout {
   constructor(rows: Row[], heightOf: (row: Row) => number, collapsedGroups: string[] = []) {
     const collapsed = new Set(collapsedGroups);
     const place = (row: Row, depth: number): void => {
-      const placed = { row, index: this.rows.length, depth, top: this.height, height: heightOf(row) };
+      const isOpen = row.kind === 'group' && !collapsed.has(row.id);
+      const placed = { row, index: this.rows.length, depth, isOpen, top: this.height, height: heightOf(row) };
       this.rows.push(placed);
       this.byId.set(row.id, placed);
       this.bottoms.push(placed.top + placed.height);
-      if (row.kind === 'group' && !collapsed.has(row.id)) for (const member of row.rows) place(member, depth + 1);
+      if (isOpen) for (const member of row.rows) place(member, depth + 1);
     };
     for (const row of rows) place(row, 0);
   }

@@ -16,6 +16,7 @@ export type Ink =
   | 'warning'
   | 'bit'
   | 'bus'
+  | 'analog'
   | 'unknown'
   | 'floating'
   | 'cursorA'

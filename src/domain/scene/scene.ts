@@ -16,6 +16,8 @@ export interface SceneRow<Shape = Polyline[]> {
   top: number;
   height: number;
   selected: boolean;
+  /** A group's band. */
+  isHeading?: boolean;
   drawing: Drawing<Shape> | null;
 }
 

@@ -1,4 +1,5 @@
 // Ways through the tree of rows. They read plain rows and never drafts, since a draft for each of thousands is slow.
+import { isEqual } from 'es-toolkit';
 import { current, type Draft } from 'immer';
 
 import type { Path, Variable } from '../../trace/messages';
@@ -40,9 +41,11 @@ function replaced(rows: Row[], replace: Replace): Row[] {
   return next.length === rows.length && next.every((row, index) => row === rows[index]) ? rows : next;
 }
 
-/** Puts any number of rows in each row's place, members before their group. */
+/** Puts any number of rows in each row's place, members before their group. Equal rows make no undo entry. */
 export function replaceRows(content: Draft<TabContent>, replace: Replace): void {
-  content.rows = replaced(current(content).rows, replace);
+  const { rows } = current(content);
+  const next = replaced(rows, replace);
+  if (!isEqual(next, rows)) content.rows = next;
 }
 
 export function addSignals(content: Draft<TabContent>, variables: Variable[], format: BaseFormat): void {

@@ -1,4 +1,6 @@
 import { isCleared, removeAllSignals } from '../../domain/session/rows';
+import { showSelectionMenu } from '../rows/menu';
+import { hasSelection } from '../rows/selection';
 import { editOfferingUndo } from '../workspace/offerUndo';
 import { activeHistory } from '../workspace/workspace';
 import { viewerCommand } from './command';
@@ -24,4 +26,11 @@ export const clearCanvas = viewerCommand({
   icon: 'eraser',
   enabled: ({ tab }) => tab.content.rows.some(isCleared),
   run: (context) => editOfferingUndo(context, context.app.t('rows.cleared'), removeAllSignals),
+});
+
+export const rowActions = viewerCommand({
+  title: 'rows.actions',
+  icon: 'ellipsisVertical',
+  enabled: hasSelection,
+  run: showSelectionMenu,
 });

@@ -4,9 +4,10 @@ import * as editing from './editing';
 import * as general from './general';
 import * as measuring from './measuring';
 import * as navigation from './navigation';
+import * as rows from './rows';
 import * as tabs from './tabs';
 
 /** Every action in the app. Each module here exports commands and nothing else. */
-export const commands: Command[] = [decoders, editing, general, measuring, navigation, tabs].flatMap((module) =>
+export const commands: Command[] = [decoders, editing, general, measuring, navigation, rows, tabs].flatMap((module) =>
   Object.values(module),
 );

@@ -1,8 +1,9 @@
-import { isEqual, memoize, omit } from 'es-toolkit';
+import { isEqual, memoize, omit, zip } from 'es-toolkit';
 
 import { enumLabels } from '../../domain/formats/value';
 import type { DataWindow } from '../../domain/viewport/window';
 import { Cancelled, type Job, type Trace } from '../../trace/engine';
+import type { WindowRow } from '../../trace/messages';
 import type { Load, Loaded, Wanted, WavesStore } from './model';
 
 export interface Demand {
@@ -11,6 +12,10 @@ export interface Demand {
   /** Whether the tab still has a row, in view or not. */
   exists(id: string): boolean;
 }
+
+const sourceOf = ({ variable, reading }: Wanted): WindowRow => ({ signal: variable.signal, reading });
+
+const answers = (load: Load, row: Wanted): boolean => load.status !== 'loaded' || isEqual(load.source, sourceOf(row));
 
 /**
  * Keeps `loads` in step with a demand. Rows that have data move on together, one request at a time. A row's first
@@ -35,7 +40,9 @@ export class Loader {
       // A removed row may be the slow one. One that has only scrolled away is not worth starting the others again.
       if (rows.some(({ id }) => !demand?.exists(id)) || !rows.some(({ id }) => this.isWanted(id))) controller.abort();
     }
-    if ([...this.store.getState().loads.keys()].some((id) => !this.isWanted(id))) this.record([], []);
+    const isOfUse = ([id, load]: [string, Load]): boolean =>
+      demand?.rows.some((row) => row.id === id && answers(load, row)) ?? false;
+    if (![...this.store.getState().loads].every(isOfUse)) this.record([], []);
     this.request();
   }
 
@@ -95,24 +102,30 @@ export class Loader {
   }
 
   private async fetch(wanted: Wanted[], window: DataWindow, job?: Job): Promise<Loaded[]> {
-    const rows = wanted.map(({ variable }) => ({ signal: variable.signal, reading: null }));
+    const rows = wanted.map(sourceOf);
     const [replies, labels] = await Promise.all([
       this.trace.getWindow({ ...omit(window, ['unitsPerPixel']), rows }, job),
       Promise.all(
         wanted.map(({ variable: { enumTable } }) => (enumTable === null ? undefined : this.labelsOf(enumTable))),
       ),
     ]);
-    return replies.map((changes, index) => ({ status: 'loaded', window, changes, labels: labels[index] }));
+    return zip(rows, replies).map(([source, changes], index) => ({
+      status: 'loaded',
+      source,
+      window,
+      changes,
+      labels: labels[index],
+    }));
   }
 
-  /** Also forgets the rows that are no longer wanted. */
+  /** Also forgets the rows that are no longer wanted, and data that a row no longer shows. */
   private record(rows: Wanted[], results: Load[]): void {
     const news = new Map(rows.map(({ id }, index) => [id, results[index]]));
     const before = this.store.getState().loads;
     const loads = new Map<string, Load>();
-    for (const { id } of this.demand?.rows ?? []) {
-      const load = news.get(id) ?? before.get(id);
-      if (load) loads.set(id, load);
+    for (const row of this.demand?.rows ?? []) {
+      const load = news.get(row.id) ?? before.get(row.id);
+      if (load && answers(load, row)) loads.set(row.id, load);
     }
     this.store.setState({ loads });
   }

@@ -5,7 +5,7 @@ import type { PlacedRow } from '../../domain/scene/layout';
 import type { DecoderRow } from '../../domain/session/model';
 import type { Viewport } from '../../domain/viewport/viewport';
 import type { DataWindow } from '../../domain/viewport/window';
-import type { Changes, Variable } from '../../trace/messages';
+import type { Changes, Reading, Variable, WindowRow } from '../../trace/messages';
 import type { Decoding } from '../decoders/scheduler';
 
 /** What the canvas is looking at. During a gesture this runs ahead of the tab's view. */
@@ -19,6 +19,8 @@ export interface Sight {
 
 export interface Loaded {
   status: 'loaded';
+  /** What was asked for, which an edit to the row can change. */
+  source: WindowRow;
   window: DataWindow;
   changes: Changes;
   /** The trace's own names for its values. */
@@ -31,6 +33,8 @@ export type Load = Loaded | { status: 'loading'; fraction: number } | { status: 
 export interface Wanted {
   id: string;
   variable: Variable;
+  /** A curve's. */
+  reading: Reading | null;
 }
 
 /** It holds only the rows in and near the view, so its size does not depend on the tab's. */

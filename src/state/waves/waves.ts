@@ -1,6 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
+import { numberStyleOf } from '../../domain/formats/analog';
 import type { Scene } from '../../domain/scene/scene';
 import { activeTab, type Row } from '../../domain/session/model';
 import { signalRows } from '../../domain/session/rows';
@@ -26,7 +27,7 @@ export const scrollStride = 132;
 export function withVariables(rows: Row[], state: WorkspaceState): Wanted[] {
   return signalRows(rows).flatMap((row) => {
     const variable = variableOf(row, state);
-    return variable ? [{ id: row.id, variable }] : [];
+    return variable ? [{ id: row.id, variable, reading: numberStyleOf(row, variable)?.reading ?? null }] : [];
   });
 }
 
@@ -108,6 +109,7 @@ export function sceneOf(context: RowContext): Scene {
       top,
       height,
       selected: tab.view.selectedRows.includes(row.id),
+      isHeading: row.kind === 'group',
       drawing: kindOf(row).drawing(row, context),
     })),
   };

@@ -1,19 +1,25 @@
-import { addSignals, removeRows, shownPaths } from '../../domain/session/rows';
+import { activeTab, type Row } from '../../domain/session/model';
+import { addSignals, allRows, removeRows, shownPaths } from '../../domain/session/rows';
 import type { Path, Scope, Variable, VariableKind } from '../../trace/messages';
-import { joinPath, pathKey } from '../../trace/paths';
+import { isInScope, joinPath, pathKey } from '../../trace/paths';
 import type { ViewerContext } from '../commands/command';
 import { Refusal } from '../errors';
 import type { Anchor, MenuItem } from '../screens';
+import { revealRow } from '../waves/view';
+import { editOfferingUndo } from './offerUndo';
 
-const mostAddedAtOnce = 10_000;
+export const mostAddedAtOnce = 10_000;
 
-export function addVariables({ app, edit }: ViewerContext, variables: Variable[]): void {
+export function addVariables(context: ViewerContext, variables: Variable[]): void {
+  const { app, edit, store } = context;
   const { defaultFormat } = app.settings.getState();
   edit(app.t('tree.added', { count: variables.length }), (content) => addSignals(content, variables, defaultFormat));
+  const firstAdded = activeTab(store.getState().session).content.rows.at(-variables.length);
+  if (firstAdded && variables.length > 0) revealRow(context, firstAdded.id);
 }
 
-export function removeVariable({ app, edit }: ViewerContext, { path }: Variable): void {
-  edit(app.t('tree.removed', { name: path.at(-1) }), (content) =>
+export function removeVariable(context: ViewerContext, { path }: Variable): void {
+  editOfferingUndo(context, context.app.t('tree.removed', { name: path.at(-1) }), (content) =>
     removeRows(content, (row) => row.kind === 'signal' && pathKey(row.path) === pathKey(path)),
   );
 }
@@ -39,6 +45,20 @@ async function addAll(context: ViewerContext, scope: Path, descend: boolean, kin
   );
 }
 
+function removingAll(context: ViewerContext, scope: Path): MenuItem {
+  const { t } = context.app;
+  const isRemoved = (row: Row): boolean => row.kind === 'signal' && isInScope(row.path, scope);
+  const count = allRows(context.tab.content.rows).filter(isRemoved).length;
+  return {
+    title: t('tree.removeAll'),
+    icon: 'listX',
+    detail: t('common.number', { number: count }),
+    disabled: count === 0,
+    destructive: true,
+    run: () => editOfferingUndo(context, t('tree.removedAll', { count }), (content) => removeRows(content, isRemoved)),
+  };
+}
+
 export async function showScopeMenu(
   context: ViewerContext,
   scope: Scope,
@@ -55,5 +75,6 @@ export async function showScopeMenu(
   });
   const items = [adding(t('tree.addAll'), scope.ownVariables, false)];
   if (scope.allVariables > scope.ownVariables) items.push(adding(t('tree.addAllBelow'), scope.allVariables, true));
+  items.push(removingAll(context, scope.path));
   await screens.show('menu', { title: joinPath(scope.path), items, anchor });
 }

@@ -1,18 +1,22 @@
 import { useFont, type SkFont } from '@shopify/react-native-skia';
-import { clamp } from 'es-toolkit';
-import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useStore } from 'zustand';
 
 import { typeface } from '../../domain/scene/painter';
 import { rulerHeight, type Stage } from '../../domain/scene/scene';
 import { layoutOf } from '../../state/waves/kinds';
-import { useTab } from '../context';
+import { useApp, useTab } from '../context';
 import { fontFiles } from '../theme/fonts';
 import { useTouch } from './gestures/useTouch';
 import { useWheel } from './gestures/useWheel';
-import { RowCaptions } from './RowCaptions';
+import { CarriedRows } from './names/CarriedRows';
+import { NameDivider, nameWidthIn } from './names/NameDivider';
+import { RowCaptions } from './names/RowCaptions';
+import { SelectionBar } from './names/SelectionBar';
+import { useRowDrag } from './names/useRowDrag';
 import { TextLabels } from './TextLabels';
 import type { Camera } from './useCamera';
 import { useStoredCamera } from './useStoredCamera';
@@ -31,41 +35,53 @@ function Surface({ stage, font, cameraRef }: Props & { stage: Stage; font: SkFon
   const { frame } = camera;
   const height = useTab((tab) => layoutOf(tab).height);
   const scrolled = useAnimatedStyle(() => ({ transform: [{ translateY: -Math.round(frame.get().scrollY) }] }));
+  const { gestures, hold, lifted } = useRowDrag(camera);
   useWheel(view, camera);
   return (
     <View ref={view} style={StyleSheet.absoluteFill}>
-      <GestureDetector gesture={useTouch(camera)}>
+      <GestureDetector gesture={useTouch(camera, gestures)}>
         <View collapsable={false} style={styles.fill}>
           <WavePicture frame={frame} font={font} />
           <View style={styles.belowRuler}>
             <Animated.View style={[styles.rows, { height }, scrolled]}>
-              <RowCaptions nameWidth={stage.left - 1} />
+              <RowCaptions nameWidth={stage.left - 1} lifted={lifted} />
               <TextLabels frame={frame} font={font} />
             </Animated.View>
           </View>
           <VisibleRange left={stage.left} />
         </View>
       </GestureDetector>
+      <CarriedRows camera={camera} hold={hold} />
+      <NameDivider stage={stage} />
     </View>
   );
+}
+
+function stageIn({ width, height }: LayoutRectangle, nameWidth: number | null): Stage {
+  const left = nameWidthIn(width, nameWidth);
+  return { left, width: width - left, height };
 }
 
 /** The active tab's ruler, names and waves. */
 export function WaveCanvas({ cameraRef }: Props): ReactNode {
   const font = useFont(fontFiles.jetBrainsMono, typeface.size);
   const tabId = useTab(({ id }) => id);
-  const [stage, setStage] = useState<Stage>();
+  const nameWidth = useStore(useApp().settings, (settings) => settings.nameWidth);
+  const [size, setSize] = useState<LayoutRectangle>();
+  const stage = useMemo(() => size && stageIn(size, nameWidth), [size, nameWidth]);
 
-  function measure({ width, height }: LayoutRectangle): void {
-    const left = Math.round(clamp(width * 0.2, 112, 220));
+  function measure(layout: LayoutRectangle): void {
     // A screen that lies under another has no size.
-    if (width > left) setStage({ left, width: width - left, height });
+    if (layout.width > 0) setSize(layout);
   }
 
   return (
-    <View style={styles.fill} onLayout={({ nativeEvent }) => measure(nativeEvent.layout)}>
-      {stage && font && <Surface key={tabId} stage={stage} font={font} cameraRef={cameraRef} />}
-    </View>
+    <>
+      <View style={styles.fill} onLayout={({ nativeEvent }) => measure(nativeEvent.layout)}>
+        {stage && font && <Surface key={tabId} stage={stage} font={font} cameraRef={cameraRef} />}
+      </View>
+      <SelectionBar />
+    </>
   );
 }
 

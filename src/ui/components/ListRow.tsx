@@ -12,15 +12,17 @@ interface Props extends TouchableProps {
   subtitle?: string;
   detail?: string;
   icon?: IconName;
+  /** In the icon's place. */
+  picture?: ReactNode;
   endIcon?: IconName;
   tone?: Tone;
 }
 
 /** A line of a menu, of the settings or of the library. */
-export function ListRow({ title, subtitle, detail, icon, endIcon, tone, style, ...rest }: Props): ReactNode {
+export function ListRow({ title, subtitle, detail, icon, picture, endIcon, tone, style, ...rest }: Props): ReactNode {
   return (
     <Touchable style={[styles.row, style]} {...rest}>
-      {icon && <Icon name={icon} tone={tone ?? 'muted'} />}
+      {icon ? <Icon name={icon} tone={tone ?? 'muted'} /> : picture}
       <View style={styles.words}>
         <Text tone={tone} numberOfLines={1}>
           {title}

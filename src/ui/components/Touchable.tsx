@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { useContext, useEffect, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import {
   Pressable,
   type GestureResponderEvent,
@@ -8,15 +8,19 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import type { Modifiers } from '../../services';
 import type { Anchor } from '../../state/screens';
+import { AppContext } from '../context';
 import { translucent } from '../theme/palette';
 import { themedStyles } from '../theme/useTheme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'onLongPress'> {
   ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
-  onPress?: (anchor?: Anchor) => void;
+  onPress?: (anchor?: Anchor, keys?: Modifiers) => void;
   onLongPress?: (anchor?: Anchor) => void;
+  /** Without one, a right click is a long press. */
+  onRightClick?: (anchor: Anchor) => void;
 }
 
 /** A press by keyboard has no place. */
@@ -24,15 +28,41 @@ function anchorOf({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): Anc
   return pageX || pageY ? { x: pageX, y: pageY } : undefined;
 }
 
+/** Only a browser's events have them. */
+function modifiersOf({ nativeEvent }: GestureResponderEvent): Modifiers {
+  const keys = nativeEvent as { shiftKey?: boolean; ctrlKey?: boolean; metaKey?: boolean };
+  return { shift: Boolean(keys.shiftKey), command: Boolean(keys.ctrlKey || keys.metaKey) };
+}
+
 /** The base of every control: it shows that it is hovered, pressed or disabled. */
-export function Touchable({ style, onPress, onLongPress, disabled, ...rest }: TouchableProps): ReactNode {
+export function Touchable(props: TouchableProps): ReactNode {
+  const { ref, style, onPress, onLongPress, onRightClick = onLongPress, disabled, ...rest } = props;
   const styles = useStyles();
+  const desk = useContext(AppContext)?.services.desk;
+  const view = useRef<View>(null);
+  const isHeld = useRef(false);
+  useImperativeHandle(ref, () => view.current as View, []);
+  useEffect(() => onRightClick && desk?.onRightClick(view.current, onRightClick), [desk, onRightClick]);
+
+  function hold(event: GestureResponderEvent): void {
+    isHeld.current = true;
+    onLongPress?.(anchorOf(event));
+  }
+
+  function lift(event: GestureResponderEvent): void {
+    // A browser would click whatever now lies under the finger, such as the menu that the long press opened.
+    if (isHeld.current && event.cancelable) event.preventDefault();
+  }
+
   return (
     <Pressable
+      ref={view}
       role="button"
       disabled={disabled}
-      onPress={onPress && ((event) => onPress(anchorOf(event)))}
-      onLongPress={onLongPress && ((event) => onLongPress(anchorOf(event)))}
+      onPress={onPress && ((event) => onPress(anchorOf(event), modifiersOf(event)))}
+      onLongPress={onLongPress && hold}
+      onTouchStart={() => (isHeld.current = false)}
+      onTouchEnd={lift}
       style={({ pressed, hovered }: { pressed: boolean; hovered?: boolean }) => [
         (hovered || pressed) && styles.lit,
         style,

@@ -5,6 +5,7 @@ import { attempt } from '../../state/errors';
 import type { MenuItem } from '../../state/screens';
 import { ListRow } from '../components/ListRow';
 import { Sheet, type SheetProps } from '../components/Sheet';
+import { Swatch } from '../components/Swatch';
 import { useApp } from '../context';
 
 export function MenuSheet({ title, items, anchor, close }: SheetProps<'menu'>): ReactNode {
@@ -25,6 +26,7 @@ export function MenuSheet({ title, items, anchor, close }: SheetProps<'menu'>): 
             title={item.title}
             detail={item.detail}
             icon={item.icon}
+            picture={item.swatch !== undefined && <Swatch colour={item.swatch} />}
             endIcon={item.checked ? 'check' : undefined}
             tone={item.destructive ? 'danger' : undefined}
             disabled={item.disabled}

@@ -11,12 +11,14 @@ import { PaletteSheet } from '../palette/PaletteSheet';
 import { SignalTreeSheet } from '../tree/SignalTreeSheet';
 import { PanelSheet } from '../viewer/PanelHosts';
 import { AlertSheet } from './AlertSheet';
+import { AnalogSheet } from './AnalogSheet';
 import { ConfirmSheet } from './ConfirmSheet';
 import { MenuSheet } from './MenuSheet';
 import { PromptSheet } from './PromptSheet';
 
 export const sheets: { [Name in SheetName]: (props: SheetProps<Name>) => ReactNode } = {
   alert: AlertSheet,
+  analog: AnalogSheet,
   confirm: ConfirmSheet,
   decoder: DecoderSheet,
   decoderSummary: SummarySheet,

@@ -10,9 +10,10 @@ const mostStretch = 1000;
 export function paintRows<Shape>({ painter, scene, frame }: Easel<Shape>): void {
   'worklet';
   const { left: x, width } = frame;
-  for (const { top, height, selected, drawing } of scene.rows) {
+  for (const { top, height, selected, isHeading, drawing } of scene.rows) {
     const y = yOf(frame, top);
     if (y + height <= rulerHeight || y >= frame.height) continue;
+    if (isHeading) painter.rect({ x, y, width, height }, 'raised');
     if (selected) painter.rect({ x, y, width, height }, 'accent', selectionOpacity);
     painter.rect({ x, y: y + height - 1, width, height: 1 }, 'grid');
     if (!drawing) continue;

@@ -5,4 +5,5 @@ export const comment: RowKind<CommentRow> = {
   height: () => rowHeights.least,
   caption: ({ text }) => ({ name: text }),
   drawing: () => null,
+  renamed: (row, text) => ({ ...row, text }),
 };

@@ -1,51 +1,92 @@
+import { numberStyleOf, roughText, type NumberStyle } from '../../../domain/formats/analog';
 import { formatValue, type ValueStyle } from '../../../domain/formats/value';
 import type { Drawing } from '../../../domain/scene/drawing';
 import { drawWave } from '../../../domain/scene/waves';
-import { waveRowHeight } from '../../../domain/scene/waves/look';
-import type { SignalRow } from '../../../domain/session/model';
+import { extremesOf } from '../../../domain/scene/waves/curve';
+import { curveHeight, waveRowHeight } from '../../../domain/scene/waves/look';
+import type { Row, SignalRow } from '../../../domain/session/model';
+import { distinguisher, nameOf, type Distinction } from '../../../domain/session/rowNames';
+import { signalRows } from '../../../domain/session/rows';
 import type { Variable } from '../../../trace/messages';
 import { variableOf } from '../../workspace/variables';
 import type { Loaded } from '../model';
-import type { RowKind } from './kind';
+import type { Caption, RowContext, RowKind } from './kind';
 
 const drawn = new WeakMap<Loaded, { row: SignalRow; drawing: Drawing }>();
+const distinguishers = new WeakMap<Row[], (row: SignalRow) => Distinction>();
 
-function styleOf({ format, enumerated }: SignalRow, { encoding }: Variable, { labels }: Loaded): ValueStyle {
-  return { encoding, format, labels: enumerated ? labels : undefined };
+function styleOf(row: SignalRow, variable: Variable, { labels }: Loaded): ValueStyle {
+  return {
+    encoding: variable.encoding,
+    format: row.format,
+    labels: row.enumerated ? labels : undefined,
+    number: numberStyleOf(row, variable),
+  };
+}
+
+function heightOf({ analog, height }: SignalRow): number {
+  return analog === 'off' ? waveRowHeight : curveHeight(height);
+}
+
+function titleOf(row: SignalRow, { tab }: RowContext): Caption {
+  const { rows } = tab.content;
+  const distinguish = distinguishers.get(rows) ?? distinguisher(signalRows(rows));
+  distinguishers.set(rows, distinguish);
+  const marks = (row.inverted ? '~' : '') + (row.reversed ? '⇄' : '');
+  return { name: nameOf(row), marks, ...distinguish(row) };
+}
+
+function warningOf(row: SignalRow, variable: Variable, { app }: RowContext): string | undefined {
+  if (row.caveat) return app.t(`rows.caveats.${row.caveat}`);
+  return row.analog !== 'off' && !numberStyleOf(row, variable) ? app.t('rows.noCurve') : undefined;
+}
+
+function rangeOf({ changes }: Loaded, { fracBits }: NumberStyle): Pick<Caption, 'least' | 'most'> | null {
+  const extremes = extremesOf(changes);
+  const scale = 2 ** fracBits;
+  return extremes && { least: roughText(extremes.least / scale), most: roughText(extremes.most / scale) };
 }
 
 export const signal: RowKind<SignalRow> = {
-  height: () => waveRowHeight,
+  height: heightOf,
 
-  caption(row, { app, variables, loads, values }) {
-    const name = row.alias ?? row.path.at(-1) ?? '';
-    const variable = variableOf(row, { variables });
-    if (variable === null) return { name, problem: app.t('canvas.missing') };
-    if (!variable) return { name };
+  caption(row, context) {
+    const { app, loads, values } = context;
+    const title = titleOf(row, context);
+    const variable = variableOf(row, context);
+    if (variable === null) return { ...title, problem: app.t('canvas.missing') };
+    if (!variable) return title;
 
-    const title = { name, detail: variable.width > 1 ? `[${variable.width}]` : undefined };
+    const detail = variable.width > 1 ? `[${variable.width}]` : undefined;
+    const found = { ...title, detail, warning: warningOf(row, variable, context) };
     const load = loads.get(row.id);
-    if (load?.status === 'failed') return { ...title, problem: app.t('canvas.failed') };
-    if (load?.status === 'loading') return { ...title, progress: load.fraction };
+    if (!load) return found;
+    if (load.status === 'failed') return { ...found, problem: app.t('canvas.failed') };
+    if (load.status === 'loading') return { ...found, progress: load.fraction };
+
+    const style = styleOf(row, variable, load);
     const raw = values.get(row.id);
-    if (!load || raw === undefined) return title;
-    const value = formatValue(raw, styleOf(row, variable, load));
-    return { ...title, value, isUnknown: variable.encoding === 'bits' && value === 'x' };
+    const value = raw === undefined ? undefined : formatValue(raw, style);
+    const range = style.number && rangeOf(load, style.number);
+    return { ...found, ...range, value, isUnknown: variable.encoding === 'bits' && value === 'x' };
   },
 
-  drawing(row, { variables, loads }) {
-    const variable = variableOf(row, { variables });
-    const load = loads.get(row.id);
+  drawing(row, context) {
+    const variable = variableOf(row, context);
+    const load = context.loads.get(row.id);
     if (!variable || load?.status !== 'loaded') return null;
     const known = drawn.get(load);
     if (known?.row === row) return known.drawing;
     const drawing = drawWave({
       ...load,
       width: variable.width,
+      height: heightOf(row),
       style: styleOf(row, variable, load),
       colour: row.colour,
     });
     drawn.set(load, { row, drawing });
     return drawing;
   },
+
+  renamed: (row, name) => ({ ...row, alias: name === row.path.at(-1) ? null : name }),
 };

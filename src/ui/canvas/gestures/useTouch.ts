@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { Gesture, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
 import type { Camera } from '../useCamera';
@@ -10,7 +10,7 @@ import { usePinch } from './usePinch';
 const longPressMs = 450;
 
 /** All that fingers and a mouse's button do on the canvas. */
-export function useTouch(camera: Camera): ComposedGesture {
+export function useTouch(camera: Camera, rowDrags: PanGesture[]): ComposedGesture {
   const { stage } = camera;
   const pinched = useSharedValue(false);
   const braked = useSharedValue(false);
@@ -36,6 +36,6 @@ export function useTouch(camera: Camera): ComposedGesture {
       .onStart((pointer) => {
         if (!pinched.get()) drop('cursorB', pointer);
       });
-    return Gesture.Simultaneous(pinch, Gesture.Race(drag, longPress, tap));
-  }, [stage, drop, drag, pinch, braked, pinched]);
+    return Gesture.Simultaneous(pinch, Gesture.Race(...rowDrags, drag, longPress, tap));
+  }, [stage, drop, rowDrags, drag, pinch, braked, pinched]);
 }

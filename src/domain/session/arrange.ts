@@ -1,0 +1,65 @@
+// Edits to the order and nesting of rows.
+import { rangeRight } from 'es-toolkit';
+import { current, type Draft } from 'immer';
+
+import type { Variable } from '../../trace/messages';
+import { newSignalRow, type GroupRow, type Row, type SignalRow, type TabContent } from './model';
+import { allRows, replaceRows } from './rows';
+
+/** Next to a row, or first in a group. */
+export interface Place {
+  id: string;
+  side: 'before' | 'after' | 'inside';
+}
+
+/** The named rows from top to bottom, without those that lie in a named group. */
+export function outermost(rows: Row[], ids: ReadonlySet<string>): Row[] {
+  return rows.flatMap((row) => {
+    if (ids.has(row.id)) return row;
+    return row.kind === 'group' ? outermost(row.rows, ids) : [];
+  });
+}
+
+/** Does nothing if the place is among the rows that move. */
+export function moveRows(content: Draft<TabContent>, ids: ReadonlySet<string>, { id, side }: Place): void {
+  const moved = outermost(current(content).rows, ids);
+  if (allRows(moved).some((row) => row.id === id)) return;
+  replaceRows(content, (row) => {
+    if (row.id !== id) return ids.has(row.id) ? [] : row;
+    if (side === 'inside' && row.kind === 'group') return { ...row, rows: [...moved, ...row.rows] };
+    return side === 'before' ? [...moved, row] : [row, ...moved];
+  });
+}
+
+/** Moves rows into a new group, which stands where the first of them did. */
+export function groupRows(content: Draft<TabContent>, ids: ReadonlySet<string>, group: GroupRow): void {
+  const rows = outermost(current(content).rows, ids);
+  replaceRows(content, (row) => {
+    if (row.id === rows[0]?.id) return { ...group, rows };
+    return ids.has(row.id) ? [] : row;
+  });
+}
+
+export function ungroupRows(content: Draft<TabContent>, ids: ReadonlySet<string>): void {
+  replaceRows(content, (row) => (row.kind === 'group' && ids.has(row.id) ? row.rows : row));
+}
+
+/** A row for each bit of a whole bus, leftmost first, numbered as declared. */
+export function bitRows({ path, colour, inverted, caveat }: SignalRow, { width, range }: Variable): SignalRow[] {
+  const { left, right } = range ?? { left: width - 1, right: 0 };
+  return rangeRight(width).map((bit) => {
+    const name = `${path.at(-1)}[${left < right ? right - bit : right + bit}]`;
+    return {
+      ...newSignalRow([...path.slice(0, -1), name], 'bin'),
+      parts: [{ path, bit, inverted: false }],
+      colour,
+      inverted,
+      caveat: lastingCaveat(caveat),
+    };
+  });
+}
+
+/** The other caveats are about a format, and end when the row gets another. */
+export function lastingCaveat(caveat: SignalRow['caveat']): SignalRow['caveat'] {
+  return caveat === 'timeShift' ? caveat : null;
+}
