@@ -3,10 +3,12 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 
+import { newCommentRow, newGroupRow } from '../../src/domain/session/model';
 import { sceneOf } from '../../src/state/waves/waves';
 import { createKit, recordFrame } from '../../src/ui/canvas/skiaPainter';
 import { hasGlyphs, SkiaScenes } from '../../src/ui/canvas/skiaScene';
 import { themes } from '../../src/ui/theme/themes';
+import { curvesVcd } from '../rows/fixture';
 import { loadSkia } from '../support/skia';
 import { loadWorklet } from '../support/worklets';
 import { clock, gallery, galleryVcd, signal, vcdOf } from './fixture';
@@ -62,6 +64,27 @@ test('single femtoseconds past 2^53, with both cursors on one edge', async () =>
   const viewer = await openViewer(vcdOf({ pulse }, 2n * start, '1fs'), ['pulse']);
   viewer.workspace.setView({ cursorA: start + 1n, cursorB: start + 1n });
   expectPicture(await paint(viewer, { range: { start, end: start + 5n } }), 'femtoseconds');
+});
+
+test('fixed-point, float and real curves with their gaps, and a dense one as a band', async () => {
+  const viewer = await openViewer(curvesVcd, ['dac', 'gain', 'level', 'noise']);
+  viewer.workspace.edit('', ({ rows: [dac, gain, level, noise] }) => {
+    Object.assign(dac, { analog: 'fixed', fracBits: 8 });
+    Object.assign(gain, { analog: 'float', colour: 'blue' });
+    Object.assign(level, { analog: 'float', height: 44 });
+    Object.assign(noise, { analog: 'fixed', height: 132 });
+  });
+  expectPicture(await paint(viewer), 'curves');
+});
+
+test('nested groups, a closed one and a blank', async () => {
+  const viewer = await openViewer(galleryVcd, ['clk', 'valid', 'sda', 'data']);
+  const [clk, valid, sda, data] = viewer.context().tab.content.rows;
+  const closed = newGroupRow('closed', [sda]);
+  const outer = newGroupRow('outer', [clk, newGroupRow('inner', [valid])]);
+  viewer.workspace.edit('', (content) => (content.rows = [outer, newCommentRow(''), closed, data]));
+  viewer.workspace.setView({ collapsedGroups: [closed.id], selectedRows: [closed.id], cursorA: 30n });
+  expectPicture(await paint(viewer), 'groups');
 });
 
 test('a path is made once, and handed back when its row has gone', async () => {

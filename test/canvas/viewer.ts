@@ -43,7 +43,7 @@ export async function openViewer(vcd, names) {
         const { sight, rows, loads } = context();
         for (const id of ids ??
           withVariables(
-            rows.map(({ row }) => row),
+            rows.map(({ row }) => row).filter(({ kind }) => kind === 'signal'),
             context(),
           ).map((row) => row.id)) {
           expect(loads.get(id)?.window).toEqual(windowAround(sight.viewport, sight.width));

@@ -20,12 +20,13 @@ export function outermost(rows: Row[], ids: ReadonlySet<string>): Row[] {
   });
 }
 
-/** Does nothing if the place is among the rows that move. */
+/** Rows gather at a place next to one of them. A group cannot move into itself. */
 export function moveRows(content: Draft<TabContent>, ids: ReadonlySet<string>, { id, side }: Place): void {
   const moved = outermost(current(content).rows, ids);
-  if (allRows(moved).some((row) => row.id === id)) return;
+  if (allRows(moved).some((row) => row.id === id && !moved.includes(row))) return;
   replaceRows(content, (row) => {
     if (row.id !== id) return ids.has(row.id) ? [] : row;
+    if (ids.has(id)) return moved;
     if (side === 'inside' && row.kind === 'group') return { ...row, rows: [...moved, ...row.rows] };
     return side === 'before' ? [...moved, row] : [row, ...moved];
   });

@@ -33,7 +33,7 @@ export const colour = viewerCommand({ title: 'rows.colour', icon: 'palette', ena
 export const group = viewerCommand({
   title: 'rows.group',
   icon: 'group',
-  shortcuts: ['g'],
+  shortcuts: ['Mod+g'],
   enabled: hasSelection,
   run: arrange.groupSelected,
 });
@@ -41,7 +41,7 @@ export const group = viewerCommand({
 export const ungroup = viewerCommand({
   title: 'rows.ungroup',
   icon: 'ungroup',
-  shortcuts: ['Shift+g'],
+  shortcuts: ['Mod+Shift+g'],
   enabled: hasGroups,
   run: arrange.ungroupSelected,
 });

@@ -101,9 +101,9 @@ export function expandSelected(context: ViewerContext): void {
 export function moveSelected(context: ViewerContext, place: Place): void {
   const { app, tab, edit, setView } = context;
   const ids = selectedIds(context);
-  if (ids.has(place.id)) return;
   edit(app.t('rows.move'), (content) => moveRows(content, ids, place));
-  if (place.side === 'inside') setView({ collapsedGroups: without(tab.view.collapsedGroups, place.id) });
+  if (place.side === 'inside' && !ids.has(place.id))
+    setView({ collapsedGroups: without(tab.view.collapsedGroups, place.id) });
 }
 
 export function stepSelected(context: ViewerContext, direction: 'up' | 'down'): void {

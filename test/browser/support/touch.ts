@@ -4,7 +4,7 @@ const steps = 10;
 const between = (from, to, part) => ({ x: from.x + (to.x - from.x) * part, y: from.y + (to.y - from.y) * part });
 
 /** Moves fingers together, each from one point to another. */
-export async function touch(page, fingers, { holdMs = 0, restMs = 0 } = {}) {
+export async function touch(page, fingers, { holdMs = 0, restMs = 0, beforeLift = async () => {} } = {}) {
   const session = await page.context().newCDPSession(page);
   const send = (type, points) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints: points.map((point, id) => ({ ...point, id })) });
@@ -14,6 +14,7 @@ export async function touch(page, fingers, { holdMs = 0, restMs = 0 } = {}) {
   await page.waitForTimeout(holdMs);
   if (fingers.some(([, to]) => to)) for (let step = 1; step <= steps; step++) await send('touchMove', at(step / steps));
   await page.waitForTimeout(restMs);
+  await beforeLift();
   await send('touchEnd', []);
   await session.detach();
 }

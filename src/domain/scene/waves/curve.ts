@@ -66,8 +66,8 @@ function courseOf({ changes, window }: Wave, floor: number): { runs: Sample[][];
     if (!run) runs.push((run = []));
     const top = yOf(max[span] ?? least);
     const bottom = yOf(least);
-    if (run.length === 0 || to - from >= narrowestStep) run.push({ x: from, top, bottom });
-    run.push({ x: to, top, bottom });
+    run.push({ x: from, top, bottom });
+    if (to - from >= narrowestStep || !Number.isFinite(min[span + 1])) run.push({ x: to, top, bottom });
   });
   return { runs, gaps };
 }
