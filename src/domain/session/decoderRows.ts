@@ -30,7 +30,8 @@ export function busKey({ protocol, roles, params }: Bus): string {
 
 /** Such as `APB · regs`. */
 export function busTitle({ protocol, name }: { protocol: string; name?: string }): string {
-  return [decoderFor(protocol)?.name ?? protocol, name].filter(Boolean).join(' · ');
+  const title = decoderFor(protocol)?.name ?? protocol;
+  return name && name.toLowerCase() !== protocol ? `${title} · ${name}` : title;
 }
 
 export function newDecoderRow({ protocol, roles, params }: Bus, name: string): DecoderRow {

@@ -51,10 +51,11 @@ function sketchOpenBox(sketch: Sketch, { from, to }: Box, { top, bottom }: Band)
   }
 }
 
-/** Drops words from the end until it fits, but never the first word or the outcome. */
+/** Drops words from the end until it fits, and keeps the outcome, or else the first word. */
 function fittedLabel(label: string, outcome: string, pixels: number): string {
   const room = (pixels - labelPadding) / typeface.advance - outcome.length;
   if (label.length <= room) return label + outcome;
+  if (outcome && room < 1) return outcome.trim();
   const cut = Math.max(label.lastIndexOf(' ', room), label.indexOf(' '));
   return (cut < 0 ? label : label.slice(0, cut).replace(/ \W$/, '')) + outcome;
 }

@@ -50,3 +50,12 @@ export function startAt({ transactions, rowAt }: Subset, place: number): Time {
 export function countEarlier({ transactions, countBefore }: Subset, time: Time): number {
   return countBefore(transactions.firstFrom(time));
 }
+
+/** The starts, without those that follow another by less than `spacing`. */
+export function spacedStarts(subset: Subset, spacing: Time): Time[] {
+  const starts: Time[] = [];
+  for (let place = 0; place < subset.count; place = countEarlier(subset, starts.at(-1)! + spacing)) {
+    starts.push(startAt(subset, place));
+  }
+  return starts;
+}

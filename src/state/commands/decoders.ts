@@ -1,12 +1,34 @@
+import { decoderFor } from '../../domain/decoders';
 import { decoderRows } from '../../domain/session/decoderRows';
-import { askForDecoder } from '../decoders/edits';
+import type { DecoderRow } from '../../domain/session/model';
+import * as edits from '../decoders/edits';
 import { exportCsv } from '../decoders/exportCsv';
 import { showNextError } from '../decoders/navigate';
 import { togglePanel } from '../panes';
+import { soleSelected } from '../rows/selection';
 import { receiveSample } from '../sample/receiveSample';
 import { viewerCommand, type Command, type ViewerContext } from './command';
 
 const hasDecoders = ({ tab }: ViewerContext): boolean => decoderRows(tab.content.rows).length > 0;
+
+/** A command of the row menu, for a decoder whose protocol the app has. */
+function decoderCommand(
+  look: Pick<Command, 'title' | 'icon'>,
+  run: (context: ViewerContext, decoder: DecoderRow) => unknown,
+): Command {
+  function selected(context: ViewerContext): DecoderRow | null {
+    const row = soleSelected(context);
+    return row?.kind === 'decoder' && decoderFor(row.protocol) ? row : null;
+  }
+  return viewerCommand({
+    ...look,
+    enabled: (context) => selected(context) !== null,
+    run(context) {
+      const decoder = selected(context);
+      return decoder && run(context, decoder);
+    },
+  });
+}
 
 export const openSample: Command = {
   title: 'sample.open',
@@ -18,8 +40,15 @@ export const addDecoder = viewerCommand({
   title: 'transactions.addDecoder',
   icon: 'cable',
   shortcuts: ['d'],
-  run: askForDecoder,
+  run: edits.askForDecoder,
 });
+
+export const editDecoder = decoderCommand({ title: 'transactions.editDecoder', icon: 'cable' }, edits.editDecoder);
+
+export const showDecoderSignals = decoderCommand(
+  { title: 'transactions.showSignals', icon: 'listPlus' },
+  edits.showSignals,
+);
 
 export const transactions = viewerCommand({
   title: 'transactions.title',

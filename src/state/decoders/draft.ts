@@ -1,20 +1,21 @@
-// A decoder as its form holds it: whole numbers are still the text that was typed.
+// A decoder as its form holds it: a number that was typed is still text.
 import { paramFields, type Decoder } from '../../domain/decoders';
 import { busTitle } from '../../domain/session/decoderRows';
 import type { NamedBus } from './edits';
 
-export function draftOf(decoder: Decoder, bus?: NamedBus): NamedBus {
-  const params = paramFields(decoder).map(({ name, type, initial }) => {
-    const value = bus?.params[name] ?? initial;
-    return [name, type === 'integer' ? String(value) : value];
-  });
-  return { protocol: decoder.protocol, name: '', roles: {}, ...bus, params: Object.fromEntries(params) };
+export function draftOf({ protocol, params }: Decoder, bus?: NamedBus): NamedBus {
+  return { protocol, name: '', roles: {}, ...bus, params: { ...params.parse({}), ...bus?.params } };
 }
 
-/** Takes `115200` and `115,200`. Any other text stays text, which validation refuses. */
-function wholeNumber(typed: string): number | string {
+const numeral = /^(\d+|[1-9]\d{0,2}([,_ ]\d{3})+)(\.\d+)?$/;
+
+/** `9.600` is 9600 in half of Europe. */
+const groupedByDots = /^[1-9]\d{0,2}\.\d{3}$/;
+
+/** Any text that is not plainly a number stays text, which validation refuses. */
+function numberFrom(typed: string): number | string {
   const text = typed.normalize('NFKC').trim();
-  return /^(\d+|\d{1,3}([,_ ]\d{3})+)$/.test(text) ? Number(text.replace(/\D/g, '')) : typed;
+  return numeral.test(text) && !groupedByDots.test(text) ? Number(text.replace(/[,_ ]/g, '')) : typed;
 }
 
 /** What a decoder is called unless the user names it: its protocol, and the scope of its signals. */
@@ -25,7 +26,7 @@ export function usualName({ protocol, roles }: NamedBus): string {
 export function busFromDraft(decoder: Decoder, draft: NamedBus): NamedBus {
   const params = paramFields(decoder).map(({ name, type }) => {
     const value = draft.params[name];
-    return [name, type === 'integer' ? wholeNumber(String(value)) : value];
+    return [name, type !== 'choice' && typeof value === 'string' ? numberFrom(value) : value];
   });
   return { ...draft, name: draft.name.trim() || usualName(draft), params: Object.fromEntries(params) };
 }

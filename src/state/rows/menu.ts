@@ -1,5 +1,6 @@
 import type { Row } from '../../domain/session/model';
 import { isEnabled, menuItem, viewerContext, type Command, type ViewerContext } from '../commands/command';
+import { editDecoder, showDecoderSignals } from '../commands/decoders';
 import * as rows from '../commands/rows';
 import type { Anchor, MenuItem } from '../screens';
 import { selectionTitle } from './arrange';
@@ -12,6 +13,8 @@ const actions: Command[] = [
   rows.colour,
   rows.showRowValue,
   rows.expandIntoBits,
+  editDecoder,
+  showDecoderSignals,
   rows.rename,
   rows.group,
   rows.ungroup,

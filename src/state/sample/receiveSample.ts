@@ -13,7 +13,7 @@ const openAsSample: Opener = async (app, files) => {
   for (const file of files) {
     const opened = await importTrace(app, { ...file, isSample: true }, {});
     const stored = await sessions.all({ traceId: opened.entry.id });
-    if (stored.length === 0) await sessions.put(sampleSession(app.t, opened.entry));
+    if (stored.length === 0) await sessions.put(sampleSession(app, opened.entry));
     await showTrace(app, opened);
   }
   return [];

@@ -35,5 +35,5 @@ export function DecoderSheet({ editing, close }: SheetProps<'decoder'>): ReactNo
 const styles = StyleSheet.create({
   protocols: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   heading: { width: '100%' },
-  protocol: { flexGrow: 1 },
+  protocol: { flexGrow: 1, flexBasis: 110, paddingHorizontal: 4 },
 });

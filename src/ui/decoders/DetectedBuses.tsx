@@ -1,7 +1,8 @@
+import type { TFunction } from 'i18next';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { DetectedBus } from '../../domain/decoders';
+import { decoderFor, type DetectedBus } from '../../domain/decoders';
 import { busKey, busOf, busTitle, decoderRows } from '../../domain/session/decoderRows';
 import type { NamedBus } from '../../state/decoders/edits';
 import { choiceTitle, paramTitle } from '../../state/decoders/words';
@@ -23,6 +24,14 @@ function matches(bus: DetectedBus, filter: string): boolean {
   return filter.split(/\s+/).every((word) => text.includes(word.toLowerCase()));
 }
 
+/** Its scope, and the parameters that differ from the usual. */
+function describe(t: TFunction, { protocol, scope, params }: DetectedBus): string {
+  const usual = decoderFor(protocol)?.params.parse({});
+  const unusual = Object.entries(params).filter(([name, value]) => value !== usual?.[name]);
+  const settings = unusual.map(([name, value]) => `${paramTitle(t, name)}: ${choiceTitle(t, value)}`);
+  return [joinPath(scope), ...settings].join(' · ');
+}
+
 export function DetectedBuses({ onChoose }: { onChoose: (bus: NamedBus) => void }): ReactNode {
   const { t } = useTranslation();
   const { status, fraction, buses, error } = useDetection((detection) => detection);
@@ -42,11 +51,6 @@ export function DetectedBuses({ onChoose }: { onChoose: (bus: NamedBus) => void 
   if (buses.length === 0) return <Text tone="muted">{t('transactions.form.noneDetected')}</Text>;
 
   const found = buses.filter((bus) => matches(bus, filter));
-  const describe = ({ scope, params }: DetectedBus): string =>
-    [
-      joinPath(scope),
-      ...Object.entries(params).map(([name, value]) => `${paramTitle(t, name)} ${choiceTitle(t, value)}`),
-    ].join(' · ');
   return (
     <>
       {buses.length > mostWithoutFilter && (
@@ -61,7 +65,7 @@ export function DetectedBuses({ onChoose }: { onChoose: (bus: NamedBus) => void 
           <ListRow
             key={busKey(bus)}
             title={busTitle(bus)}
-            subtitle={describe(bus)}
+            subtitle={describe(t, bus)}
             endIcon={shown.has(busKey(bus)) ? 'check' : 'plus'}
             onPress={() => onChoose({ ...bus, name: busTitle(bus) })}
           />

@@ -19,8 +19,9 @@ export function ParamInput({ field, value, isWrong, onChange }: Props): ReactNod
   const { t } = useTranslation();
   const label = paramTitle(t, field.name);
   if (field.type === 'integer') {
-    const error = isWrong ? t('transactions.form.range', { min: field.min, max: field.max }) : undefined;
-    return <TextField label={label} inputMode="numeric" value={String(value)} error={error} onChangeText={onChange} />;
+    const rule = t(`transactions.form.${Number.isInteger(field.min) ? 'range' : 'positive'}`, { replace: field });
+    const error = isWrong ? rule : undefined;
+    return <TextField label={label} inputMode="decimal" value={String(value)} error={error} onChangeText={onChange} />;
   }
   return (
     <View role="radiogroup" aria-label={label} style={styles.line}>

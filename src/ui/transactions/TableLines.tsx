@@ -52,9 +52,19 @@ function OnTwoLines({ cells, statusTone }: CellsProps): ReactNode {
   const styles = useStyles();
   return (
     <>
-      <Text variant="value" numberOfLines={1}>
-        {[cells.type.padEnd(5), cells.address, cells.data].filter(Boolean).join('  ')}
-      </Text>
+      <View style={styles.cells}>
+        <Text variant="value" style={styles.type}>
+          {cells.type}
+        </Text>
+        {cells.address !== '' && (
+          <Text variant="value" tone="bus">
+            {cells.address}
+          </Text>
+        )}
+        <Text variant="value" numberOfLines={1} style={styles.fill}>
+          {cells.data}
+        </Text>
+      </View>
       <View style={styles.cells}>
         <Text variant="caption" tone="muted" numberOfLines={1} style={styles.fill}>
           {[cells.time, cells.decoder].join(' · ')}
@@ -149,6 +159,7 @@ const useStyles = themedStyles((theme) => ({
   picked: { borderLeftColor: theme.accent, backgroundColor: translucent(theme.accent, selectionOpacity) },
   body: { flex: 1, minHeight: target, paddingLeft: inset - pickedBar, justifyContent: 'center', gap: 2 },
   cells: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  type: { minWidth: 40 },
   headings: { height: 24, paddingLeft: inset, paddingRight: target },
   section: { paddingLeft: inset, backgroundColor: theme.raised },
 }));

@@ -2,8 +2,10 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'rea
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { activeTab } from '../../domain/session/model';
 import { isSameEntry, type Entry } from '../../domain/transactions/merged';
 import { scrubberWidth, VirtualList, type VirtualListHandle } from '../components/VirtualList';
+import { useWorkspace } from '../context';
 import { themedStyles } from '../theme/useTheme';
 import { ColumnHeadings, SectionLine, TransactionLine } from './TableLines';
 import { useTable } from './useTable';
@@ -13,20 +15,28 @@ const narrowestWithColumns = 680;
 /** The answered transactions, then a heading and the unanswered ones. */
 export function TransactionList(): ReactNode {
   const { t } = useTranslation();
-  const { answered, unanswered, picked } = useTable((table) => table);
+  const { filter, answered, unanswered, picked } = useTable((table) => table);
+  const { store } = useWorkspace();
   const list = useRef<VirtualListHandle>(null);
   const [width, setWidth] = useState(0);
   const wide = width >= narrowestWithColumns;
   const firstUnanswered = answered.count + 1;
   const count = unanswered.count > 0 ? firstUnanswered + unanswered.count : answered.count;
 
-  const reveal = useEffectEvent((entry: Entry) => {
+  function indexOf(entry: Entry): number {
     const among = unanswered.indexOf(entry);
-    const index = among < 0 ? answered.indexOf(entry) : firstUnanswered + among;
+    return among < 0 ? answered.indexOf(entry) : firstUnanswered + among;
+  }
+
+  // With nothing picked, an unfiltered list opens where the canvas is.
+  const reveal = useEffectEvent((entry: Entry | null) => {
+    const index = entry ? indexOf(entry) : -1;
+    const { cursorA, zoomStart } = activeTab(store.getState().session).view;
     if (index >= 0) list.current?.reveal(index);
+    else if (!filter) list.current?.reveal(answered.countEarlier(cursorA ?? zoomStart));
   });
   const isLaidOut = width > 0;
-  useEffect(() => void (picked && isLaidOut && reveal(picked)), [picked, isLaidOut]);
+  useEffect(() => void (isLaidOut && reveal(picked)), [picked, isLaidOut]);
 
   function rowAt(index: number): ReactNode {
     if (index === answered.count) {

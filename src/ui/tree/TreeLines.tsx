@@ -12,6 +12,7 @@ import { PathText } from '../components/PathText';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useViewerAction } from '../context';
+import { useProtocolsIn } from '../decoders/useDetection';
 
 /** Deep designs would otherwise push their names out of a phone's width. */
 function indent(path: Path): ViewStyle {
@@ -22,11 +23,13 @@ export function ScopeLine({ scope, open, kinds }: { scope: Scope; open: boolean;
   const { t } = useTranslation();
   const act = useViewerAction();
   const name = scope.path.at(-1) || t('tree.unnamed');
+  const protocols = useProtocolsIn(scope.path);
   const showMenu = (anchor?: Anchor): void => act(showScopeMenu, scope, kinds, anchor);
   return (
     <View style={styles.scope}>
       <Touchable
         aria-label={name}
+        accessibilityHint={protocols}
         aria-expanded={open}
         style={[styles.line, indent(scope.path)]}
         onPress={() => act(toggleScope, scope.path)}
@@ -36,8 +39,8 @@ export function ScopeLine({ scope, open, kinds }: { scope: Scope; open: boolean;
         <Text numberOfLines={1} style={styles.name}>
           {name}
         </Text>
-        <Text variant="caption" tone="muted">
-          {t('common.number', { number: scope.allVariables })}
+        <Text variant="caption" tone={protocols ? 'accent' : 'muted'} numberOfLines={1} style={styles.detail}>
+          {protocols || t('common.number', { number: scope.allVariables })}
         </Text>
       </Touchable>
       <IconButton label={t('tree.scopeMenu', { name })} icon="ellipsisVertical" tone="muted" onPress={showMenu} />
@@ -82,4 +85,5 @@ const styles = StyleSheet.create({
   line: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
   variable: { paddingLeft: 12, paddingRight: 14 },
   name: { flex: 1 },
+  detail: { maxWidth: '60%' },
 });

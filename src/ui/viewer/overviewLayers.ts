@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import { MarkerMarks } from '../measure/OverviewMarks';
+import { TroubleMarks } from '../transactions/TroubleMarks';
 
 /** What the overview strip shows under the cursors, from back to front. Each draws some `OverviewMarks`. */
-export const overviewLayers: ComponentType[] = [MarkerMarks];
+export const overviewLayers: ComponentType[] = [MarkerMarks, TroubleMarks];

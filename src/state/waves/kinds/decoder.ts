@@ -36,6 +36,7 @@ function valueAt(t: TFunction, timeline: Timeline, time: Time | null): Partial<C
 
 export const decoder: RowKind<DecoderRow> = {
   height: () => waveRowHeight,
+  renamed: (row, name) => ({ ...row, name }),
 
   caption(row, { app: { t }, tab, decodings }) {
     const { name } = row;
