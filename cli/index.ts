@@ -33,4 +33,11 @@ program
   .argument('<trace>', 'a trace file')
   .action(runVerb(async () => (await import('./verbs/buses')).buses));
 
+program
+  .command('gtkw')
+  .description('print the view that a GTKWave session gives, and what it skips')
+  .argument('<session>', 'a .gtkw or .sav file, with its translate filters beside it')
+  .argument('<trace>', 'a trace file')
+  .action(runVerb(async () => (await import('./verbs/gtkw')).gtkw));
+
 void program.parseAsync();

@@ -37,7 +37,7 @@ export function runVerb<Arguments extends unknown[]>(
   };
 }
 
-async function findFile(file: string): Promise<string> {
+export async function findFile(file: string): Promise<string> {
   if (statSync(file, { throwIfNoEntry: false })?.isFile()) return resolve(file);
   const { Refusal, t } = await import('./words');
   throw new Refusal(t('faults.cannotRead', { reason: t('faults.noFile', { file }) }));

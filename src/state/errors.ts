@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { limits, PastLimit } from '../domain/gtkwave/saveFile';
 import { Cancelled, EngineError } from '../trace/engine';
 import type { Fault, Timescale, Warning } from '../trace/messages';
 import { formatTime } from '../trace/time';
@@ -32,6 +33,9 @@ export function describeWarning(t: TFunction, warning: Warning, timescale: Times
 export function describeError(t: TFunction, error: unknown): string {
   if (error instanceof Refusal) return error.message;
   if (error instanceof EngineError) return describeFault(t, error.fault);
+  if (error instanceof PastLimit) {
+    return t('faults.cannotRead', { reason: t(`gtkwave.pastLimit.${error.limit}`, { most: limits[error.limit] }) });
+  }
   if (error instanceof NewerDatabase) return t('faults.newerDatabase');
   return t('faults.unexpected', { detail: error instanceof Error ? error.message : String(error) });
 }

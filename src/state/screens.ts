@@ -1,6 +1,7 @@
 // How state asks for a screen without knowing React.
 import type { Colour } from '../domain/fields';
 import type { AnalogSettings } from '../domain/formats/analog';
+import type { Skipped } from '../domain/gtkwave/saveFile';
 import type { Entry } from '../domain/transactions/merged';
 import type { Path } from '../trace/messages';
 import type { IconName } from './commands/command';
@@ -33,6 +34,14 @@ export interface Sheets {
   decoder(params: { editing?: NamedBus }): NamedBus;
   decoderSummary(params: object): void;
   goToTime(params: object): void;
+  importSummary(params: { message: string; skipped: Skipped[] }): void;
+  /** A number is the index of a match. */
+  locateFile(params: {
+    title: string;
+    message: string;
+    matches: { title: string; subtitle: string }[];
+    skippable?: boolean;
+  }): number | 'pick' | 'skip';
   menu(params: { title: string; items: MenuItem[]; anchor?: Anchor }): void;
   palette(params: object): void;
   panels(params: object): void;

@@ -1,4 +1,5 @@
 import type { Encoding, EnumEntry } from '../../trace/messages';
+import type { Translated, Translation } from '../filters/translation';
 import type { BaseFormat } from '../session/model';
 import { numberText, type NumberStyle } from './analog';
 import { bases, withoutLeadingZeros } from './bases';
@@ -10,6 +11,7 @@ export interface ValueStyle {
   encoding: Encoding;
   format: BaseFormat;
   labels?: LabelSource;
+  translation?: Translation;
   /** A curve's. It takes the place of the format and the labels. */
   number?: NumberStyle | null;
 }
@@ -32,8 +34,20 @@ export function enumLabels(entries: EnumEntry[]): LabelSource {
   return (bits) => labels.get(withoutLeadingZeros(bits));
 }
 
+/** What the row's translate filter makes of a value. X and Z stay as they are, whatever its keys. */
+export function translate(raw: string, { encoding, format, translation, number }: ValueStyle): Translated | undefined {
+  if (!translation || number) return undefined;
+  if (encoding === 'real') return translation(String(Number(raw)));
+  const bits = toFourStates(raw);
+  return encoding === 'bits' && !/[xz]/.test(bits) ? translation(paddedText(bits, format)) : undefined;
+}
+
 /** A value from the engine, as the user reads it. */
-export function formatValue(raw: string, { encoding, format, labels, number }: ValueStyle): string {
+export function formatValue(raw: string, style: ValueStyle): string {
+  return translate(raw, style)?.text ?? untranslated(raw, style);
+}
+
+function untranslated(raw: string, { encoding, format, labels, number }: ValueStyle): string {
   if (encoding === 'real') return String(Number(raw));
   if (encoding !== 'bits') return raw;
   const bits = toFourStates(raw);

@@ -113,6 +113,8 @@ export const sessionSchema = z.object({
   name: z.string(),
   activeTabId: z.string(),
   tabs: z.tuple([viewTab], viewTab),
+  /** The name of the GTKWave session that was last imported into it. */
+  sourceGtkw: z.string().nullable().default(null),
   updatedAt: z.int(),
 });
 export type Session = z.infer<typeof sessionSchema>;
@@ -153,7 +155,7 @@ export function newTab(title: string, { startTime, endTime }: Extent): ViewTab {
 }
 
 export function newSession(traceId: string, name: string, tab: ViewTab): Session {
-  return { id: newId(), traceId, name, activeTabId: tab.id, tabs: [tab], updatedAt: Date.now() };
+  return { id: newId(), traceId, name, activeTabId: tab.id, tabs: [tab], sourceGtkw: null, updatedAt: Date.now() };
 }
 
 export function activeTab({ tabs, activeTabId }: Session): ViewTab {

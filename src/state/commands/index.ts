@@ -2,12 +2,13 @@ import type { Command } from './command';
 import * as decoders from './decoders';
 import * as editing from './editing';
 import * as general from './general';
+import * as gtkwave from './gtkwave';
 import * as measuring from './measuring';
 import * as navigation from './navigation';
 import * as rows from './rows';
 import * as tabs from './tabs';
 
 /** Every action in the app. Each module here exports commands and nothing else. */
-export const commands: Command[] = [decoders, editing, general, measuring, navigation, rows, tabs].flatMap((module) =>
-  Object.values(module),
+export const commands: Command[] = [decoders, editing, general, gtkwave, measuring, navigation, rows, tabs].flatMap(
+  (module) => Object.values(module),
 );

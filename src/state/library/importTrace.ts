@@ -19,7 +19,7 @@ export interface OpenedTrace {
   trace: Trace;
 }
 
-export async function stageFile({ t }: App, file: IncomingFile, job: Job): Promise<StagedFile> {
+export async function stageFile({ t }: Pick<App, 't'>, file: IncomingFile, job: Job): Promise<StagedFile> {
   const id = newId();
   const path = `${id}/trace`;
   return { id, path, name: file.name || t('library.unnamed'), ...(await file.copyTo(path, job)) };

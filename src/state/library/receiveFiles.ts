@@ -1,6 +1,8 @@
 import type { IncomingFile } from '../../services';
 import type { App } from '../app';
 import { attempt } from '../errors';
+import { openFilters } from '../filters/keep';
+import { openSessions } from '../gtkwave/openSessions';
 import { runTask } from '../tasks';
 import { showTrace } from '../workspace/open';
 import { importTrace, stageFiles, type StagedFile } from './importTrace';
@@ -8,7 +10,7 @@ import { refreshLibrary, removeStrayFiles } from './library';
 import type { Opener } from './opener';
 
 /** In order. What none of them takes is opened as a trace. */
-const OPENERS: Opener[] = [];
+const OPENERS: Opener[] = [openSessions, openFilters];
 
 /**
  * The one way in for files, whether picked, dropped or shared. One bad file does not stop the others.

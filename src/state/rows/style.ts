@@ -3,20 +3,22 @@ import { colours } from '../../domain/fields';
 import { suits } from '../../domain/formats/analog';
 import { nameOf } from '../../domain/session/rowNames';
 import type { ViewerContext } from '../commands/command';
+import { filterItems } from '../filters/menus';
 import type { Anchor, MenuItem } from '../screens';
 import { baseItems, bitItems, enumItems } from './format';
 import { restyle, selectedSignals, selectedVariables } from './selection';
 
 /** The Format menu, from top to bottom. */
-const formatSections: ((context: ViewerContext) => MenuItem[] | Promise<MenuItem[]>)[] = [
+const formatSections: ((context: ViewerContext, anchor?: Anchor) => MenuItem[] | Promise<MenuItem[]>)[] = [
   baseItems,
   enumItems,
+  filterItems,
   bitItems,
 ];
 
 export async function chooseFormat(context: ViewerContext, anchor?: Anchor): Promise<void> {
   const { t, screens } = context.app;
-  const sections = await Promise.all(formatSections.map((section) => section(context)));
+  const sections = await Promise.all(formatSections.map((section) => section(context, anchor)));
   await screens.show('menu', { title: t('rows.format'), items: sections.flat(), anchor });
 }
 

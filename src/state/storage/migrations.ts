@@ -22,6 +22,7 @@ const migrations: string[][] = [
       name TEXT NOT NULL,
       activeTabId TEXT NOT NULL,
       tabs TEXT NOT NULL,
+      sourceGtkw TEXT,
       updatedAt INTEGER NOT NULL
     )`,
     `CREATE TABLE annotations (
@@ -40,6 +41,7 @@ const migrations: string[][] = [
       updatedAt INTEGER NOT NULL,
       UNIQUE (traceId, originId)
     )`,
+    'CREATE TABLE filters (id TEXT PRIMARY KEY, name TEXT NOT NULL, entries TEXT NOT NULL)',
     'CREATE TABLE settings (id TEXT PRIMARY KEY, value TEXT NOT NULL)',
   ],
 ];

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { filterName, filterSchema, type FilterName, type TranslateFilter } from '../../domain/filters/filter';
 import { noteSchema, type Note } from '../../domain/notes/model';
 import { sessionSchema, type Session } from '../../domain/session/model';
 import type { Sql } from '../../services';
@@ -14,6 +15,9 @@ export interface Tables {
   /** Sessions without their tabs, for the library's list. */
   sessionEntries: Pick<Table<SessionEntry>, 'all'>;
   annotations: Table<Note>;
+  filters: Table<TranslateFilter>;
+  /** Filters without their entries, for menus. */
+  filterNames: Pick<Table<FilterName>, 'all'>;
   settings: Table<{ id: string; value: unknown }>;
 }
 
@@ -29,6 +33,7 @@ const noteRow = noteSchema.extend({
   signalPath: jsonColumn(noteSchema.shape.signalPath),
   derivation: jsonColumn(noteSchema.shape.derivation),
 });
+const filterRow = filterSchema.extend({ entries: jsonColumn(filterSchema.shape.entries) });
 const settingRow = z.object({ id: z.string(), value: jsonColumn(z.unknown()) });
 
 function tablesOn(sql: Sql): Tables {
@@ -37,6 +42,8 @@ function tablesOn(sql: Sql): Tables {
     sessions: table(sql, 'sessions', sessionRow),
     sessionEntries: table(sql, 'sessions', sessionEntry),
     annotations: table(sql, 'annotations', noteRow),
+    filters: table(sql, 'filters', filterRow),
+    filterNames: table(sql, 'filters', filterName),
     settings: table(sql, 'settings', settingRow),
   };
 }

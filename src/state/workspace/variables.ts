@@ -8,6 +8,7 @@ import type { Variable } from '../../trace/messages';
 import { pathKey } from '../../trace/paths';
 import type { App } from '../app';
 import { attempt } from '../errors';
+import { loadNewFilters } from '../filters/used';
 import type { Workspace, WorkspaceState } from './workspace';
 
 type Variables = WorkspaceState['variables'];
@@ -46,13 +47,14 @@ async function resolveNewRows({ store, trace }: Workspace): Promise<void> {
   store.setState((state) => ({ variables: new Map([...state.variables, ...sources, ...derived]) }));
 }
 
-/** Keeps `variables` in step with the rows, however they came to be there. */
-export function followVariables(app: App, workspace: Workspace): Promise<void> {
+/** Keeps `variables` and `translations` in step with the rows, however they came to be there. */
+export function followVariables(app: App, workspace: Workspace): Promise<unknown> {
+  const catchUp = (): Promise<unknown> => Promise.all([resolveNewRows(workspace), loadNewFilters(app, workspace)]);
   workspace.onClose(
     workspace.store.subscribe((now, before) => {
       if (activeTab(now.session).content.rows === activeTab(before.session).content.rows) return;
-      void attempt(app, () => resolveNewRows(workspace));
+      void attempt(app, catchUp);
     }),
   );
-  return resolveNewRows(workspace);
+  return catchUp();
 }

@@ -2,6 +2,7 @@ import { applyPatches, produce, type Draft } from 'immer';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { newId } from '../../domain/fields';
+import type { Translation } from '../../domain/filters/translation';
 import type { Notes } from '../../domain/notes/model';
 import { safePatches } from '../../domain/notes/patches';
 import type { Observations } from '../../domain/notes/staleness';
@@ -17,6 +18,8 @@ export interface WorkspaceState {
   histories: Record<string, history.History>;
   /** What the rows name in this trace. Read it with `variableOf`. */
   variables: ReadonlyMap<string, Variable | null>;
+  /** The rows' translate filters, by id. One is absent until it has loaded, and once it is deleted. */
+  translations: ReadonlyMap<string, Translation>;
   /** They belong to the trace, so every tab and session has the same. */
   notes: Notes;
   /** What the trace holds where the notes point. */
@@ -58,6 +61,7 @@ export function createWorkspace(entry: TraceEntry, trace: Trace, session: Sessio
     session,
     histories: {},
     variables: new Map(),
+    translations: new Map(),
     notes: {},
     observations: new Map(),
     noteConflicts: 0,

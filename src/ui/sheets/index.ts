@@ -4,6 +4,8 @@ import type { SheetName } from '../../state/screens';
 import type { SheetProps } from '../components/Sheet';
 import { DecoderSheet } from '../decoders/DecoderSheet';
 import { SignalPickerSheet } from '../decoders/SignalPickerSheet';
+import { ImportSummarySheet } from '../gtkwave/ImportSummarySheet';
+import { LocateFileSheet } from '../gtkwave/LocateFileSheet';
 import { SummarySheet } from '../transactions/SummarySheet';
 import { TransactionSheet } from '../transactions/TransactionSheet';
 import { GoToTimeSheet } from '../measure/GoToTimeSheet';
@@ -23,6 +25,8 @@ export const sheets: { [Name in SheetName]: (props: SheetProps<Name>) => ReactNo
   decoder: DecoderSheet,
   decoderSummary: SummarySheet,
   goToTime: GoToTimeSheet,
+  importSummary: ImportSummarySheet,
+  locateFile: LocateFileSheet,
   menu: MenuSheet,
   palette: PaletteSheet,
   panels: PanelSheet,

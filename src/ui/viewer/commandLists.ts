@@ -3,6 +3,7 @@ import type { Command } from '../../state/commands/command';
 import { addDecoder, transactions } from '../../state/commands/decoders';
 import { clearCanvas, redo, undo } from '../../state/commands/editing';
 import { commandPalette, saveSession, signalTree } from '../../state/commands/general';
+import { exportGtkwave } from '../../state/commands/gtkwave';
 import { addMarker, goToTime, listMarkers } from '../../state/commands/measuring';
 import { fitAll, nextEdge, previousEdge } from '../../state/commands/navigation';
 
@@ -43,6 +44,7 @@ export const menuCommands: Command[] = [
   addDecoder,
   listMarkers,
   saveSession,
+  exportGtkwave,
 ];
 
 /** Offered by a view with no rows. */

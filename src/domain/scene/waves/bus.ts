@@ -1,12 +1,17 @@
+import { memoize } from 'es-toolkit';
+
 import { SpanFlag, spanValue } from '../../../trace/changes';
-import { formatValue } from '../../formats/value';
+import { formatValue, translate } from '../../formats/value';
 import { narrowestLabelled } from '../../viewport/window';
 import type { Sketch } from '../drawing';
-import type { Pen, Polyline } from '../painter';
+import type { Ink, Pen, Polyline } from '../painter';
 import { densePen, high, low, middle, sketchDense, unknownPen, type Wave } from './look';
 import type { Piece } from './pieces';
 
 const floatingPen: Pen = { ink: 'floating', fill: 0.12, stroke: 1 };
+
+/** For a translate filter's coloured label. It is faint enough for the text on it. */
+const tintPen = memoize((ink: Ink): Pen => ({ ink, fill: 0.28, stroke: 0 }));
 
 const slantOf = ({ from, to }: Piece): number => Math.min(3, (to - from) / 3);
 
@@ -50,6 +55,9 @@ export function sketchBus(sketch: Sketch, pieces: Piece[], { changes, style, col
     }
     if (!isKnown(piece)) sketch.polygon(flags & SpanFlag.unknown ? unknownPen : floatingPen, hexagon(piece));
     const raw = to - from < narrowestLabelled ? '' : spanValue(changes, span);
-    if (raw) sketch.labels.push({ from, to, text: formatValue(raw, style) });
+    if (!raw) continue;
+    const { text = formatValue(raw, style), tint } = translate(raw, style) ?? {};
+    if (tint) sketch.polygon(tintPen(tint), hexagon(piece));
+    sketch.labels.push({ from, to, text });
   }
 }

@@ -12,14 +12,15 @@ import { variableOf } from '../../workspace/variables';
 import type { Loaded } from '../model';
 import type { Caption, RowContext, RowKind } from './kind';
 
-const drawn = new WeakMap<Loaded, { row: SignalRow; drawing: Drawing }>();
+const drawn = new WeakMap<Loaded, { row: SignalRow; translations: unknown; drawing: Drawing }>();
 const distinguishers = new WeakMap<Row[], (row: SignalRow) => Distinction>();
 
-function styleOf(row: SignalRow, variable: Variable, { labels }: Loaded): ValueStyle {
+function styleOf(row: SignalRow, variable: Variable, { labels }: Loaded, { translations }: RowContext): ValueStyle {
   return {
     encoding: variable.encoding,
     format: row.format,
-    labels: row.enumerated ? labels : undefined,
+    labels: row.enumerated && !row.enumFilterId ? labels : undefined,
+    translation: translations.get(row.enumFilterId ?? ''),
     number: numberStyleOf(row, variable),
   };
 }
@@ -36,8 +37,9 @@ function titleOf(row: SignalRow, { tab }: RowContext): Caption {
   return { name: nameOf(row), marks, ...distinguish(row) };
 }
 
-function warningOf(row: SignalRow, variable: Variable, { app }: RowContext): string | undefined {
+function warningOf(row: SignalRow, variable: Variable, { app, translations }: RowContext): string | undefined {
   if (row.caveat) return app.t(`rows.caveats.${row.caveat}`);
+  if (row.enumFilterId && !translations.has(row.enumFilterId)) return app.t('rows.caveats.missingFilter');
   return row.analog !== 'off' && !numberStyleOf(row, variable) ? app.t('rows.noCurve') : undefined;
 }
 
@@ -64,7 +66,7 @@ export const signal: RowKind<SignalRow> = {
     if (load.status === 'failed') return { ...found, problem: app.t('canvas.failed') };
     if (load.status === 'loading') return { ...found, progress: load.fraction };
 
-    const style = styleOf(row, variable, load);
+    const style = styleOf(row, variable, load, context);
     const raw = values.get(row.id);
     const value = raw === undefined ? undefined : formatValue(raw, style);
     const range = style.number && rangeOf(load, style.number);
@@ -76,15 +78,16 @@ export const signal: RowKind<SignalRow> = {
     const load = context.loads.get(row.id);
     if (!variable || load?.status !== 'loaded') return null;
     const known = drawn.get(load);
-    if (known?.row === row) return known.drawing;
+    const { translations } = context;
+    if (known?.row === row && known.translations === translations) return known.drawing;
     const drawing = drawWave({
       ...load,
       width: variable.width,
       height: heightOf(row),
-      style: styleOf(row, variable, load),
+      style: styleOf(row, variable, load, context),
       colour: row.colour,
     });
-    drawn.set(load, { row, drawing });
+    drawn.set(load, { row, translations, drawing });
     return drawing;
   },
 
