@@ -5,7 +5,5 @@ if [[ ! -d ../shared ]]; then
   exit
 fi
 
-../shared/check reported
-../shared/check traces --only .vcd.expected
-../shared/check traces --only .fst.expected
+../shared/check traces reported
 ../shared/check buses riscv detect

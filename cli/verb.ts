@@ -22,10 +22,7 @@ export function runVerb<Arguments extends unknown[]>(
     try {
       const verb = await load();
       const node = createNodeEngine(folderUntilExit());
-      const result = await verb(
-        { ...node, openTrace: async (file) => node.engine.openTrace(await findFile(file)) },
-        ...args,
-      );
+      const result = await verb({ ...node, openTrace: (file) => openNamed(node, file) }, ...args);
       await pipeline(jsonLine(result), process.stdout);
     } catch (error) {
       // A reader such as `head` has seen enough.
@@ -35,6 +32,15 @@ export function runVerb<Arguments extends unknown[]>(
       process.exitCode = 1;
     }
   };
+}
+
+async function openNamed({ engine }: NodeEngine, file: string): Promise<Trace> {
+  try {
+    return await engine.openTrace(await findFile(file));
+  } catch (error) {
+    const { describeError, Refusal, t } = await import('./words');
+    throw new Refusal(describeError(t, error, file));
+  }
 }
 
 export async function findFile(file: string): Promise<string> {

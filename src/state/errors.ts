@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { closedFormatOf } from '../domain/closedFormats';
 import { limits, PastLimit } from '../domain/gtkwave/saveFile';
 import { Cancelled, EngineError } from '../trace/engine';
 import type { Fault, Timescale, Warning } from '../trace/messages';
@@ -10,8 +11,13 @@ import { NewerDatabase } from './storage/migrations';
 /** A refusal whose message is already in the user's language. */
 export class Refusal extends Error {}
 
-function reasonFor(t: TFunction, fault: Fault): string {
+function reasonFor(t: TFunction, fault: Fault, fileName: string): string {
   switch (fault.code) {
+    case 'unknownFormat':
+    case 'noTraceInZip': {
+      const closed = closedFormatOf(fileName);
+      return closed ? t('faults.closedFormat', { replace: closed }) : t(`faults.${fault.code}`);
+    }
     case 'damaged':
       return t(`faults.damaged.${fault.part}`);
     case 'pastLimit':
@@ -21,8 +27,8 @@ function reasonFor(t: TFunction, fault: Fault): string {
   }
 }
 
-export function describeFault(t: TFunction, fault: Fault): string {
-  return t('faults.cannotRead', { reason: reasonFor(t, fault) });
+export function describeFault(t: TFunction, fault: Fault, fileName = ''): string {
+  return t('faults.cannotRead', { reason: reasonFor(t, fault, fileName) });
 }
 
 export function describeWarning(t: TFunction, warning: Warning, timescale: Timescale): string {
@@ -30,9 +36,9 @@ export function describeWarning(t: TFunction, warning: Warning, timescale: Times
   return t(`faults.warnings.${warning.code}`, { replace });
 }
 
-export function describeError(t: TFunction, error: unknown): string {
+export function describeError(t: TFunction, error: unknown, fileName?: string): string {
   if (error instanceof Refusal) return error.message;
-  if (error instanceof EngineError) return describeFault(t, error.fault);
+  if (error instanceof EngineError) return describeFault(t, error.fault, fileName);
   if (error instanceof PastLimit) {
     return t('faults.cannotRead', { reason: t(`gtkwave.pastLimit.${error.limit}`, { most: limits[error.limit] }) });
   }
@@ -46,6 +52,7 @@ export async function attempt(app: App, action: () => unknown, subject?: string)
     await action();
   } catch (error) {
     if (error instanceof Cancelled) return;
-    void app.screens.show('alert', { title: subject ?? app.t('common.failed'), message: describeError(app.t, error) });
+    const message = describeError(app.t, error, subject);
+    void app.screens.show('alert', { title: subject ?? app.t('common.failed'), message });
   }
 }

@@ -34,6 +34,9 @@ export class EngineError extends Error {
   }
 }
 
+/** Where an unfinished FST has its hierarchy. */
+export const sideFileOf = (path: string): string => `${path}.hier`;
+
 export interface TraceEngine {
   /** `path` is relative to the folder that the engine was started in. */
   openTrace(path: string, job?: Job): Promise<Trace>;

@@ -104,7 +104,13 @@ export type Fault =
   | { code: 'damaged'; part: Part }
   | { code: 'badLine'; line: number; found: string }
   | { code: 'unfinished' }
+  | { code: 'noSideFile' }
+  | { code: 'wrongSideFile' }
+  | { code: 'noTraceInZip' }
+  | { code: 'severalTraces'; first: string; second: string }
+  | { code: 'lockedZip' }
   | { code: 'pastLimit'; limit: Limit; most: number }
+  | { code: 'bloated'; most: number }
   | { code: 'diskFull' }
   | { code: 'staleCache' }
   | { code: 'storage'; detail: string }
@@ -112,7 +118,8 @@ export type Fault =
 
 export type Format = 'vcd' | 'fst' | 'ghw' | 'lxt' | 'lxt2';
 
-export type Limit = 'fileSize' | 'unpackedSize' | 'variables' | 'width' | 'nesting' | 'gaps';
+export type Limit =
+  'fileSize' | 'unpackedSize' | 'variables' | 'width' | 'nesting' | 'gaps' | 'wrappers' | 'zipMembers';
 
 export type Page<Item> = { total: number; items: Array<Item> };
 

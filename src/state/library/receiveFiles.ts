@@ -8,9 +8,10 @@ import { showTrace } from '../workspace/open';
 import { importTrace, stageFiles, type StagedFile } from './importTrace';
 import { refreshLibrary, removeStrayFiles } from './library';
 import type { Opener } from './opener';
+import { pairSideFiles, withSideFile } from './sideFiles';
 
 /** In order. What none of them takes is opened as a trace. */
-const OPENERS: Opener[] = [openSessions, openFilters];
+const OPENERS: Opener[] = [pairSideFiles, openSessions, openFilters];
 
 /**
  * The one way in for files, whether picked, dropped or shared. One bad file does not stop the others.
@@ -29,8 +30,9 @@ export function receiveFiles(app: App, files: IncomingFile[], expected: Opener[]
   });
 }
 
-async function openAsTrace(app: App, file: StagedFile): Promise<void> {
-  await runTask(app, app.t('library.reading', { name: file.name }), async (job) =>
-    showTrace(app, await importTrace(app, file, job)),
+function openAsTrace(app: App, file: StagedFile): Promise<void> {
+  const title = app.t('library.reading', { name: file.name });
+  return withSideFile(app, file, (whole) =>
+    runTask(app, title, async (job) => showTrace(app, await importTrace(app, whole, job))),
   );
 }
