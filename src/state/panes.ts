@@ -24,7 +24,7 @@ export const firstPanes: Panes = {
   bottom: false,
   panelSheet: false,
   panel: 'markers',
-  sideWidth: 290,
+  sideWidth: 304,
   bottomHeight: 290,
 };
 

@@ -10,6 +10,7 @@ import { IconButton } from '../components/Button';
 import { Icon } from '../components/Icon';
 import { ListRow } from '../components/ListRow';
 import { Text } from '../components/Text';
+import { usePressInPlace } from '../components/usePressInPlace';
 import { useApp } from '../context';
 import { themedStyles } from '../theme/useTheme';
 
@@ -29,6 +30,7 @@ export function EntryRow({ icon, name, facts, onOpen, onRename, onDelete }: Prop
   const styles = useStyles();
   const app = useApp();
   const swipeable = useRef<SwipeableMethods>(null);
+  const opening = usePressInPlace(() => void attempt(app, onOpen, name));
 
   function showMenu(anchor?: Anchor): void {
     const items: MenuItem[] = [
@@ -55,13 +57,7 @@ export function EntryRow({ icon, name, facts, onOpen, onRename, onDelete }: Prop
       childrenContainerStyle={styles.row}
       onSwipeableWillOpen={() => void attempt(app, onDelete, name).then(() => swipeable.current?.close())}
     >
-      <ListRow
-        icon={icon}
-        title={name}
-        subtitle={facts}
-        style={styles.fill}
-        onPress={() => void attempt(app, onOpen, name)}
-      />
+      <ListRow icon={icon} title={name} subtitle={facts} onRightClick={showMenu} style={styles.fill} {...opening} />
       <IconButton label={t('viewer.menuOf', { name })} icon="ellipsisVertical" tone="muted" onPress={showMenu} />
     </Swipeable>
   );

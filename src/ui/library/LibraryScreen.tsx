@@ -40,11 +40,12 @@ function SessionRow({ session }: { session: SessionEntry }): ReactNode {
   const { t } = useTranslation();
   const trace = useStore(app.library, ({ traces }) => traces.find(({ id }) => id === session.traceId));
   if (!trace) return null;
+  const facts = factsOf(t, trace, session.updatedAt);
   return (
     <EntryRow
       icon="layers"
       name={session.name}
-      facts={`${trace.fileName}\n${factsOf(t, trace, session.updatedAt)}`}
+      facts={session.name === trace.fileName ? facts : `${trace.fileName}\n${facts}`}
       onOpen={() => openFromLibrary(app, trace, session.id)}
       onRename={() => renameSession(app, session)}
       onDelete={() => deleteSession(app, session)}

@@ -10,16 +10,17 @@ import { rulerHeight, xOf } from '../../domain/scene/scene';
 import type { Marker } from '../../domain/session/model';
 import { placeOf, shows } from '../../domain/viewport/viewport';
 import { dropMarker, showMarkerMenu } from '../../state/measure/markers';
+import type { Anchor } from '../../state/screens';
 import type { Aim } from '../../state/waves/cursors';
 import type { Time } from '../../trace/messages';
 import { formatTime } from '../../trace/time';
 import { useCursorHand } from '../canvas/gestures/useCursorHand';
-import { slop } from '../canvas/gestures/useDrag';
 import type { Camera } from '../canvas/useCamera';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { usePressInPlace } from '../components/usePressInPlace';
 import { useTab, useViewerAction, useWorkspace } from '../context';
-import { target } from '../theme/metrics';
+import { slop, target } from '../theme/metrics';
 import { themedStyles } from '../theme/useTheme';
 
 interface Props {
@@ -55,6 +56,7 @@ function MarkerFlag({ marker, camera }: Props): ReactNode {
   const act = useViewerAction();
   const { timescale } = useWorkspace().trace;
   const { viewport, stage } = camera;
+  const showMenu = (anchor?: Anchor): void => act(showMarkerMenu, marker, anchor);
   const width = useSharedValue(target);
   const carriedTo = useSharedValue<Time | null>(null);
 
@@ -75,7 +77,8 @@ function MarkerFlag({ marker, camera }: Props): ReactNode {
           <Touchable
             aria-label={t('markers.at', { label: marker.label, time: formatTime(marker.time, timescale) })}
             style={styles.target}
-            onPress={(anchor) => act(showMarkerMenu, marker, anchor)}
+            onRightClick={showMenu}
+            {...usePressInPlace(showMenu)}
           >
             <Text variant="caption" tone="onFill" numberOfLines={1} style={styles.label}>
               {marker.label}

@@ -5,7 +5,7 @@ import type { Vector } from 'react-native-redash';
 
 import { flagsOf } from '../../../domain/scene/layers/cursors';
 import type { CursorName, Frame } from '../../../domain/scene/scene';
-import { target } from '../../theme/metrics';
+import { slop, target } from '../../theme/metrics';
 import type { Camera } from '../useCamera';
 import type { CursorHand } from './useCursorHand';
 
@@ -24,9 +24,6 @@ interface Drag extends Touch {
   movedAt: SharedValue<number>;
   grip: SharedValue<Grip>;
 }
-
-/** How far a pointer can stray and still be pressing. */
-export const slop = 8;
 
 /** A pointer that has stood still for this long is not flinging, though in a browser it keeps its last velocity. */
 const restMs = 200;

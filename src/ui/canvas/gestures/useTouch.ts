@@ -2,9 +2,10 @@ import { useMemo } from 'react';
 import { Gesture, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
+import { slop } from '../../theme/metrics';
 import type { Camera } from '../useCamera';
 import { useCursorHand } from './useCursorHand';
-import { slop, useDrag } from './useDrag';
+import { useDrag } from './useDrag';
 import { usePinch } from './usePinch';
 
 const longPressMs = 450;

@@ -9,7 +9,7 @@ import { rowActions } from '../../../state/commands/editing';
 import { dropSelected, liftRowAt } from '../../../state/rows/drag';
 import type { Anchor } from '../../../state/screens';
 import { useViewerAction } from '../../context';
-import { slop } from '../gestures/useDrag';
+import { slop } from '../../theme/metrics';
 import type { Camera } from '../useCamera';
 
 export const holdMs = 350;
