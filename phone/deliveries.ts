@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit/function';
 import type { Delivery } from '../modules/trace-engine';
 import type { Engine } from '../modules/trace-engine/src/client';
 import type { IncomingFile } from '../src/services';
+import { emptiedCache } from './caches';
 import type { FileSystem } from './sandbox';
 
 export type Accept = (delivery: Delivery) => IncomingFile;
@@ -11,10 +12,9 @@ export type Accept = (delivery: Delivery) => IncomingFile;
  * An original is only ever read. A copy moves at once into the cache, which is not backed up as the iOS Inbox is,
  * and is deleted after its import or, if that never comes, at the next launch.
  */
-export function acceptDeliveries({ Directory, File, Paths }: FileSystem, copyIn: Engine<string>['importFile']): Accept {
-  const shelf = new Directory(Paths.cache, 'incoming');
-  if (shelf.exists) shelf.delete();
-  shelf.create();
+export function acceptDeliveries(fileSystem: FileSystem, copyIn: Engine<string>['importFile']): Accept {
+  const { File } = fileSystem;
+  const shelf = emptiedCache(fileSystem, 'incoming');
   let count = 0;
 
   async function shelve(uri: string) {

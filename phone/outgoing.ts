@@ -2,18 +2,18 @@ import type { Directory } from 'expo-file-system';
 import type * as ExpoSharing from 'expo-sharing';
 
 import type { NamedFile, Services } from '../src/services';
+import { type CacheName, emptiedCache } from './caches';
 import { type FileSystem, fileUri } from './sandbox';
 
 /** Copies sandbox files, under their outside names, to a cache folder that then holds nothing else. */
 export async function copyToCache(
-  { Directory, File, Paths }: FileSystem,
+  fileSystem: FileSystem,
   sandboxPath: string,
   files: NamedFile[],
-  folderName: string,
+  cache: CacheName,
 ): Promise<Directory> {
-  const folder = new Directory(Paths.cache, folderName);
-  if (folder.exists) folder.delete();
-  folder.create();
+  const { File } = fileSystem;
+  const folder = emptiedCache(fileSystem, cache);
   for (const { path, name } of files) await new File(fileUri(sandboxPath), path).copy(new File(folder, name));
   return folder;
 }

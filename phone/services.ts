@@ -13,6 +13,8 @@ import { nativeEngine } from '../modules/trace-engine';
 import { createEngine } from '../modules/trace-engine/src/client';
 import { sampleAssets } from '../sample/assets';
 import type { Services, Unsubscribe } from '../src/services';
+import { configuredCollector } from '../usage.config';
+import { clearCaches } from './caches';
 import { type Accept, acceptDeliveries } from './deliveries';
 import { drainQueues, type IncomingQueue, takeShared } from './incoming';
 import { createShareFile } from './outgoing';
@@ -76,5 +78,7 @@ export function createPhoneServices(): Services {
     locale: { language: languageCode ?? 'en', region: regionCode },
     copyText: async (text) => void (await setStringAsync(text)),
     keepAwake,
+    usage: configuredCollector,
+    clearCaches: async () => clearCaches(fileSystem),
   };
 }

@@ -97,6 +97,12 @@ export interface BackButton {
   onPress(listener: () => boolean): Unsubscribe;
 }
 
+/** Where usage counts go, and the version that they carry. */
+export interface UsageCollector {
+  endpoint: string;
+  appVersion: string;
+}
+
 export interface Services {
   engine: TraceEngine;
   sql: Sql;
@@ -113,6 +119,12 @@ export interface Services {
   copyText(text: string): Promise<void>;
   /** Keeps the screen on until the result is called. */
   keepAwake(): Unsubscribe;
+  /** Without one, nothing is counted or sent. */
+  usage?: UsageCollector;
+  /** Removes the copies of incoming and outgoing files that lie outside the sandbox. */
+  clearCaches?(): Promise<void>;
+  /** Names the interface's language to a browser, which chooses the forms of Han characters by it. */
+  declareLanguage?(language: string): void;
   desk?: Desk;
   backButton?: BackButton;
 }

@@ -4,6 +4,7 @@ import { openDatabaseAsync } from 'expo-sqlite';
 
 import { sampleAssets } from '../sample/assets';
 import type { Services, Unsubscribe } from '../src/services';
+import { configuredCollector } from '../usage.config';
 import { createBackButton } from './backButton';
 import { desk, listen } from './desk';
 import { createWebEngine } from './engine';
@@ -52,6 +53,8 @@ export async function createWebServices(): Promise<Services> {
     locale: { language, region: region ?? null },
     copyText: (text) => navigator.clipboard.writeText(text),
     keepAwake,
+    usage: configuredCollector,
+    declareLanguage: (tag) => void (document.documentElement.lang = tag),
     desk,
     backButton: createBackButton(),
   };

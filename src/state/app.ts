@@ -9,6 +9,7 @@ import type { Screens } from './screens';
 import { loadSettings, type Settings } from './settings';
 import { openStorage, type Storage } from './storage/storage';
 import type { Task } from './tasks';
+import { sendCounts } from './usage/send';
 import type { Workspace } from './workspace/workspace';
 
 /** A short message that goes away by itself. */
@@ -50,9 +51,12 @@ export async function startApp(services: Services, screens: Screens, translator:
     inTurn: pLimit(1),
   };
 
-  const applyLanguage = ({ language }: Settings): Promise<unknown> =>
-    translator.changeLanguage(language ?? services.locale.language);
+  async function applyLanguage({ language }: Settings): Promise<void> {
+    await translator.changeLanguage(language ?? services.locale.language);
+    services.declareLanguage?.(translator.resolvedLanguage ?? translator.language);
+  }
   app.settings.subscribe((now, before) => now.language !== before.language && applyLanguage(now));
   await Promise.all([applyLanguage(settings), refreshLibrary(app), removeStrayFiles(app)]);
+  void sendCounts(app);
   return app;
 }

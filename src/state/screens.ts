@@ -50,6 +50,7 @@ export interface Sheets {
   signalTree(params: object): void;
   /** Answers if the user wants to see it on the canvas. */
   transaction(params: { entry: Entry }): true;
+  usagePrompt(params: { preset: boolean }): boolean;
 }
 
 export type SheetName = keyof Sheets;

@@ -2,12 +2,12 @@ import * as z from 'zod';
 
 import { baseFormats } from '../domain/session/model';
 import type { App } from './app';
-import type { Storage } from './storage/storage';
+import type { Storage, Tables } from './storage/storage';
 
 export const languages = ['en', 'zh', 'ja', 'ko'] as const;
 export type Language = (typeof languages)[number];
 
-export const themeNames = ['dark', 'light'] as const;
+export const themeNames = ['dark', 'light', 'solarized', 'highContrast', 'oscilloscope', 'oled'] as const;
 export type ThemeName = (typeof themeNames)[number];
 
 const settingsSchema = z.object({
@@ -17,6 +17,10 @@ const settingsSchema = z.object({
   defaultFormat: z.enum(baseFormats).default('hex'),
   /** Of the name column, in pixels. Without one, it follows the window. */
   nameWidth: z.number().nullable().default(null),
+  usageStats: z.boolean().default(false),
+  /** There is one only while usage statistics are on. */
+  installId: z.string().nullable().default(null),
+  promptShown: z.boolean().default(false),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
@@ -25,11 +29,17 @@ export async function loadSettings(storage: Storage): Promise<Settings> {
   return settingsSchema.parse(Object.fromEntries(rows.map(({ id, value }) => [id, value])));
 }
 
-export async function changeSettings({ storage, settings }: App, changes: Partial<Settings>): Promise<void> {
+/** What `alongside` writes is stored with the changes, or neither is. */
+export async function changeSettings(
+  { storage, settings }: App,
+  changes: Partial<Settings>,
+  alongside?: (tables: Tables) => Promise<void>,
+): Promise<void> {
   await storage.transaction(async (tables) => {
     for (const [id, value] of Object.entries(changes)) {
       await (value === null ? tables.settings.remove(id) : tables.settings.put({ id, value }));
     }
+    await alongside?.(tables);
   });
   settings.setState(changes);
 }

@@ -1,1 +1,5 @@
-module.exports = require('../../web/metro')(__dirname);
+const config = require('../../web/metro')(__dirname);
+
+config.server.enhanceMiddleware = require('./usageEndpoint');
+
+module.exports = config;

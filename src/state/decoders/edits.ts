@@ -4,6 +4,7 @@ import type { DecoderRow, SignalRow } from '../../domain/session/model';
 import { replaceRows, shownPaths } from '../../domain/session/rows';
 import { pathKey } from '../../trace/paths';
 import type { ViewerContext } from '../commands/command';
+import { count } from '../usage/count';
 import { revealRow } from '../waves/view';
 
 /** A bus, and what its row is called. */
@@ -16,6 +17,7 @@ export function addDecoder(context: ViewerContext, bus: NamedBus): void {
   context.edit(context.app.t('transactions.added', { name: bus.name }), ({ rows }) => rows.push(row));
   context.setView({ selectedRows: [row.id] });
   revealRow(context, row.id);
+  void count(context.app, { event: 'decoder_added', protocol: bus.protocol });
 }
 
 export async function askForDecoder(context: ViewerContext): Promise<void> {

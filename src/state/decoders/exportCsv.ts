@@ -6,6 +6,7 @@ import { Cancelled, type Job } from '../../trace/engine';
 import type { ViewerContext } from '../commands/command';
 import { shareContent } from '../outgoing';
 import { runTask } from '../tasks';
+import { count } from '../usage/count';
 import { tableOf, type Table } from './table';
 import { wordsOf } from './words';
 
@@ -32,4 +33,5 @@ export async function exportCsv(viewer: ViewerContext): Promise<void> {
     return toCsv(new Merged([...answered.parts, ...unanswered.parts]), style, job);
   });
   await shareContent(app, `${entry.fileName.replace(/\.\w+$/, '')}.csv`, 'text/csv', csv);
+  void count(app, { event: 'shared', kind: 'transactions' });
 }

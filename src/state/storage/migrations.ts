@@ -43,6 +43,7 @@ const migrations: string[][] = [
     )`,
     'CREATE TABLE filters (id TEXT PRIMARY KEY, name TEXT NOT NULL, entries TEXT NOT NULL)',
     'CREATE TABLE settings (id TEXT PRIMARY KEY, value TEXT NOT NULL)',
+    'CREATE TABLE usageQueue (id TEXT PRIMARY KEY, nextSequence INTEGER NOT NULL, batch TEXT NOT NULL)',
   ],
 ];
 

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { filterName, filterSchema, type FilterName, type TranslateFilter } from '../../domain/filters/filter';
 import { noteSchema, type Note } from '../../domain/notes/model';
 import { sessionSchema, type Session } from '../../domain/session/model';
+import { queueSchema, type UsageQueue } from '../../domain/usage/batch';
 import type { Sql } from '../../services';
 import { sessionEntry, traceEntry, type SessionEntry, type TraceEntry } from '../library/entries';
 import { migrate } from './migrations';
@@ -19,11 +20,17 @@ export interface Tables {
   /** Filters without their entries, for menus. */
   filterNames: Pick<Table<FilterName>, 'all'>;
   settings: Table<{ id: string; value: unknown }>;
+  /** One row while usage statistics are on, and none otherwise. */
+  usageQueue: Table<UsageQueue>;
 }
 
 export interface Storage extends Tables {
   /** All of `work` is stored, or none of it. It must use the tables that it is given. */
   transaction<Result>(work: (tables: Tables) => Promise<Result>): Promise<Result>;
+  /** Empties every table. */
+  clear(): Promise<void>;
+  /** Rewrites the database's file and empties its journal, so that neither keeps a byte of what was deleted. */
+  compact(): Promise<void>;
 }
 
 const traceRow = traceEntry.extend({ isSample: booleanColumn });
@@ -35,6 +42,7 @@ const noteRow = noteSchema.extend({
 });
 const filterRow = filterSchema.extend({ entries: jsonColumn(filterSchema.shape.entries) });
 const settingRow = z.object({ id: z.string(), value: jsonColumn(z.unknown()) });
+const usageQueueRow = queueSchema.extend({ batch: jsonColumn(queueSchema.shape.batch) });
 
 function tablesOn(sql: Sql): Tables {
   return {
@@ -45,7 +53,15 @@ function tablesOn(sql: Sql): Tables {
     filters: table(sql, 'filters', filterRow),
     filterNames: table(sql, 'filters', filterName),
     settings: table(sql, 'settings', settingRow),
+    usageQueue: table(sql, 'usageQueue', usageQueueRow),
   };
+}
+
+/** SQLite is asked for the tables, so that none can be forgotten. */
+async function clearTables(sql: Sql): Promise<void> {
+  await sql('PRAGMA defer_foreign_keys = ON');
+  const tables = await sql("SELECT name FROM sqlite_schema WHERE type = 'table'");
+  for (const { name } of tables) await sql(`DELETE FROM ${name}`);
 }
 
 export async function openStorage(sql: Sql): Promise<Storage> {
@@ -71,5 +87,10 @@ export async function openStorage(sql: Sql): Promise<Storage> {
   return {
     ...tablesOn((statement, parameters) => inTurn(sql, statement, parameters)),
     transaction: (work) => atomically(() => work(tablesOn(sql))),
+    clear: () => atomically(() => clearTables(sql)),
+    async compact() {
+      await inTurn(sql, 'VACUUM');
+      await inTurn(sql, 'PRAGMA wal_checkpoint(TRUNCATE)');
+    },
   };
 }

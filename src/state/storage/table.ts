@@ -9,6 +9,7 @@ export interface Table<Item> {
   /** Adds the record, or replaces the one with its id. */
   put(record: Item): Promise<void>;
   remove(id: string): Promise<void>;
+  clear(): Promise<void>;
 }
 
 /** A table whose columns are the schema's fields. Names come from code; users' text is only ever a parameter. */
@@ -38,6 +39,9 @@ export function table<Schema extends z.ZodObject & z.ZodType<{ id: string }, Col
     },
     async remove(id) {
       await sql(`DELETE FROM ${name} WHERE id = ?`, [id]);
+    },
+    async clear() {
+      await sql(`DELETE FROM ${name}`);
     },
   };
 }

@@ -9,6 +9,7 @@ import { openEntry, type OpenedTrace } from '../library/importTrace';
 import { refreshLibrary } from '../library/library';
 import { followNotes } from '../notes/follow';
 import { runTask } from '../tasks';
+import { count } from '../usage/count';
 import { saveContinuously } from './autosave';
 import { followVariables } from './variables';
 import { createWorkspace } from './workspace';
@@ -38,6 +39,7 @@ export async function showTrace(app: App, { entry, trace }: OpenedTrace, session
     workspace.onClose(app.services.keepAwake());
     app.workspace.setState(workspace, true);
     app.screens.showViewer();
+    void count(app, entry.isSample ? { event: 'sample_opened' } : { event: 'trace_opened', format: entry.format });
   } catch (error) {
     await trace.close();
     app.screens.showLibrary();

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import type { App } from '../../state/app';
 import { attempt } from '../../state/errors';
 import { receiveFiles } from '../../state/library/receiveFiles';
+import { askAboutUsage } from '../../state/usage/consent';
 import { AppContext } from '../context';
 import { themes } from '../theme/themes';
 import { ThemeContext } from '../theme/useTheme';
@@ -17,6 +18,7 @@ import { Toast } from './Toast';
 /** The running app: its screens, what floats over them, and the input that reaches it from outside. */
 export function Shell({ app }: { app: App }): ReactNode {
   const theme = themes[useStore(app.settings, (settings) => settings.theme)];
+  const promptShown = useStore(app.settings, (settings) => settings.promptShown);
   const [navigable, setNavigable] = useState(false);
 
   useEffect(() => {
@@ -30,6 +32,10 @@ export function Shell({ app }: { app: App }): ReactNode {
   useEffect(() => {
     if (navigable) return app.services.backButton?.onPress(() => goBack(app));
   }, [app, navigable]);
+
+  useEffect(() => {
+    if (navigable && !promptShown) void attempt(app, () => askAboutUsage(app));
+  }, [app, navigable, promptShown]);
 
   return (
     <AppContext value={app}>

@@ -3,10 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { baseFormats } from '../../domain/session/model';
-import { changeSettings, languages, themeNames, type Settings } from '../../state/settings';
+import { deleteAllData } from '../../state/deleteAllData';
+import { attempt } from '../../state/errors';
+import { changeSettings, languages, type Settings } from '../../state/settings';
 import { ListRow } from '../components/ListRow';
 import { Page, Section } from '../components/Page';
 import { useApp } from '../context';
+import { PrivacySection } from './PrivacySection';
+import { ThemePicker } from './ThemePicker';
 
 interface ChoiceProps<Key extends keyof Settings> {
   title: string;
@@ -34,16 +38,14 @@ function Choice<Key extends keyof Settings>({ title, setting, options, nameOf }:
 }
 
 export function SettingsScreen(): ReactNode {
+  const app = useApp();
   const { t } = useTranslation();
   return (
     <Page title={t('settings.title')}>
+      <Section title={t('settings.theme')}>
+        <ThemePicker />
+      </Section>
       <Section title={t('settings.display')}>
-        <Choice
-          title={t('settings.theme')}
-          setting="theme"
-          options={themeNames}
-          nameOf={(theme) => t(`settings.themes.${theme}`)}
-        />
         <Choice
           title={t('settings.language')}
           setting="language"
@@ -55,6 +57,15 @@ export function SettingsScreen(): ReactNode {
           setting="defaultFormat"
           options={baseFormats}
           nameOf={(format) => t(`settings.formats.${format}`)}
+        />
+      </Section>
+      <PrivacySection />
+      <Section>
+        <ListRow
+          title={t('settings.deleteAll.title')}
+          icon="trash2"
+          tone="danger"
+          onPress={() => void attempt(app, () => deleteAllData(app))}
         />
       </Section>
     </Page>

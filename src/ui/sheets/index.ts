@@ -10,6 +10,7 @@ import { SummarySheet } from '../transactions/SummarySheet';
 import { TransactionSheet } from '../transactions/TransactionSheet';
 import { GoToTimeSheet } from '../measure/GoToTimeSheet';
 import { PaletteSheet } from '../palette/PaletteSheet';
+import { UsagePromptSheet } from '../settings/UsagePromptSheet';
 import { SignalTreeSheet } from '../tree/SignalTreeSheet';
 import { PanelSheet } from '../viewer/PanelHosts';
 import { AlertSheet } from './AlertSheet';
@@ -34,4 +35,5 @@ export const sheets: { [Name in SheetName]: (props: SheetProps<Name>) => ReactNo
   signalPicker: SignalPickerSheet,
   signalTree: SignalTreeSheet,
   transaction: TransactionSheet,
+  usagePrompt: UsagePromptSheet,
 };

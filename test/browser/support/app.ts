@@ -13,9 +13,20 @@ export const test = base.extend({
 
 export { expect };
 
-export async function launch(page) {
+/** Starts a fresh install, in any language, and gives its first-launch prompt. */
+export async function launchToPrompt(page) {
   await page.goto('./');
-  await expect(button(page, 'Open File…')).toBeVisible({ timeout: 100_000 });
+  const prompt = page.getByRole('dialog').filter({ has: page.getByRole('switch') });
+  await expect(prompt).toBeVisible({ timeout: 100_000 });
+  return prompt;
+}
+
+/** Starts a fresh install and closes the prompt, which leaves usage statistics off. */
+export async function launch(page) {
+  const prompt = await launchToPrompt(page);
+  await prompt.getByRole('button').first().click();
+  await expect(prompt).toBeHidden();
+  await expect.poll(() => query(page, "SELECT id FROM settings WHERE id = 'promptShown'")).toHaveLength(1);
 }
 
 export const button = (within, name) => within.getByRole('button', { name, exact: true });

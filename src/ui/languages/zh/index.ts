@@ -16,4 +16,5 @@ export { default as sideFile } from './sideFile.json';
 export { default as tabs } from './tabs.json';
 export { default as transactions } from './transactions.json';
 export { default as tree } from './tree.json';
+export { default as usage } from './usage.json';
 export { default as viewer } from './viewer.json';

@@ -1,0 +1,31 @@
+import type { App } from './app';
+import { refreshLibrary, removeStrayFiles } from './library/library';
+import { firstPanes } from './panes';
+import { loadSettings } from './settings';
+import { closeWorkspace } from './workspace/open';
+
+/** Once the user has confirmed, leaves the app as it was installed. */
+export async function deleteAllData(app: App): Promise<void> {
+  const { t, screens, storage } = app;
+  const confirmed = await screens.show('confirm', {
+    title: t('settings.deleteAll.question'),
+    message: t('settings.deleteAll.consequence'),
+    action: t('settings.deleteAll.confirm'),
+    destructive: true,
+  });
+  if (!confirmed) return;
+
+  await app.inTurn(async () => {
+    await closeWorkspace(app);
+    await storage.clear();
+    screens.showLibrary();
+    app.settings.setState(await loadSettings(storage), true);
+    app.panes.setState(firstPanes, true);
+    app.notice.setState(null, true);
+    await refreshLibrary(app);
+    await removeStrayFiles(app);
+    await app.services.clearCaches?.();
+    // Last, since on a full disk it needs the room that the traces took.
+    await storage.compact();
+  });
+}
