@@ -1,3 +1,3 @@
-# The unit and browser tests.
+# The unit and browser tests, with PostgreSQL for the collector's.
 
-npm test
+bash .ci/with-postgres.sh npm test

@@ -196,7 +196,7 @@ const oled: Theme = {
   danger: '#ff6e85',
   bit: '#00e6a0',
   bus: '#52c8ff',
-  analog: '#ff9d47',
+  analog: '#ff8ad8',
   unknown: '#ff6e85',
   floating: '#f0dc3c',
   cursorA: '#ff9f1a',
