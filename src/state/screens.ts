@@ -2,6 +2,7 @@
 import type { Colour } from '../domain/fields';
 import type { AnalogSettings } from '../domain/formats/analog';
 import type { Skipped } from '../domain/gtkwave/saveFile';
+import type { NoteDraft } from '../domain/notes/model';
 import type { Entry } from '../domain/transactions/merged';
 import type { Path } from '../trace/messages';
 import type { IconName } from './commands/command';
@@ -44,6 +45,8 @@ export interface Sheets {
   }): number | 'pick' | 'skip';
   menu(params: { title: string; items: MenuItem[]; anchor?: Anchor }): void;
   palette(params: object): void;
+  /** With an `id`, it edits that note. */
+  note(params: { initial: NoteDraft; id?: string }): void;
   panels(params: object): void;
   prompt(params: { title: string; label: string; initial: string; action: string }): string;
   signalPicker(params: { role: string; near?: Path }): Path;

@@ -54,6 +54,10 @@ export type NoteSignal = Pick<Note, 'signalPath' | 'derivation'>;
 /** What its writer chooses. */
 export type NoteDraft = NoteSignal & Pick<Note, 'kind' | 't0' | 't1' | 'text' | 'colour'>;
 
+export function draftOf({ signalPath, derivation, kind, t0, t1, text, colour }: Note): NoteDraft {
+  return { signalPath, derivation, kind, t0, t1, text, colour };
+}
+
 export function newNote(traceId: string, draft: NoteDraft, recordedValue: string): Note {
   const id = newId();
   const now = Date.now();

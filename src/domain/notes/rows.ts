@@ -1,7 +1,9 @@
 // How notes and rows find each other.
+import { isEqual } from 'es-toolkit';
+
 import { pathKey } from '../../trace/paths';
 import type { Layout, PlacedRow } from '../scene/layout';
-import { newSignalRow, type BaseFormat, type SignalRow } from '../session/model';
+import { newSignalRow, type BaseFormat, type Row, type SignalRow } from '../session/model';
 import { signalRows } from '../session/rows';
 import type { NoteSignal } from './model';
 
@@ -25,4 +27,8 @@ export function homesIn(layout: Layout): Map<string, PlacedRow> {
     }
   }
   return homes;
+}
+
+export function rowShowing({ signalPath }: NoteSignal, rows: Row[]): SignalRow | undefined {
+  return signalRows(rows).find(({ path }) => isEqual(path, signalPath));
 }

@@ -64,6 +64,7 @@ export const typeface = { size: 11, advance: 6.6, middleToBaseline: 4 };
 export interface Painter<Shape> {
   rect(box: Box, ink: Ink, opacity?: number): void;
   roundedRect(box: Box, radius: number, ink: Ink): void;
+  line(fromX: number, fromY: number, toX: number, toY: number, ink: Ink): void;
   /** Stretching moves a shape's points and leaves the width of its stroke alone. */
   shape(shape: Shape, placement: Placement, pen: Pen): void;
   /** Texts on one line, centred on the height `middle`. */

@@ -5,10 +5,19 @@ import * as general from './general';
 import * as gtkwave from './gtkwave';
 import * as measuring from './measuring';
 import * as navigation from './navigation';
+import * as notes from './notes';
 import * as rows from './rows';
 import * as tabs from './tabs';
 
 /** Every action in the app. Each module here exports commands and nothing else. */
-export const commands: Command[] = [decoders, editing, general, gtkwave, measuring, navigation, rows, tabs].flatMap(
-  (module) => Object.values(module),
-);
+export const commands: Command[] = [
+  decoders,
+  editing,
+  general,
+  gtkwave,
+  measuring,
+  navigation,
+  notes,
+  rows,
+  tabs,
+].flatMap((module) => Object.values(module));

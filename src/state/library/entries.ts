@@ -14,6 +14,8 @@ export const traceEntry = z.object({
   timescaleFs: z.string(),
   endTime: timeField,
   isSample: z.boolean(),
+  /** The id of the earlier run of the same design. */
+  rerunOf: z.string().nullable(),
   importedAt: z.int(),
   openedAt: z.int(),
 });

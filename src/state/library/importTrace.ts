@@ -3,7 +3,9 @@ import type { CopiedFile, IncomingFile } from '../../services';
 import type { Job, Trace } from '../../trace/engine';
 import { timescaleFs } from '../../trace/time';
 import type { App } from '../app';
+import { storeAsRun } from '../reruns/recognise';
 import { runTask } from '../tasks';
+import { saveNow } from '../workspace/autosave';
 import type { TraceEntry } from './entries';
 
 /** A file in a sandbox folder of its own. The folder is removed unless a library entry takes its id. */
@@ -54,14 +56,16 @@ export async function importTrace(app: App, file: StagedFile, job: Job): Promise
     timescaleFs: timescaleFs(trace.timescale),
     endTime: trace.endTime,
     isSample: file.isSample ?? false,
+    rerunOf: null,
     importedAt: now,
     openedAt: now,
   };
   try {
-    await app.storage.traces.put(entry);
+    // The open trace can be the earlier run, whose latest edits have to come along.
+    await saveNow(app);
+    return { entry: await storeAsRun(app.storage, { entry, trace }), trace };
   } catch (error) {
     await trace.close();
     throw error;
   }
-  return { entry, trace };
 }

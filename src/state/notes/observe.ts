@@ -8,7 +8,7 @@ import type { Variable } from '../../trace/messages';
 
 type Source = Pick<Variable, 'signal' | 'encoding' | 'enumTable'>;
 
-async function findSource(trace: Trace, signal: NoteSignal): Promise<Source | null> {
+export async function findSource(trace: Trace, signal: NoteSignal): Promise<Source | null> {
   const row = rowOfNote(signal, 'bin');
   const paths = sourcePaths(row);
   const variables = await trace.hierarchy.resolve(paths);

@@ -1,6 +1,7 @@
 import type { Row } from '../../domain/session/model';
 import { isEnabled, menuItem, viewerContext, type Command, type ViewerContext } from '../commands/command';
 import { editDecoder, showDecoderSignals } from '../commands/decoders';
+import { addNote } from '../commands/notes';
 import * as rows from '../commands/rows';
 import type { Anchor, MenuItem } from '../screens';
 import { selectionTitle } from './arrange';
@@ -11,6 +12,7 @@ const actions: Command[] = [
   rows.format,
   rows.analog,
   rows.colour,
+  addNote,
   rows.showRowValue,
   rows.expandIntoBits,
   editDecoder,

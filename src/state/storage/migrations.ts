@@ -13,6 +13,7 @@ const migrations: string[][] = [
       timescaleFs TEXT NOT NULL,
       endTime TEXT NOT NULL,
       isSample INTEGER NOT NULL,
+      rerunOf TEXT REFERENCES traces ON DELETE SET NULL,
       importedAt INTEGER NOT NULL,
       openedAt INTEGER NOT NULL
     )`,
@@ -24,6 +25,17 @@ const migrations: string[][] = [
       tabs TEXT NOT NULL,
       sourceGtkw TEXT,
       updatedAt INTEGER NOT NULL
+    )`,
+    `CREATE TABLE designs (
+      id TEXT PRIMARY KEY REFERENCES traces ON DELETE CASCADE,
+      pathSketch TEXT NOT NULL,
+      untoldRun TEXT REFERENCES traces ON DELETE SET NULL
+    )`,
+    `CREATE TABLE copies (
+      id TEXT PRIMARY KEY,
+      traceId TEXT NOT NULL REFERENCES traces ON DELETE CASCADE,
+      sourceId TEXT NOT NULL,
+      fingerprint TEXT NOT NULL
     )`,
     `CREATE TABLE annotations (
       id TEXT PRIMARY KEY,

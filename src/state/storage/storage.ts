@@ -6,6 +6,7 @@ import { sessionSchema, type Session } from '../../domain/session/model';
 import { queueSchema, type UsageQueue } from '../../domain/usage/batch';
 import type { Sql } from '../../services';
 import { sessionEntry, traceEntry, type SessionEntry, type TraceEntry } from '../library/entries';
+import { copyRecord, designRecord, type CopyRecord, type DesignRecord } from '../reruns/records';
 import { migrate } from './migrations';
 import { booleanColumn, jsonColumn, table, type Table } from './table';
 import pLimit from 'p-limit';
@@ -19,6 +20,8 @@ export interface Tables {
   filters: Table<TranslateFilter>;
   /** Filters without their entries, for menus. */
   filterNames: Pick<Table<FilterName>, 'all'>;
+  designs: Table<DesignRecord>;
+  copies: Table<CopyRecord>;
   settings: Table<{ id: string; value: unknown }>;
   /** One row while usage statistics are on, and none otherwise. */
   usageQueue: Table<UsageQueue>;
@@ -52,6 +55,8 @@ function tablesOn(sql: Sql): Tables {
     annotations: table(sql, 'annotations', noteRow),
     filters: table(sql, 'filters', filterRow),
     filterNames: table(sql, 'filters', filterName),
+    designs: table(sql, 'designs', designRecord),
+    copies: table(sql, 'copies', copyRecord),
     settings: table(sql, 'settings', settingRow),
     usageQueue: table(sql, 'usageQueue', usageQueueRow),
   };

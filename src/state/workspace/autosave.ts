@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import type { App } from '../app';
 import { describeError } from '../errors';
 import type { Tables } from '../storage/storage';
+import { perWorkspace } from './perWorkspace';
 import type { Workspace, WorkspaceState } from './workspace';
 
 const intervalMs = 400;
@@ -14,8 +15,7 @@ async function write({ sessions, annotations }: Tables, state: WorkspaceState, s
   for (const note of Object.values(state.notes)) if (note !== saved.notes[note.id]) await annotations.put(note);
 }
 
-/** Saves the session and the notes together as they change, and once more on closing. */
-export function saveContinuously({ storage, notice, t }: App, { store, onClose }: Workspace): void {
+const saverOf = perWorkspace(({ storage, notice, t }, { store }) => {
   let saved = store.getState();
 
   async function saveChanges(): Promise<void> {
@@ -33,6 +33,19 @@ export function saveContinuously({ storage, notice, t }: App, { store, onClose }
   // Each save writes what differs from the one before it, so it has to wait for that one.
   const inTurn = pLimit(1);
   const save = (): Promise<void> => inTurn(saveChanges);
+  return save;
+});
+
+/** For whatever is about to read the open trace's session or notes from storage. */
+export async function saveNow(app: App): Promise<void> {
+  const workspace = app.workspace.getState();
+  if (workspace) await saverOf(app, workspace)();
+}
+
+/** Saves the session and the notes together as they change, and once more on closing. */
+export function saveContinuously(app: App, workspace: Workspace): void {
+  const { store, onClose } = workspace;
+  const save = saverOf(app, workspace);
   const saveSoon = throttle(save, intervalMs);
   const unsubscribe = store.subscribe(saveSoon);
   onClose(() => {

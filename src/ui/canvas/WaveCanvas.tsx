@@ -9,6 +9,8 @@ import { typeface } from '../../domain/scene/painter';
 import { rulerHeight, type Stage } from '../../domain/scene/scene';
 import { layoutOf } from '../../state/waves/kinds';
 import { useApp, useTab } from '../context';
+import { NoteBubbles } from '../notes/NoteBubbles';
+import { useBubbles } from '../notes/useBubbles';
 import { fontFiles } from '../theme/fonts';
 import { useTouch } from './gestures/useTouch';
 import { useWheel } from './gestures/useWheel';
@@ -36,18 +38,20 @@ function Surface({ stage, font, cameraRef }: Props & { stage: Stage; font: SkFon
   const height = useTab((tab) => layoutOf(tab).height);
   const scrolled = useAnimatedStyle(() => ({ transform: [{ translateY: -Math.round(frame.get().scrollY) }] }));
   const { gestures, hold, lifted } = useRowDrag(camera);
+  const bubbles = useBubbles(frame);
   useWheel(view, camera);
   return (
-    <View ref={view} style={StyleSheet.absoluteFill}>
-      <GestureDetector gesture={useTouch(camera, gestures)}>
+    <View ref={view} style={StyleSheet.absoluteFill} {...bubbles.touchHandlers}>
+      <GestureDetector gesture={useTouch(camera, gestures, bubbles.press)}>
         <View collapsable={false} style={styles.fill}>
-          <WavePicture frame={frame} font={font} />
+          <WavePicture frame={frame} bubbles={bubbles.placed} font={font} />
           <View style={styles.belowRuler}>
             <Animated.View style={[styles.rows, { height }, scrolled]}>
               <RowCaptions nameWidth={stage.left - 1} lifted={lifted} />
               <TextLabels frame={frame} font={font} />
             </Animated.View>
           </View>
+          <NoteBubbles {...bubbles} />
           <VisibleRange left={stage.left} />
         </View>
       </GestureDetector>

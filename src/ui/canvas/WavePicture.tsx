@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useAnimatedReaction, useSharedValue, type DerivedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
+import type { Bubble } from '../../domain/notes/placement';
 import type { Frame, Scene } from '../../domain/scene/scene';
 import { rowContext, sceneOf } from '../../state/waves/waves';
 import { useApp, useWorkspace } from '../context';
@@ -42,21 +43,22 @@ function useScene(font: SkFont): SharedValue<Scene<SkPath> | null> {
 
 interface Props {
   frame: DerivedValue<Frame>;
+  bubbles: DerivedValue<Bubble[]>;
   font: SkFont;
 }
 
-export const WavePicture = memo(function WavePicture({ frame, font }: Props): ReactNode {
+export const WavePicture = memo(function WavePicture({ frame, bubbles, font }: Props): ReactNode {
   const theme = useTheme();
   const kit = useMemo(() => createKit(Skia, font, theme), [font, theme]);
   const scene = useScene(font);
   const picture = useSharedValue(useMemo(() => createPicture(noop), []));
 
   useAnimatedReaction(
-    () => ({ scene: scene.get(), frame: frame.get() }),
+    () => ({ scene: scene.get(), frame: frame.get(), bubbles: bubbles.get() }),
     (now) => {
       if (!now.scene) return;
       const replaced = picture.get();
-      picture.set(recordFrame(kit, now.scene, now.frame));
+      picture.set(recordFrame(kit, now.scene, now.frame, now.bubbles));
       replaced.dispose();
     },
   );

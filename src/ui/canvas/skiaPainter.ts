@@ -2,6 +2,7 @@
 import type { Skia, SkCanvas, SkColor, SkFont, SkPaint, SkPath, SkPicture } from '@shopify/react-native-skia';
 import { mapValues, omit } from 'es-toolkit';
 
+import type { Bubble } from '../../domain/notes/placement';
 import { paintScene } from '../../domain/scene/paint';
 import { strokeWidth, typeface, type Ink, type Painter, type Pen } from '../../domain/scene/painter';
 import type { Frame, Scene } from '../../domain/scene/scene';
@@ -57,6 +58,7 @@ function skiaPainter({ skia, font, colours }: Kit, canvas: SkCanvas): Painter<Sk
   return {
     rect: (box, ink, opacity) => canvas.drawRect(box, filling(ink, opacity)),
     roundedRect: (rect, radius, ink) => canvas.drawRRect({ rect, rx: radius, ry: radius }, filling(ink)),
+    line: (fromX, fromY, toX, toY, ink) => canvas.drawLine(fromX, fromY, toX, toY, stroking(ink)),
     shape: (shape, { x, y, stretch }, pen) => {
       const matrix = [stretch, 0, x, 0, 1, y, 0, 0, 1];
       // Moving the canvas is cheaper than moving every point, but it would stretch a stroke.
@@ -88,12 +90,12 @@ function skiaPainter({ skia, font, colours }: Kit, canvas: SkCanvas): Painter<Sk
 }
 
 /** The caller disposes of the picture. */
-export function recordFrame(kit: Kit, scene: Scene<SkPath>, frame: Frame): SkPicture {
+export function recordFrame(kit: Kit, scene: Scene<SkPath>, frame: Frame, bubbles?: Bubble[]): SkPicture {
   'worklet';
   const recorder = kit.skia.PictureRecorder();
   const canvas = recorder.beginRecording({ x: 0, y: 0, width: frame.left + frame.width, height: frame.height });
   const painter = skiaPainter(kit, canvas);
-  paintScene(painter, scene, frame);
+  paintScene(painter, scene, frame, bubbles);
   const picture = recorder.finishRecordingAsPicture();
   painter.dispose();
   recorder.dispose();

@@ -20,12 +20,14 @@ interface Props {
   facts: string;
   onOpen: () => unknown;
   onRename: () => unknown;
+  /** For its menu, between Rename and Delete. */
+  moreItems?: MenuItem[];
   /** It asks first. */
   onDelete: () => unknown;
 }
 
 /** A trace or session. A swipe deletes it, and so does its menu, for those who cannot swipe. */
-export function EntryRow({ icon, name, facts, onOpen, onRename, onDelete }: Props): ReactNode {
+export function EntryRow({ icon, name, facts, onOpen, onRename, moreItems = [], onDelete }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const app = useApp();
@@ -35,6 +37,7 @@ export function EntryRow({ icon, name, facts, onOpen, onRename, onDelete }: Prop
   function showMenu(anchor?: Anchor): void {
     const items: MenuItem[] = [
       { title: t('library.rename'), icon: 'pencil', run: onRename },
+      ...moreItems,
       { title: t('library.delete'), icon: 'trash2', destructive: true, run: onDelete },
     ];
     void app.screens.show('menu', { title: name, items, anchor });

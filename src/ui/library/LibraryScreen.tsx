@@ -8,6 +8,7 @@ import { commandPalette } from '../../state/commands/general';
 import type { SessionEntry, TraceEntry } from '../../state/library/entries';
 import { deleteSession, renameSession } from '../../state/library/sessions';
 import { deleteTrace, renameTrace } from '../../state/library/traces';
+import { chooseEarlierRun } from '../../state/reruns/relink';
 import { openFromLibrary } from '../../state/workspace/open';
 import { CommandButtons, CommandIcon } from '../components/CommandButton';
 import { Page, Section } from '../components/Page';
@@ -30,6 +31,7 @@ function TraceRow({ trace }: { trace: TraceEntry }): ReactNode {
       facts={factsOf(t, trace, trace.openedAt)}
       onOpen={() => openFromLibrary(app, trace)}
       onRename={() => renameTrace(app, trace)}
+      moreItems={[{ title: t('reruns.link'), icon: 'link', run: () => chooseEarlierRun(app, trace) }]}
       onDelete={() => deleteTrace(app, trace)}
     />
   );

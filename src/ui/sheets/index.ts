@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { SheetName } from '../../state/screens';
 import type { SheetProps } from '../components/Sheet';
+import { NoteEditor } from '../notes/NoteEditor';
 import { DecoderSheet } from '../decoders/DecoderSheet';
 import { SignalPickerSheet } from '../decoders/SignalPickerSheet';
 import { ImportSummarySheet } from '../gtkwave/ImportSummarySheet';
@@ -30,6 +31,7 @@ export const sheets: { [Name in SheetName]: (props: SheetProps<Name>) => ReactNo
   locateFile: LocateFileSheet,
   menu: MenuSheet,
   palette: PaletteSheet,
+  note: NoteEditor,
   panels: PanelSheet,
   prompt: PromptSheet,
   signalPicker: SignalPickerSheet,

@@ -6,6 +6,7 @@ import { commandPalette, saveSession, signalTree } from '../../state/commands/ge
 import { exportGtkwave } from '../../state/commands/gtkwave';
 import { addMarker, goToTime, listMarkers } from '../../state/commands/measuring';
 import { fitAll, nextEdge, previousEdge } from '../../state/commands/navigation';
+import { addNote, showNotes } from '../../state/commands/notes';
 
 /** At the end of the header, in any window. */
 export const headerCommands: Command[] = [undo, redo, commandPalette];
@@ -18,6 +19,7 @@ export const thumbCommands: Command[] = [
   nextEdge,
   // Marking and listing
   addMarker,
+  addNote,
   transactions,
 ];
 
@@ -31,6 +33,7 @@ export const toolbarCommands: Command[] = [
   fitAll,
   // Marking and listing
   addMarker,
+  addNote,
   transactions,
 ];
 
@@ -42,6 +45,7 @@ export const menuCommands: Command[] = [
   // The most used first
   clearCanvas,
   addDecoder,
+  showNotes,
   listMarkers,
   saveSession,
   exportGtkwave,

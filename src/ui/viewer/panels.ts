@@ -1,6 +1,8 @@
 import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
 
+import { NotesPanel } from '../notes/NotesPanel';
+import { useNoteCount } from '../notes/useCounts';
 import { TransactionsPanel } from '../transactions/TransactionsPanel';
 import { useTransactionCount } from '../transactions/useTable';
 import { markersPanel } from '../measure/MarkersPanel';
@@ -17,6 +19,7 @@ export interface Panel {
 export const panels = {
   transactions: { title: 'transactions.title', useCount: useTransactionCount, Content: TransactionsPanel },
   markers: markersPanel,
+  notes: { title: 'notes.title', useCount: useNoteCount, Content: NotesPanel },
 } satisfies Record<string, Panel>;
 
 declare global {

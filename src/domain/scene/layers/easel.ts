@@ -1,3 +1,4 @@
+import type { Bubble } from '../../notes/placement';
 import type { Painter } from '../painter';
 import type { Frame, Scene } from '../scene';
 import type { Ticks } from '../ticks';
@@ -7,5 +8,6 @@ export interface Easel<Shape> {
   painter: Painter<Shape>;
   scene: Scene<Shape>;
   frame: Frame;
+  bubbles: Bubble[];
   ticks: Ticks;
 }

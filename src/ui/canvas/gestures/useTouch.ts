@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { Gesture, type ComposedGesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
+import type { Bubbles } from '../../notes/useBubbles';
 import { slop } from '../../theme/metrics';
 import type { Camera } from '../useCamera';
 import { useCursorHand } from './useCursorHand';
@@ -11,7 +12,7 @@ import { usePinch } from './usePinch';
 const longPressMs = 450;
 
 /** All that fingers and a mouse's button do on the canvas. */
-export function useTouch(camera: Camera, rowDrags: PanGesture[]): ComposedGesture {
+export function useTouch(camera: Camera, rowDrags: PanGesture[], pressNote: Bubbles['press']): ComposedGesture {
   const { stage } = camera;
   const pinched = useSharedValue(false);
   const braked = useSharedValue(false);
@@ -28,7 +29,7 @@ export function useTouch(camera: Camera, rowDrags: PanGesture[]): ComposedGestur
       .maxDistance(slop)
       .onEnd((pointer, done) => {
         // A tap that stops a fling means only that.
-        if (done && !braked.get() && !pinched.get()) drop('cursorA', pointer);
+        if (done && !braked.get() && !pinched.get() && !pressNote(pointer)) drop('cursorA', pointer);
       });
     const longPress = Gesture.LongPress()
       .hitSlop(wavesOnly)
@@ -38,5 +39,5 @@ export function useTouch(camera: Camera, rowDrags: PanGesture[]): ComposedGestur
         if (!pinched.get()) drop('cursorB', pointer);
       });
     return Gesture.Simultaneous(pinch, Gesture.Race(...rowDrags, drag, longPress, tap));
-  }, [stage, drop, rowDrags, drag, pinch, braked, pinched]);
+  }, [stage, drop, rowDrags, drag, pinch, braked, pinched, pressNote]);
 }

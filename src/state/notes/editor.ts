@@ -1,0 +1,61 @@
+import { draftOf, type Note, type NoteDraft, type NoteSignal } from '../../domain/notes/model';
+import { signalOfRow } from '../../domain/notes/rows';
+import { labelOf } from '../../domain/notes/sceneNotes';
+import { changeOf } from '../../domain/notes/staleness';
+import { signalRows } from '../../domain/session/rows';
+import type { Path, Time } from '../../trace/messages';
+import { formatTime } from '../../trace/time';
+import type { App } from '../app';
+import { viewerContext, type ViewerContext } from '../commands/command';
+import { showPanel } from '../panes';
+import type { MenuItem } from '../screens';
+import { currentNoteOf } from './navigate';
+import { findSource } from './observe';
+
+const mostInMenu = 12;
+
+export async function pickSignal({ screens, t }: App, near?: Path): Promise<NoteSignal | undefined> {
+  const signalPath = await screens.show('signalPicker', { role: t('notes.note'), near });
+  return signalPath && { signalPath, derivation: null };
+}
+
+/** Starts on the selected row and cursor A. It asks for a signal if none is selected, and takes the view's middle. */
+export async function writeNote({ app, tab: { content, view } }: ViewerContext): Promise<void> {
+  const rows = signalRows(content.rows);
+  const selected = rows.find(({ id }) => view.selectedRows.includes(id));
+  const signal = selected ? signalOfRow(selected) : await pickSignal(app, rows[0]?.path);
+  if (!signal) return;
+  const t0 = view.cursorA ?? (view.zoomStart + view.zoomEnd) / 2n;
+  await app.screens.show('note', { initial: { ...signal, kind: 'callout', t0, t1: null, text: '', colour: 'orange' } });
+}
+
+export async function editNote(context: ViewerContext, note: Note): Promise<void> {
+  currentNoteOf(context.app, context).setState(note.id);
+  await context.app.screens.show('note', { initial: draftOf(note), id: note.id });
+}
+
+/** Where an arrow or band ends: at cursor B, else at its signal's next edge, else with the trace. */
+export async function endFor({ trace, tab: { view } }: ViewerContext, draft: NoteDraft): Promise<Time> {
+  if (view.cursorB !== null && view.cursorB !== draft.t0) return view.cursorB;
+  const source = await findSource(trace, draft);
+  return (source && (await trace.findChange([source.signal], draft.t0, 'next'))) ?? trace.endTime;
+}
+
+/** A tap on a bubble edits its note. One on a badge lets the user choose among its notes. */
+export async function pressNotes(context: ViewerContext, ids: string[]): Promise<void> {
+  const { app, trace, observations } = context;
+  const notes = ids.flatMap((id) => context.notes[id] ?? []);
+  if (!notes[0]) return;
+  if (notes.length === 1) return editNote(context, notes[0]);
+  if (notes.length > mostInMenu) {
+    currentNoteOf(app, context).setState(notes[0].id);
+    return showPanel(app, 'notes');
+  }
+  const itemOf = (note: Note): MenuItem => ({
+    title: labelOf(note, trace.timescale),
+    icon: changeOf(note, observations) ? 'triangleAlert' : 'messageSquare',
+    detail: formatTime(note.t0, trace.timescale),
+    run: () => editNote(viewerContext(app, context), note),
+  });
+  await app.screens.show('menu', { title: app.t('notes.title'), items: notes.map(itemOf) });
+}

@@ -1,0 +1,26 @@
+import { orderBy } from 'es-toolkit';
+
+import { isSameDesign, packSketch, sketchSize, type PathSketch } from '../../domain/reruns/sketch';
+import type { TraceEntry } from '../library/entries';
+import type { OpenedTrace } from '../library/importTrace';
+import type { Storage, Tables } from '../storage/storage';
+import { link } from './link';
+
+/** A trace of the same design: one of the same name before any other, and of those the last opened. */
+async function findEarlierRun(tables: Tables, name: string, sketch: PathSketch): Promise<TraceEntry | undefined> {
+  const sketches = new Map((await tables.designs.all()).map(({ id, pathSketch }) => [id, pathSketch]));
+  const hasName = ({ fileName }: TraceEntry): number => Number(fileName === name);
+  const likeliestFirst = orderBy(await tables.traces.all(), [hasName, 'openedAt'], ['desc', 'desc']);
+  return likeliestFirst.find(({ id }) => isSameDesign(sketch, sketches.get(id) ?? ''));
+}
+
+/** Stores a new library entry. With an earlier run's name and paths, it is linked to that in the same transaction. */
+export async function storeAsRun(storage: Storage, { entry, trace }: OpenedTrace): Promise<TraceEntry> {
+  const pathSketch = packSketch(await trace.hierarchy.pathSketch(sketchSize));
+  return storage.transaction(async (tables) => {
+    const earlier = await findEarlierRun(tables, entry.fileName, pathSketch);
+    await tables.traces.put(entry);
+    await tables.designs.put({ id: entry.id, pathSketch, untoldRun: earlier?.id ?? null });
+    return earlier?.fileName === entry.fileName ? link(tables, { entry, trace }, earlier) : entry;
+  });
+}
