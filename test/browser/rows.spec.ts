@@ -65,6 +65,7 @@ test('acceptance 7: 0x0180 with 8 fractional bits reads 1.5', async ({ page }) =
   await button(page, 'Show Curve').tap();
   await expect(nameAt(page, 0)).toHaveAccessibleName('dac: 1.5');
   await expect(nameAt(page, 0)).toContainText('-1.5');
+  await expect(readout(page)).not.toContainText('Δ');
 });
 
 test('a held name is dragged to another place, and at the edge the rows scroll to it', async ({ page }) => {

@@ -2,11 +2,13 @@ import { isNotNil, minBy, uniq } from 'es-toolkit';
 import pLimit from 'p-limit';
 
 import type { CursorName } from '../../domain/scene/scene';
+import { allRows } from '../../domain/session/rows';
 import type { Source } from '../../domain/transactions/merged';
 import type { Job, Trace } from '../../trace/engine';
 import type { Direction, SignalId, Time } from '../../trace/messages';
 import type { ViewerContext } from '../commands/command';
 import { sourcesOf } from '../decoders/table';
+import { pickingOf, selection } from '../rows/selection';
 import { runTask } from '../tasks';
 import { layoutOf } from './kinds';
 import type { RowContext } from './kinds/kind';
@@ -61,14 +63,14 @@ export function placeCursor(context: ViewerContext, name: CursorName, aim: Aim):
   const touched = aim.y === null ? undefined : layoutOf(tab).at(aim.y);
   const touchedIds = touched ? [touched.row.id] : [];
   const ids = aim.y === null ? tab.view.selectedRows : touchedIds;
-  if (name === 'cursorA') setView({ selectedRows: ids });
+  if (name === 'cursorA' && !pickingOf(app, context).getState()) setView({ selectedRows: ids });
   return inTurn(async () => setView({ [name]: await snapped(rowContext(app, context), ids, aim) }));
 }
 
 async function findEdge(context: RowContext, direction: Direction): Promise<Time | null> {
   const { app, trace, loads, tab } = context;
-  const { cursorA, zoomStart, zoomEnd, selectedRows } = tab.view;
-  const chosen = new Set(selectedRows);
+  const { cursorA, zoomStart, zoomEnd } = tab.view;
+  const chosen = new Set(allRows(selection(context)).map(({ id }) => id));
   const all = withVariables(tab.content.rows, context).filter(({ id }) => loads.get(id)?.status !== 'failed');
   const sources = sourcesOf(context);
   const isAnyChosen = [...all, ...sources].some(({ id }) => chosen.has(id));

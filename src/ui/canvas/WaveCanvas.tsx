@@ -15,9 +15,10 @@ import { fontFiles } from '../theme/fonts';
 import { useTouch } from './gestures/useTouch';
 import { useWheel } from './gestures/useWheel';
 import { CarriedRows } from './names/CarriedRows';
-import { NameDivider, nameWidthIn } from './names/NameDivider';
+import { NameDivider } from './names/NameDivider';
 import { RowCaptions } from './names/RowCaptions';
 import { SelectionBar } from './names/SelectionBar';
+import { nameWidthIn, useNameResize } from './names/useNameResize';
 import { useRowDrag } from './names/useRowDrag';
 import { TextLabels } from './TextLabels';
 import type { Camera } from './useCamera';
@@ -38,11 +39,13 @@ function Surface({ stage, font, cameraRef }: Props & { stage: Stage; font: SkFon
   const height = useTab((tab) => layoutOf(tab).height);
   const scrolled = useAnimatedStyle(() => ({ transform: [{ translateY: -Math.round(frame.get().scrollY) }] }));
   const { gestures, hold, lifted } = useRowDrag(camera);
+  const resizing = useNameResize(stage);
+  const nameDrags = useMemo(() => [resizing.gesture, ...gestures], [resizing, gestures]);
   const bubbles = useBubbles(frame);
   useWheel(view, camera);
   return (
     <View ref={view} style={StyleSheet.absoluteFill} {...bubbles.touchHandlers}>
-      <GestureDetector gesture={useTouch(camera, gestures, bubbles.press)}>
+      <GestureDetector gesture={useTouch(camera, nameDrags, bubbles.press)}>
         <View collapsable={false} style={styles.fill}>
           <WavePicture frame={frame} bubbles={bubbles.placed} font={font} />
           <View style={styles.belowRuler}>
@@ -53,10 +56,10 @@ function Surface({ stage, font, cameraRef }: Props & { stage: Stage; font: SkFon
           </View>
           <NoteBubbles {...bubbles} />
           <VisibleRange left={stage.left} />
+          <NameDivider stage={stage} {...resizing} />
         </View>
       </GestureDetector>
       <CarriedRows camera={camera} hold={hold} />
-      <NameDivider stage={stage} />
     </View>
   );
 }

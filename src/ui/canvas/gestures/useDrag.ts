@@ -25,6 +25,9 @@ interface Drag extends Touch {
   grip: SharedValue<Grip>;
 }
 
+/** Offsets at which another drag takes the pointer just before this one would. */
+export const beforeSlop: [number, number] = [1 - slop, slop - 1];
+
 /** A pointer that has stood still for this long is not flinging, though in a browser it keeps its last velocity. */
 const restMs = 200;
 

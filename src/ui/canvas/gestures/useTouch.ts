@@ -5,6 +5,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import type { Bubbles } from '../../notes/useBubbles';
 import { slop } from '../../theme/metrics';
 import type { Camera } from '../useCamera';
+import { startingWhere } from './startingWhere';
 import { useCursorHand } from './useCursorHand';
 import { useDrag } from './useDrag';
 import { usePinch } from './usePinch';
@@ -12,7 +13,7 @@ import { usePinch } from './usePinch';
 const longPressMs = 450;
 
 /** All that fingers and a mouse's button do on the canvas. */
-export function useTouch(camera: Camera, rowDrags: PanGesture[], pressNote: Bubbles['press']): ComposedGesture {
+export function useTouch(camera: Camera, nameDrags: PanGesture[], pressNote: Bubbles['press']): ComposedGesture {
   const { stage } = camera;
   const pinched = useSharedValue(false);
   const braked = useSharedValue(false);
@@ -23,21 +24,24 @@ export function useTouch(camera: Camera, rowDrags: PanGesture[], pressNote: Bubb
 
   return useMemo(() => {
     // The names take their own presses.
-    const wavesOnly = { left: -stage.left };
+    const wavesOnly = startingWhere(({ x }) => {
+      'worklet';
+      return x >= stage.left;
+    });
     const tap = Gesture.Tap()
-      .hitSlop(wavesOnly)
+      .onTouchesDown(wavesOnly)
       .maxDistance(slop)
       .onEnd((pointer, done) => {
         // A tap that stops a fling means only that.
         if (done && !braked.get() && !pinched.get() && !pressNote(pointer)) drop('cursorA', pointer);
       });
     const longPress = Gesture.LongPress()
-      .hitSlop(wavesOnly)
+      .onTouchesDown(wavesOnly)
       .maxDistance(slop)
       .minDuration(longPressMs)
       .onStart((pointer) => {
         if (!pinched.get()) drop('cursorB', pointer);
       });
-    return Gesture.Simultaneous(pinch, Gesture.Race(...rowDrags, drag, longPress, tap));
-  }, [stage, drop, rowDrags, drag, pinch, braked, pinched, pressNote]);
+    return Gesture.Simultaneous(pinch, Gesture.Race(...nameDrags, drag, longPress, tap));
+  }, [stage, drop, nameDrags, drag, pinch, braked, pinched, pressNote]);
 }

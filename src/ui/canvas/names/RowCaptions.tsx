@@ -51,7 +51,7 @@ const RowCaption = memo(function RowCaption({ nameWidth, lifted, ...line }: Line
 
   return (
     <View role="listitem" aria-current={selected} aria-level={depth + 1} style={[styles.row, { top, height }]}>
-      {isGroup && <View style={[styles.band, { width: nameWidth + 1 }]} />}
+      {isGroup && <View style={[styles.band, { width: nameWidth }]} />}
       <Touchable
         aria-label={value ? t('canvas.nameAndValue', { name, value }) : name}
         aria-expanded={isGroup ? isOpen : undefined}

@@ -5,7 +5,7 @@ import type { Caption } from '../../../state/waves/kinds/kind';
 import { Text } from '../../components/Text';
 
 /** A name that gives way in order: its detail, the start that it shares with others, and only then what is its own. */
-export function RowName({ name, marks, scope, sharedLength = 0, detail, problem }: Caption): ReactNode {
+export function RowName({ name, marks, sharedLength = 0, detail, problem }: Caption): ReactNode {
   const tone = problem ? 'muted' : 'text';
   return (
     <View style={styles.line}>
@@ -14,27 +14,20 @@ export function RowName({ name, marks, scope, sharedLength = 0, detail, problem 
           {marks}
         </Text>
       )}
-      {Boolean(scope) && (
-        <Text variant="label" tone="muted" numberOfLines={1} ellipsizeMode="middle" style={styles.scope}>
-          {`${scope}.`}
+      {sharedLength > 0 && (
+        <Text variant="label" tone={tone} numberOfLines={1} style={styles.shared}>
+          {name.slice(0, sharedLength)}
         </Text>
       )}
-      <View style={styles.name}>
-        {sharedLength > 0 && (
-          <Text variant="label" tone={tone} numberOfLines={1} style={styles.shared}>
-            {name.slice(0, sharedLength)}
-          </Text>
-        )}
-        <Text variant="label" tone={tone} numberOfLines={1} style={sharedLength > 0 ? styles.own : styles.shared}>
-          {name.slice(sharedLength)}
-        </Text>
-        {detail && (
-          <View style={styles.spare}>
-            <View style={styles.firstLine} />
-            <Text variant="tiny" tone="muted" style={styles.detail}>{` ${detail}`}</Text>
-          </View>
-        )}
-      </View>
+      <Text variant="label" tone={tone} numberOfLines={1} style={sharedLength > 0 ? styles.own : styles.shared}>
+        {name.slice(sharedLength)}
+      </Text>
+      {detail && (
+        <View style={styles.spare}>
+          <View style={styles.firstLine} />
+          <Text variant="tiny" tone="muted" style={styles.detail}>{` ${detail}`}</Text>
+        </View>
+      )}
     </View>
   );
 }
@@ -43,10 +36,8 @@ const lineHeight = 18;
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row' },
-  scope: { flexShrink: 0, maxWidth: '55%' },
-  name: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   shared: { flexShrink: 1 },
-  own: { flexShrink: 0, maxWidth: '82%' },
+  own: { flexShrink: 0, maxWidth: '76%' },
   // A detail that does not fit wraps out of sight, where cutting it would leave half a number.
   spare: { flex: 1, height: lineHeight, flexDirection: 'row', flexWrap: 'wrap', overflow: 'hidden' },
   firstLine: { width: 1, height: lineHeight },

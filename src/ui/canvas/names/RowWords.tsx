@@ -14,12 +14,18 @@ import { RowName } from './RowName';
 /** Deep groups would otherwise leave no room for names on a phone. */
 export const indentOf = (depth: number): number => 10 + Math.min(depth, 4) * 7;
 
-export function NameAndValue({ height, value, isUnknown, most, least, ...caption }: Caption & PlacedRow): ReactNode {
+export function NameAndValue(line: Caption & PlacedRow): ReactNode {
+  const { height, scope, value, isUnknown, most, least } = line;
   const styles = useStyles();
   return (
     <>
       <View style={styles.words}>
-        <RowName {...caption} />
+        {Boolean(scope) && (
+          <Text variant="tiny" tone="muted" numberOfLines={1} ellipsizeMode="middle" style={styles.scope}>
+            {scope}
+          </Text>
+        )}
+        <RowName {...line} />
         {Boolean(value) && (
           <Text variant="value" tone={isUnknown ? 'unknown' : 'cursorA'} numberOfLines={1}>
             {value}
@@ -87,6 +93,8 @@ export function Status({ name, problem, warning, progress }: Caption): ReactNode
 
 const useStyles = themedStyles((theme) => ({
   words: { flex: 1, justifyContent: 'center' },
+  // Three lines have to fit a row.
+  scope: { marginTop: -1, marginBottom: -4 },
   range: { paddingVertical: 3, alignItems: 'flex-end', justifyContent: 'space-between' },
   aroundWords: { position: 'absolute', top: 0, bottom: 0, right: 4 },
   heading: {

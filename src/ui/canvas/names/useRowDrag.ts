@@ -10,6 +10,8 @@ import { dropSelected, liftRowAt } from '../../../state/rows/drag';
 import type { Anchor } from '../../../state/screens';
 import { useViewerAction } from '../../context';
 import { slop } from '../../theme/metrics';
+import { startingWhere } from '../gestures/startingWhere';
+import { beforeSlop } from '../gestures/useDrag';
 import type { Camera } from '../useCamera';
 
 export const holdMs = 350;
@@ -45,10 +47,15 @@ export function useRowDrag({ stage, frame, halt, settle }: Camera): RowDrag {
     const drop = (y: number): void => act(dropSelected, y);
     const showMenu = (anchor: Anchor): void => act(({ app }) => runCommand(app, rowActions, anchor));
 
-    const carrying = (): PanGesture =>
+    const carrying = (only?: PointerType): PanGesture =>
       Gesture.Pan()
         .maxPointers(1)
-        .hitSlop({ left: 0, width: stage.left, top: -rulerHeight })
+        .onTouchesDown(
+          startingWhere(({ x, y }, pointerType) => {
+            'worklet';
+            return x < stage.left && y > rulerHeight && pointerType === (only ?? pointerType);
+          }),
+        )
         .onBegin(({ y }) => {
           startY.set(y);
           lifted.set(false);
@@ -56,7 +63,7 @@ export function useRowDrag({ stage, frame, halt, settle }: Camera): RowDrag {
         .onStart(({ y }) => {
           halt();
           lifted.set(true);
-          hold.set({ y, hasMoved: Math.abs(y - startY.get()) >= slop - 1 });
+          hold.set({ y, hasMoved: only === PointerType.MOUSE });
           scheduleOnRN(lift, amongRows(frame.get(), startY.get()));
         })
         .onUpdate(({ y }) => {
@@ -69,13 +76,7 @@ export function useRowDrag({ stage, frame, halt, settle }: Camera): RowDrag {
           hold.set(null);
         });
 
-    const byMouse = carrying()
-      // Just before the drag that scrolls.
-      .activeOffsetY([1 - slop, slop - 1])
-      .onTouchesDown(({ pointerType }, gesture) => {
-        'worklet';
-        if (pointerType !== PointerType.MOUSE) gesture.fail();
-      });
+    const byMouse = carrying(PointerType.MOUSE).activeOffsetY(beforeSlop);
     return { gestures: [byMouse, carrying().activateAfterLongPress(holdMs)], hold, lifted };
   }, [act, stage, frame, halt, settle, hold, lifted, startY]);
 }
