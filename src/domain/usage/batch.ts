@@ -15,7 +15,8 @@ const stamp = {
   appVersion: z.string().regex(/^\d{1,4}(\.\d{1,4}){1,2}$/),
 };
 
-const stampedEvent = z.union(usageEvent.options.map((event) => event.extend(stamp)));
+const [first, ...rest] = usageEvent.options;
+const stampedEvent = z.discriminatedUnion('event', [first.extend(stamp), ...rest.map((event) => event.extend(stamp))]);
 
 export const batchSchema = z.array(stampedEvent).max(batchLimit);
 export type Batch = z.infer<typeof batchSchema>;

@@ -1,4 +1,5 @@
 // All that can be counted. The app, its Settings screen and the collector share this list, and it has no free text.
+// A released entry stays on it, since devices may still hold and send it.
 import * as z from 'zod';
 
 const counted = <Name extends string>(name: Name) => z.strictObject({ event: z.literal(name) });

@@ -11,6 +11,7 @@ import { importTrace, openEntry, type StagedFile } from '../library/importTrace'
 import type { Opener } from '../library/opener';
 import { cannotRead, partitionByHead } from '../library/text';
 import { runTask } from '../tasks';
+import { count } from '../usage/count';
 import { showTrace } from '../workspace/open';
 import { openTab } from '../workspace/tabs';
 import type { Workspace } from '../workspace/workspace';
@@ -49,8 +50,8 @@ async function showAsNewSession(
   }
 }
 
-function report({ t, notice, screens }: App, count: number, skipped: Skipped[]): void {
-  const message = t('gtkwave.imported', { count });
+function report({ t, notice, screens }: App, signals: number, skipped: Skipped[]): void {
+  const message = t('gtkwave.imported', { count: signals });
   if (skipped.length > 0) void screens.show('importSummary', { message, skipped });
   else notice.setState({ message }, true);
 }
@@ -75,6 +76,7 @@ async function importSession(app: App, file: StagedFile, companions: Companions)
       : showAsNewSession(app, dump, work, job);
   });
   report(app, signalRows(tab.content.rows).length, skipped);
+  void count(app, { event: 'gtkwave_imported' });
 }
 
 async function importAll(app: App, sessions: StagedFile[], others: StagedFile[]): Promise<StagedFile[]> {

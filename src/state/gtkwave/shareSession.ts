@@ -3,6 +3,7 @@ import { allRows } from '../../domain/session/rows';
 import type { ViewerContext } from '../commands/command';
 import { filtersOf } from '../filters/used';
 import { shareContent, withScratch } from '../outgoing';
+import { count } from '../usage/count';
 import { exportTab } from './exportTab';
 
 /** A share sheet takes one file, so a session with filters goes as a zip. */
@@ -19,6 +20,7 @@ export async function shareSession({ app, trace, tab, entry }: ViewerContext): P
       await app.services.shareFile({ ...zip, mimeType: 'application/zip' });
     });
   }
+  void count(app, { event: 'shared', kind: 'gtkwave' });
   const isPartial = markers.length > markerLetters.length || allRows(rows).some(({ kind }) => kind === 'decoder');
   if (isPartial) app.notice.setState({ message: app.t('gtkwave.exportedInPart') }, true);
 }

@@ -5,6 +5,7 @@ import { rowShowing } from '../../domain/notes/rows';
 import { changeOf, spotKey } from '../../domain/notes/staleness';
 import type { ViewerContext } from '../commands/command';
 import { Refusal } from '../errors';
+import { count } from '../usage/count';
 import { revealRow, revealTime } from '../waves/view';
 import { editOfferingUndo } from '../workspace/offerUndo';
 import { observe } from './observe';
@@ -34,6 +35,7 @@ export async function saveNote(context: ViewerContext, draft: NoteDraft, before?
   });
   revealRow(context, row.id);
   revealTime(context, note.t0);
+  if (!before) void count(app, { event: 'note_added', kind: note.kind });
 }
 
 export function removeNote(context: ViewerContext, { id }: Note): void {
