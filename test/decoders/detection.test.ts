@@ -58,7 +58,7 @@ describe('names', () => {
   test('joins the two records of a bus', async () => {
     const spell = (name: string) => `tb.axi_${/^(a?w|ar)ready|^[br]valid|^rdata/.test(name) ? 's2m' : 'm2s'}.${name}`;
     expect(await detected(`tb.clk ${each(AXI, spell)}`)).toMatchObject([
-      { roles: { arvalid: 'tb.axi_m2s.arvalid', arready: 'tb.axi_s2m.arready' } },
+      { name: 'axi', scope: ['tb'], roles: { arvalid: 'tb.axi_m2s.arvalid', arready: 'tb.axi_s2m.arready' } },
     ]);
   });
 
@@ -82,7 +82,7 @@ describe('names', () => {
   });
 
   test('proposes APB once per select line, and AHB also with none', async () => {
-    const all = `clk ${APB} psel_uart psel2 ${AHB} hsel_rom`;
+    const all = `clk ${APB} psel_uart psel2 psel2_q ${AHB} hsel_rom`;
     const buses = await detected(each(all, (name) => `tb.${name}`));
     expect(buses.map(({ name, roles }) => [name, roles.psel ?? roles.hsel])).toEqual([
       ['uart', 'tb.psel_uart'],
@@ -130,7 +130,7 @@ describe('parameters', () => {
     ]);
   });
 
-  test('sees that a UART is inverted, and that a strobe is none', async () => {
+  test('sees that a UART is inverted, and that CAN or a strobe is none', async () => {
     const bits = [...'Hello'].map((letter) => '1'.repeat(15) + frames(letter)).join('');
     const inverted = serial(
       't',
@@ -139,6 +139,7 @@ describe('parameters', () => {
       `${bits}1`.replace(/./g, (bit) => String(1 - Number(bit))),
     );
     expect(await detected('tb.tx=t', inverted)).toMatchObject([{ params: { baud: 1e6, inverted: true } }]);
+    expect(await detected('tb.can_tx=t', inverted)).toEqual([]);
     expect(await detected('tb.start_tx=t', serial('t', 0, 10, `${'0'.repeat(40)}1`.repeat(9)))).toEqual([]);
   });
 
@@ -182,6 +183,7 @@ describe('parameters', () => {
     expect(await detected(fetch, running(0x13))).toMatchObject([
       { roles: { valid: 'tb.mem_instr' }, params: { xlen: 32 } },
     ]);
+    expect(await detected(retire, cycles('clk', [{ v: 1, i: 0x13 }, { i: 0x93 }]))).toEqual([]);
     expect(await detected(retire, running(0xffffffff))).toEqual([]);
   });
 });

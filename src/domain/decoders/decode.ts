@@ -1,5 +1,7 @@
-import type { Job, Trace } from '../../trace/engine';
-import type { Time } from '../../trace/messages';
+import { noop } from 'es-toolkit/function';
+
+import { Cancelled, type Job, type Trace } from '../../trace/engine';
+import type { SamplePage, Time } from '../../trace/messages';
 import type { Bus } from './decoder';
 import { Feeder } from './feeder';
 import { Recorder } from './recorder';
@@ -9,7 +11,10 @@ import { Transactions } from './transactions';
 import { InvalidBus, resolveBus } from './validation';
 
 /** The slowest decoder takes a few milliseconds for this many, without a JIT. */
-const SLICE_SAMPLES = 2048;
+const SLICE_RUNS = 3072;
+
+/** A run can take any number of steps. A slice whose runs average more than this ends early. */
+const STEPS_PER_RUN = 2;
 
 /** Of the progress. */
 const LOADING_SHARE = 0.3;
@@ -22,7 +27,7 @@ export async function* decodeInSlices(
   trace: Trace,
   bus: Bus,
   { signal, onProgress }: Job = {},
-  sliceSamples = SLICE_SAMPLES,
+  sliceRuns = SLICE_RUNS,
 ): AsyncGenerator<Transactions, Transactions> {
   const valid = await resolveBus(trace.hierarchy, bus);
   if (Array.isArray(valid)) throw new InvalidBus(valid);
@@ -35,12 +40,24 @@ export async function* decodeInSlices(
   const feeder = new Feeder(sampling, rows, () => decoder.start({ lines, words, mapped, params, timescale, rows }));
   const transactions = new Transactions(store, decoder, params);
 
-  let job: Job = { signal, onProgress: (loaded) => onProgress?.(LOADING_SHARE * loaded) };
-  for (let from: Time | null = startTime; from !== null; job = { signal }) {
-    from = feeder.feed(await trace.sample({ ...query, from, limit: sliceSamples }, job), sliceSamples);
-    if (from === null) feeder.finish(endTime);
+  function pageFrom(from: Time | null, job: Job = { signal }): Promise<SamplePage> | null {
+    const page = from === null ? null : trace.sample({ ...query, from, limit: sliceRuns }, job);
+    // A page that is asked for ahead may never be awaited.
+    page?.catch(noop);
+    return page;
+  }
+
+  let coming = pageFrom(startTime, { signal, onProgress: (loaded) => onProgress?.(LOADING_SHARE * loaded) });
+  while (coming) {
+    const page = await coming;
+    if (signal?.aborted) throw new Cancelled();
+    // The engine has its own thread, so it samples the next page while this one is decoded.
+    coming = pageFrom(page.next);
+    const reached = feeder.feed(page, STEPS_PER_RUN * sliceRuns);
+    if (reached !== page.next) coming = pageFrom(reached);
+    if (reached === null) feeder.finish(endTime);
     rows.settle();
-    const left = from === null ? 0 : Number(endTime - from) / Number(endTime - startTime);
+    const left = reached === null ? 0 : Number(endTime - reached) / Number(endTime - startTime);
     onProgress?.(1 - (1 - LOADING_SHARE) * left);
     yield transactions;
   }

@@ -82,6 +82,8 @@ export interface Decoder<Name extends string = string, Values extends Params = P
     alsoUnselected?: boolean;
     /** Names that show a bus to be of a related protocol, which this decoder would misread. */
     foreign?: string[];
+    /** Words that mark something else, in the signals' prefix or in the name of their scope. */
+    notIn?: string[];
     /** Gives the parameters that the signals show, or null if they do not behave like this protocol. */
     infer?(candidate: Candidate<Name>): Promise<Partial<Values> | null>;
   };

@@ -28,11 +28,14 @@ const DIRECTIONS = new Map<string, Direction>([
 /** Chisel and SpinalHDL add the first three. */
 const FILLERS = new Set(['io', 'bits', 'payload', 'pad', 'pin', 'line', 'serial']);
 
+/** After a role, these mark a module's own copy of a signal, as in `psel_q`. */
+const COPIES = new Set(['reg', 'q', 'qq', 'ff', 'next', 'nxt', 'prev', 'last', 'dly', 'delayed', 'active']);
+
 const MOST_ROLE_WORDS = 3;
 
 export const isNumber = (word: string): boolean => /^\d/.test(word);
 
-function wordsOf(name: string): string[] {
+export function wordsOf(name: string): string[] {
   const spaced = name
     .replace(/#$/, ' n')
     .replace(/([a-z])([A-Z])/g, '$1 $2')
@@ -57,6 +60,7 @@ const rolesByName = memoize(({ roles, detection }: Decoder) => {
 /** Only the longest fit counts, so `rst_n` is never `rst`. Of equally many words, the last do. */
 export function readName(decoder: Decoder, name: string): Reading[] {
   const words = wordsOf(name);
+  if (COPIES.has(words.at(-1) ?? '')) return [];
   for (let length = MOST_ROLE_WORDS; length > 0; length--) {
     for (let end = words.length; end >= length; end--) {
       const fits = rolesByName(decoder).get(words.slice(end - length, end).join(''));
@@ -91,6 +95,11 @@ const HALVES = [
   ['out', 'in'],
   ['o', 'i'],
 ].flatMap(([one, other]) => [[one!, other!] as const, [other!, one!] as const]);
+
+/** The words of a record's name that its other half shares. */
+export function stemOfHalf(record: string): string[] {
+  return wordsOf(record).filter((word) => !HALVES.some(([half]) => half === word));
+}
 
 /** A bus is often two records, one for each direction. These are the names that the other one may have. */
 export function otherHalvesOf(record: string): string[] {

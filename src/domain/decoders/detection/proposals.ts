@@ -1,11 +1,11 @@
 // Puts the signals of a scope together into buses, by their names alone.
-import { groupBy, isSubset, minBy, partition, sortBy, union } from 'es-toolkit/array';
+import { groupBy, intersection, isSubset, minBy, partition, sortBy, union } from 'es-toolkit/array';
 import { mapValues } from 'es-toolkit/object';
 
 import type { Path, Variable } from '../../../trace/messages';
 import type { Decoder } from '../decoder';
 import { findClockAndReset } from './clocking';
-import { type Direction, FOREIGN, otherHalvesOf, spellStem } from './names';
+import { type Direction, FOREIGN, otherHalvesOf, spellStem, stemOfHalf, wordsOf } from './names';
 import type { Match, Survey } from './survey';
 
 export interface Proposal {
@@ -25,10 +25,27 @@ interface Group {
 const DIRECTION_ORDER: Record<Direction, number> = { none: 0, in: 1, out: 2 };
 
 export async function proposalsIn(survey: Survey, scope: Path): Promise<Proposal[]> {
-  const { decoder } = survey;
   const own = await survey.matchesIn(scope);
-  const isWhole = groupsOf(survey, own).length > 0;
-  const matches = isWhole ? own : [...own, ...(await otherHalf(survey, scope))];
+  const whole = await assemble(survey, scope, own);
+  const proposals = whole.length > 0 ? whole : await joinHalves(survey, scope, own);
+  const { notIn = [] } = survey.decoder.detection;
+  return proposals.filter(({ stem }) => intersection([...stem, ...wordsOf(scope.at(-1) ?? '')], notIn).length === 0);
+}
+
+/** A bus of two records belongs to the scope that holds both. */
+async function joinHalves(survey: Survey, record: Path, own: Match[]): Promise<Proposal[]> {
+  const [scope, name = ''] = [record.slice(0, -1), record.at(-1)];
+  for (const otherName of otherHalvesOf(name)) {
+    const other = await survey.matchesIn([...scope, otherName]);
+    if (other.length === 0) continue;
+    const proposals = await assemble(survey, record, [...own, ...other]);
+    return proposals.map((proposal) => ({ ...proposal, scope, stem: [...stemOfHalf(name), ...proposal.stem] }));
+  }
+  return [];
+}
+
+async function assemble(survey: Survey, scope: Path, matches: Match[]): Promise<Proposal[]> {
+  const { decoder } = survey;
   const groups = groupsOf(survey, matches);
   const proposals: Proposal[] = [];
   for (const group of groups) {
@@ -49,14 +66,6 @@ function stemWith(select: Match, group: Group, groups: Group[]): string[] {
   return groups.some((other) => other !== group && spellStem(other.stem) === spellStem(stem))
     ? [...stem, select.role]
     : stem;
-}
-
-async function otherHalf(survey: Survey, scope: Path): Promise<Match[]> {
-  for (const name of otherHalvesOf(scope.at(-1) ?? '')) {
-    const matches = await survey.matchesIn([...scope.slice(0, -1), name]);
-    if (matches.length > 0) return matches;
-  }
-  return [];
 }
 
 function selectRoleOf({ roles }: Decoder): string | undefined {

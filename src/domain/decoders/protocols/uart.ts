@@ -32,7 +32,7 @@ export const uart = defineDecoder({
     return code >= 0x20 && code < 0x7f ? `'${String.fromCharCode(code)}'` : undefined;
   },
   label: ({ data }, text) => (text ? `${data[0]} ${text}` : (data[0] ?? '')),
-  detection: { anchors: ['rx', 'tx'], keys: ['rx', 'tx'], infer },
+  detection: { anchors: ['rx', 'tx'], keys: ['rx', 'tx'], notIn: ['can', 'usb', 'eth', 'pcie'], infer },
   start,
 });
 

@@ -3,10 +3,16 @@ import * as z from 'zod';
 import { KindCode, ReasonCode } from '../../codes';
 import { type Candidate, defineDecoder, type Machine, type Wiring } from '../../decoder';
 import { address, clock, data, gate, sized } from '../../roles';
+import type { Transactions } from '../../transactions';
 import { instructionSet } from './instructionSet';
 
 const { insn: INSN } = KindCode;
 const { illegal: ILLEGAL } = ReasonCode;
+
+/** They also hold words that are never executed, and would repeat their core's port. */
+const INNER_STAGES = ['decode', 'decoder', 'dec', 'id', 'issue', 'execute', 'exec', 'exe', 'ex', 'alu'];
+
+const COMPARED_ROWS = 1000;
 
 const roles = {
   clk: clock(),
@@ -31,7 +37,7 @@ export const riscv = defineDecoder({
     return instructionSet(xlen).disassemble(parseInt(word, 16), address === 'x' ? null : BigInt(`0x${address}`));
   },
   label: (_, text) => text ?? 'x',
-  detection: { anchors: ['insn', 'inst', 'imem'], keys: ['insn'], infer },
+  detection: { anchors: ['insn', 'inst', 'imem'], keys: ['insn'], notIn: INNER_STAGES, infer },
   start,
 });
 
@@ -55,9 +61,22 @@ function start({ lines, words: { insn, pc }, params: { xlen }, rows }: Wiring<Na
 
 /** Other processors have ports with the same names, so most of the words have to be legal. */
 async function infer({ mapped, firstRows }: Candidate<Name>): Promise<Params | null> {
-  // Nothing says when a memory's data belongs to its address.
-  if (!mapped.valid && !mapped.ready && /data/i.test(mapped.insn!.path.at(-1)!)) return null;
+  // Only a single-cycle core has a new instruction at every edge, and it has no stages to name its signals after.
+  const isPlain = /^([io]_)?ins[a-z]+(_[io])?$/i.test(mapped.insn!.path.at(-1)!);
+  if (!mapped.valid && !mapped.ready && !isPlain) return null;
   const xlen = mapped.pc!.width > 32 ? 64 : 32;
-  const { count, errorCount } = await firstRows({ xlen });
-  return errorCount < count / 5 ? { xlen } : null;
+  const rows = await firstRows({ xlen });
+  return rows.errorCount < rows.count / 10 && isOneProgram(rows) ? { xlen } : null;
+}
+
+/** An address keeps its word, unless the two signals belong to different stages. */
+function isOneProgram(rows: Transactions): boolean {
+  const program = new Map<string | undefined, string>();
+  for (let row = 0; row < Math.min(rows.count, COMPARED_ROWS); row++) {
+    const [address, [word = 'x']] = [rows.address(row), rows.data(row)];
+    if (address === 'x' || word === 'x' || rows.status(row) !== 'ok') continue;
+    if ((program.get(address) ?? word) !== word) return false;
+    program.set(address, word);
+  }
+  return program.size > 0;
 }
