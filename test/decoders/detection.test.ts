@@ -174,16 +174,16 @@ describe('parameters', () => {
   });
 
   test("finds RISC-V's retire and fetch ports, and not another processor's", async () => {
-    const retire = 'tb.clk=clk tb.rvfi_insn/32=i tb.rvfi_pc_rdata/64 tb.rvfi_pc_wdata/64 tb.rvfi_valid=v';
-    const fetch = 'tb.clk=clk tb.mem_rdata/32=i tb.mem_addr/32 tb.mem_valid tb.mem_instr=v tb.mem_ready=v';
-    const running = (i: number) => cycles('clk', [{ v: 1, i }]);
+    const retire = 'tb.clk=clk tb.rvfi_insn/32=i tb.rvfi_pc_rdata/64=p tb.rvfi_pc_wdata/64 tb.rvfi_valid=v';
+    const fetch = 'tb.clk=clk tb.mem_rdata/32=i tb.mem_addr/32=p tb.mem_valid tb.mem_instr=v tb.mem_ready=v';
+    const running = (i: number) => cycles('clk', [{ v: 1, p: 0, i }]);
     expect(await detected(retire, running(0x13))).toMatchObject([
       { roles: { pc: 'tb.rvfi_pc_rdata' }, params: { xlen: 64 } },
     ]);
     expect(await detected(fetch, running(0x13))).toMatchObject([
       { roles: { valid: 'tb.mem_instr' }, params: { xlen: 32 } },
     ]);
-    expect(await detected(retire, cycles('clk', [{ v: 1, i: 0x13 }, { i: 0x93 }]))).toEqual([]);
+    expect(await detected(retire, cycles('clk', [{ v: 1, p: 0, i: 0x13 }, { i: 0x93 }]))).toEqual([]);
     expect(await detected(retire, running(0xffffffff))).toEqual([]);
   });
 });

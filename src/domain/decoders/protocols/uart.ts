@@ -162,8 +162,8 @@ const FORMATS: Partial<Params>[] = [
   ...[9, 7, 6, 5].map((dataBits) => ({ dataBits, parity: 'none' as const })),
 ];
 
-/** A rarer format has to get this much more of the frames right. */
-const MARGIN = 0.2;
+/** A rarer format has to get this much more of the frames right. Nine bits fit any frame that has a parity bit. */
+const marginAfter = ({ parity }: Partial<Params>): number => (parity === 'none' ? 0.2 : 0.35);
 
 /** Measures the baud, then tries formats on the first frames. */
 async function infer(candidate: Candidate<Name>): Promise<Partial<Params> | null> {
@@ -179,7 +179,7 @@ async function infer(candidate: Candidate<Name>): Promise<Partial<Params> | null
       const guess = { baud: baudOf(bitTime, timescale), inverted, ...format };
       const { count, errorCount, unanswered } = await firstRows(guess);
       const wrong = (errorCount + unanswered.length) / count;
-      if (wrong < toBeat) [best, toBeat] = [guess, wrong - MARGIN];
+      if (wrong < toBeat) [best, toBeat] = [guess, wrong - marginAfter(format)];
     }
   }
   return best?.dataBits === 8 && best.parity === 'none' ? withHiddenParity(candidate, best) : best;

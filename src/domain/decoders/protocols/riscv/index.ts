@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit/math';
 import * as z from 'zod';
 
 import { KindCode, ReasonCode } from '../../codes';
@@ -13,6 +14,7 @@ const { illegal: ILLEGAL } = ReasonCode;
 const INNER_STAGES = ['decode', 'decoder', 'dec', 'id', 'issue', 'execute', 'exec', 'exe', 'ex', 'alu'];
 
 const COMPARED_ROWS = 1000;
+const TELLING_MOVES = 8;
 
 const roles = {
   clk: clock(),
@@ -63,10 +65,20 @@ function start({ lines, words: { insn, pc }, params: { xlen }, rows }: Wiring<Na
 async function infer({ mapped, firstRows }: Candidate<Name>): Promise<Params | null> {
   // Only a single-cycle core has a new instruction at every edge, and it has no stages to name its signals after.
   const isPlain = /^([io]_)?ins[a-z]+(_[io])?$/i.test(mapped.insn!.path.at(-1)!);
-  if (!mapped.valid && !mapped.ready && !isPlain) return null;
+  const hasHandshake = Boolean(mapped.valid ?? mapped.ready);
+  if (!hasHandshake && !isPlain) return null;
   const xlen = mapped.pc!.width > 32 ? 64 : 32;
   const rows = await firstRows({ xlen });
+  if (!hasHandshake && !movesAtEveryEdge(rows)) return null;
   return rows.errorCount < rows.count / 10 && isOneProgram(rows) ? { xlen } : null;
+}
+
+/** It may stand still before, in reset, and after, in a closing loop. */
+function movesAtEveryEdge(rows: Transactions): boolean {
+  const moves = range(1, Math.min(rows.count, COMPARED_ROWS)).filter(
+    (row) => rows.address(row) !== rows.address(row - 1),
+  );
+  return moves.length >= TELLING_MOVES && moves.length > 0.9 * (moves.at(-1)! - moves[1]!);
 }
 
 /** An address keeps its word, unless the two signals belong to different stages. */
