@@ -25,7 +25,7 @@ export const firstPanes: Panes = {
   panelSheet: false,
   panel: 'markers',
   sideWidth: 304,
-  bottomHeight: 290,
+  bottomHeight: 312,
 };
 
 export async function toggleSignalTree({ screens, panes }: App): Promise<void> {

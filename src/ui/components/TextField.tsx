@@ -56,7 +56,8 @@ export function TextField({ error, hint, ...rest }: Props & { error?: string; hi
   );
 }
 
-export function SearchField(props: Props): ReactNode {
+/** `after` takes the place of the button that clears it. */
+export function SearchField(props: Props & { after?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const lens = (
     <View style={useStyles().lens}>

@@ -41,20 +41,23 @@ export function PaletteSheet({ close }: SheetProps<'palette'>): ReactNode {
     return line && <CommandLine {...line} chosen={line.enabled && index === chosen} onPress={() => run(line)} />;
   }
 
+  const field = (
+    <View style={styles.field}>
+      <SearchField
+        autoFocus
+        after={null}
+        blurOnSubmit={false}
+        enterKeyHint="go"
+        label={t('palette.search')}
+        value={query}
+        onChangeText={(text) => setSearch({ query: text, chosen: 0 })}
+        onKeyPress={followArrows}
+        onSubmitEditing={() => run(found[chosen])}
+      />
+    </View>
+  );
   return (
-    <Sheet tall title={t('palette.title')} onClose={close}>
-      <View style={styles.field}>
-        <SearchField
-          autoFocus
-          blurOnSubmit={false}
-          enterKeyHint="go"
-          label={t('palette.search')}
-          value={query}
-          onChangeText={(text) => setSearch({ query: text, chosen: 0 })}
-          onKeyPress={followArrows}
-          onSubmitEditing={() => run(found[chosen])}
-        />
-      </View>
+    <Sheet tall heading={field} title={t('palette.title')} onClose={close}>
       {found.length === 0 ? (
         <EmptyState message={t('palette.none')} />
       ) : (
@@ -64,4 +67,4 @@ export function PaletteSheet({ close }: SheetProps<'palette'>): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ field: { paddingHorizontal: 12, paddingBottom: 8 } });
+const styles = StyleSheet.create({ field: { flex: 1, padding: 8, paddingRight: 4 } });

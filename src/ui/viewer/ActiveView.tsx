@@ -22,7 +22,7 @@ export function ActiveView(): ReactNode {
     return (
       <ScrollView style={styles.fill} contentContainerStyle={styles.grow}>
         <EmptyState message={t('viewer.empty')}>
-          <CommandButtons commands={emptyViewCommands} />
+          <CommandButtons commands={emptyViewCommands} style={styles.button} />
         </EmptyState>
       </ScrollView>
     );
@@ -38,4 +38,4 @@ export function ActiveView(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, grow: { flexGrow: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, grow: { flexGrow: 1 }, button: { minWidth: 200 } });
