@@ -50,7 +50,10 @@ test('a tap on the overview centres the view there, and a drag carries it', asyn
   await page.keyboard.press('+');
   await page.keyboard.press('+');
   await expect.poll(() => visibleRange(page)).toEqual({ start: 375, end: 625 });
-  const strip = await page.getByRole('img', { name: 'Overview' }).boundingBox();
+  const overview = page.getByRole('img', { name: 'Overview' });
+  const strip = await overview.boundingBox();
+  const shownPart = () => overview.locator('div').first().boundingBox();
+  await expect.poll(shownPart).toMatchObject({ x: strip.x + 0.375 * strip.width, width: strip.width / 4 });
   const at = (place) => ({ x: strip.x + place * strip.width, y: strip.y + strip.height / 2 });
   const start = async () => (await visibleRange(page)).start;
   await tap(page, at(0.2));

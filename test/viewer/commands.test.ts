@@ -2,8 +2,11 @@ import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
 import { commands } from '../../src/state/commands';
+import { isEnabled } from '../../src/state/commands/command';
+import { addMarker } from '../../src/state/commands/measuring';
 import { searchCommands } from '../../src/state/commands/search';
 import { keysOf } from '../../src/state/commands/shortcuts';
+import { duplicateTab } from '../../src/state/commands/tabs';
 import { showPanel, togglePanel } from '../../src/state/panes';
 import { changeSettings } from '../../src/state/settings';
 import { arrange } from '../../src/ui/viewer/arrangement';
@@ -41,8 +44,11 @@ test('in the library it lists every other command, those that need a trace last'
   expect(usable.map(({ title }) => title)).not.toContain('Go to Time');
 });
 
-test('no two commands share a shortcut', () => {
-  const shortcuts = commands.flatMap((command) => command.shortcuts ?? []);
+test('no two commands that can run at once share a shortcut', async () => {
+  const { app, viewer, run } = await openCounter();
+  for (const command of [addMarker, duplicateTab]) await run(command);
+  viewer().setView({ cursorA: 10n, cursorB: 30n, selectedRows: [viewer().tab.content.rows[0].id] });
+  const shortcuts = commands.filter((command) => isEnabled(app, command)).flatMap((command) => command.shortcuts ?? []);
   expect(shortcuts).toEqual([...new Set(shortcuts)]);
 });
 
