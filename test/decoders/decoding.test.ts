@@ -12,7 +12,9 @@ import {
   validateBus,
 } from '../../src/domain/decoders';
 import { Cancelled } from '../../src/trace/engine';
-import { busOf, type Change, cycles, decoded, linesOf, serial, transactionsOf } from './waves';
+import { openVcd } from '../support/engine';
+import { vcdOf } from '../support/vcd';
+import { bodyOf, busOf, type Change, cycles, decoded, linesOf, serial, transactionsOf } from './waves';
 
 const params: Record<string, object> = { uart: { baud: 2e8 }, spi: { wordBits: 3 }, wishbone: { mode: 'pipelined' } };
 
@@ -91,6 +93,25 @@ test('shows rows early, reports progress and can be cancelled', async () => {
   expect((await slices.next()).value.count).toBe(200);
   stop.abort();
   await expect(slices.next()).rejects.toThrow(Cancelled);
+});
+
+test('a request that is open when dumping stops does not take a later answer', async () => {
+  const names = ['clk', 'cyc', 'stb', 'we', 'adr', 'dat_w', 'dat_r', 'ack'];
+  const idle = Object.fromEntries(names.map((name) => [name, 0]));
+  const changes = cycles('clk', [{ ...idle, cyc: 1, stb: 1 }, {}, { ...idle, cyc: 1, stb: 1, adr: 1 }, { ack: 1 }]);
+  const gap = `#17 $dumpoff ${names.map((name) => `x${name}`).join(' ')} $end #20 $dumpon $end`;
+  const body = [bodyOf(changes.slice(0, 4)), gap, bodyOf(changes.slice(4))].join('\n');
+  const trace = await openVcd(
+    vcdOf(
+      names.map((name) => `wire 1 ${name} ${name}`),
+      body,
+    ),
+  );
+  const roles = Object.fromEntries(names.map((name) => [name, ['top', name]]));
+  expect(linesOf(await decodeBus(trace, { protocol: 'wishbone', roles, params: {} }))).toEqual([
+    '10-17 R 0 error dumpOff',
+    '30-40 R 1 → 0 ok',
+  ]);
 });
 
 test('validation names each field that is wrong', async () => {

@@ -17,6 +17,7 @@ export const StatusCode = numbered(statuses, 1);
 export const reasons = [
   'neverAccepted',
   'reset',
+  'dumpOff',
   'slverr',
   'decerr',
   'errorResponse',

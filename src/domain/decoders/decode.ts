@@ -32,12 +32,14 @@ export async function* decodeInSlices(
   const valid = await resolveBus(trace.hierarchy, bus);
   if (Array.isArray(valid)) throw new InvalidBus(valid);
   const { decoder, mapped, params } = valid;
-  const { timescale, startTime, endTime } = trace;
+  const { timescale, startTime, endTime, gaps } = trace;
   const store = new RowStore(widthsOf(valid));
   const rows = new Recorder(store);
   const sampling = planSampling(valid, store);
   const { query, lines, words } = sampling;
-  const feeder = new Feeder(sampling, rows, () => decoder.start({ lines, words, mapped, params, timescale, rows }));
+  const feeder = new Feeder(sampling, rows, gaps, () =>
+    decoder.start({ lines, words, mapped, params, timescale, rows }),
+  );
   const transactions = new Transactions(store, decoder, params);
 
   function pageFrom(from: Time | null, job: Job = { signal }): Promise<SamplePage> | null {
