@@ -3,10 +3,14 @@ import { expect, test } from 'vitest';
 
 import { newSignalRow, sessionSchema } from '../../src/domain/session/model';
 import { distinguisher } from '../../src/domain/session/rowNames';
+import { clearCanvas } from '../../src/state/commands/editing';
+import { addMarker } from '../../src/state/commands/measuring';
 import * as rows from '../../src/state/commands/rows';
+import { addDecoder } from '../../src/state/decoders/edits';
 import { dropSelected } from '../../src/state/rows/drag';
 import { showRowMenu } from '../../src/state/rows/menu';
 import { pressRow } from '../../src/state/waves/pressRow';
+import { revealRow } from '../../src/state/waves/view';
 import { manySignalsVcd } from '../canvas/fixture';
 import { scopedNames, scopedVcd } from './fixture';
 import { showRows } from './viewer';
@@ -107,6 +111,29 @@ test('the menu offers what suits the rows, and acts on all that are selected', a
   expect(shown.at(-1).title).toBe('2 rows');
   await run(rows.colour, 'Violet');
   expect(['clk', 'down', 'up'].map((name) => row(name).colour)).toEqual(['violet', null, 'violet']);
+});
+
+test('Clear Canvas keeps markers, the view and a decoder inside a group', async () => {
+  const { viewer, select, run, outline } = await showGroup();
+  addDecoder(viewer(), { name: 'bus', protocol: 'uart', roles: {}, params: {} });
+  select('g', 'bus');
+  await run(rows.group, 'outer');
+  await run(addMarker);
+  const { view } = viewer().tab;
+  await run(clearCanvas);
+  expect(outline()).toBe('bus');
+  expect(viewer().tab.content.markers).toHaveLength(1);
+  expect(viewer().tab.view).toBe(view);
+});
+
+test('a row that is revealed opens the groups around it', async () => {
+  const { viewer, run, row } = await showGroup();
+  await run(rows.toggleGroup);
+  await run(rows.group, 'outer');
+  await run(rows.toggleGroup);
+  expect(viewer().tab.view.collapsedGroups).toHaveLength(2);
+  revealRow(viewer(), row('s2').id);
+  expect(viewer().tab.view.collapsedGroups).toEqual([]);
 });
 
 test('an added signal is scrolled into view', async () => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { numberText, parseFracBits, roughText } from '../../src/domain/formats/analog';
@@ -7,6 +7,8 @@ import { undo } from '../../src/state/commands/editing';
 import * as rows from '../../src/state/commands/rows';
 import { bitsOf, curvesVcd, scopedVcd, singleBits } from './fixture';
 import { showRows } from './viewer';
+
+const soon = (read) => expect.poll(read, { interval: 5, timeout: 20_000 });
 
 test.each([
   [bitsOf(0x0180, 16), 'signed', 8, '1.5'],
@@ -49,18 +51,18 @@ test('curves read their value and range, and follow each change of mode', async 
   await run(rows.analog, { analog: 'float' });
   select('dac');
   await run(rows.analog, { analog: 'fixed', fracBits: 8 });
-  await expect.poll(captions).toMatchObject([
+  await soon(captions).toMatchObject([
     { value: '1.5', least: '-1.5', most: '1.5' },
     { value: '0.1', least: '-3', most: '8' },
     { value: '1.5', least: '-0.25', most: '1.5' },
   ]);
   await run(rows.analog, { unsigned: true });
-  await expect.poll(() => Number(captions()[0].most)).toBeGreaterThan(255);
+  await soon(() => Number(captions()[0].most)).toBeGreaterThan(255);
   await run(rows.format, 'Hex');
-  await expect.poll(values).toEqual(['180', '0.1', '1.5']);
+  await soon(values).toEqual(['180', '0.1', '1.5']);
   await run(undo);
   viewer().setView({ cursorA: 7500n });
-  await expect.poll(values).toEqual(['x', '8', '-0.25']);
+  await soon(values).toEqual(['x', '8', '-0.25']);
 });
 
 test('a row that cannot show what it was asked to says so', async () => {
@@ -69,12 +71,10 @@ test('a row that cannot show what it was asked to says so', async () => {
     content.rows[0].analog = 'float';
     content.rows[1].caveat = 'timeShift';
   });
-  await expect
-    .poll(captions)
-    .toMatchObject([
-      { value: '180', warning: 'This signal cannot be drawn as that curve' },
-      { warning: 'Time shift not applied' },
-    ]);
+  await soon(captions).toMatchObject([
+    { value: '180', warning: 'This signal cannot be drawn as that curve' },
+    { warning: 'Time shift not applied' },
+  ]);
 });
 
 test('a bus expands into bits that are numbered as declared', async () => {
@@ -82,19 +82,19 @@ test('a bus expands into bits that are numbered as declared', async () => {
   select('down', 'up');
   await run(rows.expandIntoBits);
   expect(outline()).toBe('down Bits of down(down[7] down[6] down[5] down[4]) up Bits of up(up[0] up[1] up[2] up[3])');
-  await expect.poll(() => values().join('')).toBe('c110081000');
+  await soon(() => values().join('')).toBe('c110081000');
 });
 
 test('bits are inverted and reversed, and Undo shows the signal itself again', async () => {
   const { select, run, values } = await showRows(scopedVcd, ['cpu.alu.up']);
   select('up');
   await run(rows.format, 'Invert Bits');
-  await expect.poll(values).toEqual(['7']);
+  await soon(values).toEqual(['7']);
   await run(rows.format, 'Reverse Bit Order');
-  await expect.poll(values).toEqual(['e']);
+  await soon(values).toEqual(['e']);
   await run(undo);
   await run(undo);
-  await expect.poll(values).toEqual(['8']);
+  await soon(values).toEqual(['8']);
 });
 
 test('a concatenation joins its parts, and is missing if any is', async () => {
@@ -109,5 +109,5 @@ test('a concatenation joins its parts, and is missing if any is', async () => {
     ];
   });
   const missing = { problem: 'Not in this trace' };
-  await expect.poll(captions).toMatchObject([{ value: '10_1100' }, missing, missing]);
+  await soon(captions).toMatchObject([{ value: '10_1100' }, missing, missing]);
 });

@@ -21,6 +21,15 @@ export function signalRows(rows: Row[]): SignalRow[] {
   return allRows(rows).filter((row) => row.kind === 'signal');
 }
 
+/** The ids of the groups that a row lies in, at any depth. */
+export function groupsAround(rows: Row[], id: string): string[] {
+  return rows.flatMap((row) => {
+    if (row.kind !== 'group') return [];
+    const inner = groupsAround(row.rows, id);
+    return inner.length > 0 || row.rows.some((member) => member.id === id) ? [row.id, ...inner] : [];
+  });
+}
+
 /** The variables that a row reads. */
 export function sourcePaths({ path, parts }: SignalRow): Path[] {
   return parts?.map((part) => part.path) ?? [path];

@@ -1,12 +1,10 @@
-import { compact, difference } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import type { Note } from '../../domain/notes/model';
 import { rowShowing } from '../../domain/notes/rows';
 import { inTimeOrder } from '../../domain/notes/sceneNotes';
 import { spotKey } from '../../domain/notes/staleness';
-import type { Row } from '../../domain/session/model';
-import { allRows } from '../../domain/session/rows';
 import { viewerContext, type ViewerContext } from '../commands/command';
 import { uncoverCanvas } from '../panes';
 import { revealRow, revealTime } from '../waves/view';
@@ -16,12 +14,6 @@ import { rowFor } from './rowFor';
 
 /** The id of the note that the user last went to. */
 export const currentNoteOf = perWorkspace(() => createStore<string | null>(() => null));
-
-function groupsAround(row: Row, rows: Row[]): string[] {
-  return allRows(rows)
-    .filter((group) => group.kind === 'group' && allRows(group.rows).includes(row))
-    .map(({ id }) => id);
-}
 
 /** On a phone the list has to make way for the canvas, so a notice carries the stepping on. */
 function offerNext(context: ViewerContext, note: Note): void {
@@ -40,7 +32,6 @@ export function goToNote(context: ViewerContext, note: Note): void {
   if (!rowShowing(note, tab.content.rows)) edit(app.t('tree.added', { count: 1 }), ({ rows }) => rows.push(row));
   setView({
     selectedRows: [row.id],
-    collapsedGroups: difference(tab.view.collapsedGroups, groupsAround(row, tab.content.rows)),
     cursorA: note.t0 >= trace.startTime && note.t0 <= trace.endTime ? note.t0 : tab.view.cursorA,
   });
   revealRow(context, row.id);

@@ -1,7 +1,8 @@
 // Ways to move the view. They write the tab's view, and the canvas glides there.
-import { clamp } from 'es-toolkit';
+import { clamp, difference } from 'es-toolkit';
 
 import type { TabView } from '../../domain/session/model';
+import { groupsAround } from '../../domain/session/rows';
 import {
   panned,
   placeOf,
@@ -58,8 +59,15 @@ export function zoomBy(context: ViewerContext, factor: number): void {
   });
 }
 
+function openGroupsAround(context: ViewerContext, id: string): void {
+  const { tab, setView } = rowContext(context.app, context);
+  if (layoutOf(tab).byId.has(id)) return;
+  setView({ collapsedGroups: difference(tab.view.collapsedGroups, groupsAround(tab.content.rows, id)) });
+}
+
 /** Scrolls no further than it takes to show the whole row. */
 export function revealRow(context: ViewerContext, id: string): void {
+  openGroupsAround(context, id);
   const { tab, sight, setView } = rowContext(context.app, context);
   const placed = layoutOf(tab).byId.get(id);
   if (!placed) return;

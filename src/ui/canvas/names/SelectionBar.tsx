@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { rowActions } from '../../../state/commands/editing';
 import { moveDown, moveUp, selectAll } from '../../../state/commands/rows';
 import { pickingOf } from '../../../state/rows/selection';
+import { layoutOf } from '../../../state/waves/kinds';
 import { Button } from '../../components/Button';
 import { CommandIcons } from '../../components/CommandButton';
 import { Text } from '../../components/Text';
@@ -19,7 +20,7 @@ export function SelectionBar(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const picking = pickingOf(useApp(), useWorkspace());
-  const count = useTab(({ view }) => view.selectedRows.length);
+  const count = useTab((tab) => tab.view.selectedRows.filter((id) => layoutOf(tab).byId.has(id)).length);
   if (!useStore(picking)) return null;
   return (
     <View role="toolbar" aria-label={t('rows.selection')} style={styles.bar}>
