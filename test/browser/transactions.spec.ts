@@ -1,5 +1,5 @@
 import { hangVcd, manyReadsVcd } from '../transactions/axi';
-import { button, expect, file, openTrace, query, test } from './support/app';
+import { button, expect, file, menuItem, openTrace, query, test } from './support/app';
 import { pointAt, readout, shownRows, visibleRange, waveform } from './support/canvas';
 import { tablet } from './support/sizes';
 
@@ -70,7 +70,9 @@ test('acceptance 11: a session that names an unknown decoder shows a greyed row'
   await expect(shownRows(page).getByText('UART', { exact: true })).not.toHaveCSS('color', grey);
 });
 
-test('the form names what is wrong beside each field, and adds the decoder once it is right', async ({ page }) => {
+test('the form names what is wrong beside each field, adds the decoder once it is right, and edits it', async ({
+  page,
+}) => {
   const role = (name) => page.getByRole('group', { name, exact: true });
   async function choose(name, path) {
     await role(name).getByRole('button').first().tap();
@@ -93,10 +95,24 @@ test('the form names what is wrong beside each field, and adds the decoder once 
   await choose('rx', 'TOP.tb.uart_tx');
   await form.getByLabel('Baud rate').fill('500,000');
   await form.getByLabel('Name').fill('Console');
+  await form.getByLabel('Name').blur();
+  await page.keyboard.press('Escape');
+  await button(page, 'Cancel').tap();
   await button(form, 'Add Decoder').tap();
 
   await page.getByLabel('Filter transactions').fill('console');
   await expect(lines(page).first()).toHaveAccessibleName(/Console, rx, 4f 'O', ok$/);
+
+  await button(page, 'Close').tap();
+  await shownRows(page)
+    .getByRole('button', { name: /^Console.*4b 'K'/ })
+    .click({ button: 'right' });
+  await menuItem(page, 'Edit Decoder').tap();
+  await expect(form.getByLabel('Baud rate')).toHaveValue('500000');
+  await form.getByLabel('Data bits').fill('5');
+  await button(form, 'Save').tap();
+  await expect(form).toBeHidden();
+  await expect(shownRows(page).last()).not.toContainText("4b 'K'");
 });
 
 test.describe('on a tablet', () => {

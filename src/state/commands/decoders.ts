@@ -11,14 +11,15 @@ import { viewerCommand, type Command, type ViewerContext } from './command';
 
 const hasDecoders = ({ tab }: ViewerContext): boolean => decoderRows(tab.content.rows).length > 0;
 
-/** A command of the row menu, for a decoder whose protocol the app has. */
+/** A command of the row menu, for the selected decoder. */
 function decoderCommand(
   look: Pick<Command, 'title' | 'icon'>,
   run: (context: ViewerContext, decoder: DecoderRow) => unknown,
+  applies: (context: ViewerContext, decoder: DecoderRow) => boolean,
 ): Command {
   function selected(context: ViewerContext): DecoderRow | null {
     const row = soleSelected(context);
-    return row?.kind === 'decoder' && decoderFor(row.protocol) ? row : null;
+    return row?.kind === 'decoder' && applies(context, row) ? row : null;
   }
   return viewerCommand({
     ...look,
@@ -43,11 +44,16 @@ export const addDecoder = viewerCommand({
   run: edits.askForDecoder,
 });
 
-export const editDecoder = decoderCommand({ title: 'transactions.editDecoder', icon: 'cable' }, edits.editDecoder);
+export const editDecoder = decoderCommand(
+  { title: 'transactions.editDecoder', icon: 'cable' },
+  edits.editDecoder,
+  (_, { protocol }) => decoderFor(protocol) !== undefined,
+);
 
 export const showDecoderSignals = decoderCommand(
   { title: 'transactions.showSignals', icon: 'listPlus' },
   edits.showSignals,
+  (context, decoder) => edits.hiddenSignals(context, decoder).length > 0,
 );
 
 export const transactions = viewerCommand({

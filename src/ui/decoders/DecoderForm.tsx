@@ -1,5 +1,6 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { isEqual, omit } from 'es-toolkit';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -29,6 +30,9 @@ export function DecoderForm({ decoder, editing, close, onBack }: Props): ReactNo
   const fields = useMemo(() => paramFields(decoder), [decoder]);
   const [draft, setDraft] = useState(() => draftOf(decoder, editing));
   const [problems, setProblems] = useState<Problem[]>();
+  const isChanged = !isEqual(draft, draftOf(decoder, editing));
+  const mayLeave = useRef(false);
+  const navigation = useNavigation();
   const problemWith = (name: string): Problem | undefined => problems?.find(({ field }) => field === name);
 
   async function isValid(checked: NamedBus): Promise<boolean> {
@@ -56,10 +60,17 @@ export function DecoderForm({ decoder, editing, close, onBack }: Props): ReactNo
       action: t('transactions.form.discard'),
       destructive: true,
     };
-    if (isEqual(draft, draftOf(decoder, editing)) || (await app.screens.show('confirm', question))) go();
+    mayLeave.current = mayLeave.current || !isChanged || Boolean(await app.screens.show('confirm', question));
+    if (mayLeave.current) go();
+  }
+  // Escape and the system's Back do not pass through the sheet.
+  usePreventRemove(isChanged, ({ data }) => void leave(() => navigation.dispatch(data.action)));
+
+  async function save(): Promise<void> {
+    mayLeave.current = await isValid(draft);
+    if (mayLeave.current) close(busFromDraft(decoder, draft));
   }
 
-  const save = async (): Promise<unknown> => (await isValid(draft)) && close(busFromDraft(decoder, draft));
   const actions = (
     <>
       <Text variant="caption" tone="danger" aria-live="polite" style={styles.tally}>
