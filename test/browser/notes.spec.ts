@@ -1,7 +1,7 @@
 import { runVcd } from '../notes/fixture';
-import { button, expect, file, shareIn, test } from './support/app';
+import { addSignals, button, expect, file, menuItem, shareIn, test } from './support/app';
 import { pointAt, showSignals, visibleRange, waveform } from './support/canvas';
-import { centreOf, drag, pinch, tap } from './support/touch';
+import { centreOf, drag, longPress, pinch, tap } from './support/touch';
 
 const noteField = (page) => page.getByRole('textbox', { name: 'Text' });
 const bubble = (page, name) => page.getByRole('note', { name, exact: true });
@@ -59,6 +59,21 @@ test('a note stays at its time through a pinch and a drag, and a tap edits it', 
   await button(page.getByRole('status'), 'Undo').tap();
   await expect(note).toBeVisible();
   await expect(page.getByText('A 40 ns')).toBeVisible();
+});
+
+test('a note from the row menu scrolls with its row', async ({ page }) => {
+  await addSignals(page, 'top.e', 'top.f', 'top.g', 'top.h');
+  await page.setViewportSize({ width: 390, height: 460 });
+  await waveform(page).hover();
+  await longPress(page, await centreOf(button(page, 'data')));
+  await menuItem(page, 'Add Note').tap();
+  await button(page, 'Save').tap();
+  await waveform(page).hover();
+  const noteY = async () => (await bubble(page, '50 ns').boundingBox()).y;
+  const [before, row] = [await noteY(), await pointAt(page, 0.1, 1)];
+  await drag(page, row, { ...row, y: row.y - 40 });
+  await expect.poll(noteY).toBe(before - 40);
+  expect((await pointAt(page, 0.1, 1)).y).toBe(row.y - 40);
 });
 
 test('the editor loses no text without a question, and holds it to 500 characters', async ({ page }) => {

@@ -1,6 +1,7 @@
-import * as fc from 'fast-check';
+import { join } from 'node:path';
 import { range } from 'es-toolkit';
-import { expect, test } from 'vitest';
+import * as fc from 'fast-check';
+import { expect, test, vi } from 'vitest';
 
 import { bubbleSize } from '../../src/domain/notes/bubbleSize';
 import { pinsOf } from '../../src/domain/notes/pins';
@@ -8,6 +9,7 @@ import { placeNotes } from '../../src/domain/notes/placement';
 import { rulerHeight } from '../../src/domain/scene/scene';
 import { timeAt } from '../../src/domain/viewport/viewport';
 import { place, view } from '../canvas/views';
+import { loadWorklet } from '../support/worklets';
 
 const phone = { left: 100, width: 280, height: 600, scrollY: 0, viewport: { start: 0n, fraction: 0, span: 280 } };
 
@@ -60,4 +62,19 @@ test('a band keeps its text while any of it is in view', () => {
   const later = { ...phone, viewport: { start: 500n, fraction: 0, span: 280 } };
   const notes = [noteAt('band', 10n, { t1: 600n }), noteAt('callout', 10n)];
   expect(placeNotes(notes, later)).toMatchObject([{ folded: false, pins: [{ x: 100, note: { id: 'band' } }] }]);
+});
+
+test('notes are placed and painted by worklets alone, as on a phone’s UI thread', () => {
+  const worklet = (file, name) => loadWorklet(join(__dirname, '../../src/domain', file), name);
+  const crowd = range(4).map((id) => ({ ...noteAt(id, 200n, { row: 8 }), stale: id === 0 }));
+  const arrow = { ...noteAt('arrow', 90n, { t1: 30n, row: 0 }), kind: 'arrow', colour: 'blue' };
+  const band = { ...noteAt('band', 10n, { t1: 60n }), colour: 'red' };
+  const bubbles = worklet('notes/placement.ts', 'placeNotes')([arrow, band, ...crowd], phone);
+  const painter = { rect: vi.fn(), roundedRect: vi.fn(), line: vi.fn(), text: vi.fn() };
+  for (const layer of ['paintNotes', 'paintNoteBadges']) {
+    worklet('scene/layers/notes.ts', layer)({ painter, frame: phone, bubbles });
+  }
+  expect(painter.line).toHaveBeenCalledWith(190, 50, 130, 50, 'blue');
+  expect(painter.rect).toHaveBeenCalledWith({ x: 110, y: 160, width: 50, height: 44 }, 'red', 0.2);
+  expect(painter.text.mock.calls[0][0]).toMatchObject([{ text: '!4' }]);
 });

@@ -6,7 +6,7 @@ import { signalRows } from '../../domain/session/rows';
 import type { Path, Time } from '../../trace/messages';
 import { formatTime } from '../../trace/time';
 import type { App } from '../app';
-import { viewerContext, type ViewerContext } from '../commands/command';
+import type { ViewerContext } from '../commands/command';
 import { showPanel } from '../panes';
 import type { MenuItem } from '../screens';
 import { currentNoteOf } from './navigate';
@@ -29,9 +29,8 @@ export async function writeNote({ app, tab: { content, view } }: ViewerContext):
   await app.screens.show('note', { initial: { ...signal, kind: 'callout', t0, t1: null, text: '', colour: 'orange' } });
 }
 
-export async function editNote(context: ViewerContext, note: Note): Promise<void> {
-  currentNoteOf(context.app, context).setState(note.id);
-  await context.app.screens.show('note', { initial: draftOf(note), id: note.id });
+export async function editNote({ app }: ViewerContext, note: Note): Promise<void> {
+  await app.screens.show('note', { initial: draftOf(note), id: note.id });
 }
 
 /** Where an arrow or band ends: at cursor B, else at its signal's next edge, else with the trace. */
@@ -55,7 +54,7 @@ export async function pressNotes(context: ViewerContext, ids: string[]): Promise
     title: labelOf(note, trace.timescale),
     icon: changeOf(note, observations) ? 'triangleAlert' : 'messageSquare',
     detail: formatTime(note.t0, trace.timescale),
-    run: () => editNote(viewerContext(app, context), note),
+    run: () => editNote(context, note),
   });
   await app.screens.show('menu', { title: app.t('notes.title'), items: notes.map(itemOf) });
 }

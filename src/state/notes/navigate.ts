@@ -1,28 +1,26 @@
-import { compact } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
 import type { Note } from '../../domain/notes/model';
 import { rowShowing } from '../../domain/notes/rows';
 import { inTimeOrder } from '../../domain/notes/sceneNotes';
 import { spotKey } from '../../domain/notes/staleness';
-import { viewerContext, type ViewerContext } from '../commands/command';
+import type { Row } from '../../domain/session/model';
+import type { ViewerContext } from '../commands/command';
 import { uncoverCanvas } from '../panes';
+import { layoutOf } from '../waves/kinds';
 import { revealRow, revealTime } from '../waves/view';
+import { rowContext } from '../waves/waves';
 import { perWorkspace } from '../workspace/perWorkspace';
-import { describeChange } from './changes';
 import { rowFor } from './rowFor';
 
 /** The id of the note that the user last went to. */
 export const currentNoteOf = perWorkspace(() => createStore<string | null>(() => null));
 
-/** On a phone the list has to make way for the canvas, so a notice carries the stepping on. */
-function offerNext(context: ViewerContext, note: Note): void {
-  const { app } = context;
-  const notes = inTimeOrder(context.notes);
-  const position = app.t('notes.position', { number: notes.indexOf(note) + 1, total: notes.length });
-  const message = compact([position, describeChange(context, note)]).join(' · ');
-  const next = { title: app.t('notes.next'), run: () => stepToNote(viewerContext(app, context), 1) };
-  app.notice.setState({ message, action: notes.length > 1 ? next : undefined }, true);
+/** In the middle, where there is room for its bubble on either side. */
+function centreRow(context: ViewerContext, { id }: Row): void {
+  const { tab, sight, setView } = rowContext(context.app, context);
+  const placed = layoutOf(tab).byId.get(id);
+  if (placed && sight) setView({ scrollY: Math.max(0, Math.round(placed.top + (placed.height - sight.height) / 2)) });
 }
 
 /** Brings a note into view under cursor A, adding its signal's row or opening its groups if need be. */
@@ -35,10 +33,10 @@ export function goToNote(context: ViewerContext, note: Note): void {
     cursorA: note.t0 >= trace.startTime && note.t0 <= trace.endTime ? note.t0 : tab.view.cursorA,
   });
   revealRow(context, row.id);
+  centreRow(context, row);
   revealTime(context, note.t0);
   currentNoteOf(app, context).setState(note.id);
   uncoverCanvas(app);
-  if (!app.screens.hasRoomForPanes()) offerNext(context, note);
 }
 
 /** In time order, and round from either end to the other. */

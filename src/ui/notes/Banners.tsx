@@ -2,13 +2,20 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { inTimeOrder } from '../../domain/notes/sceneNotes';
+import { viewerContext } from '../../state/commands/command';
+import { nextNote, previousNote } from '../../state/commands/notes';
 import { attempt } from '../../state/errors';
+import { describeChange } from '../../state/notes/changes';
+import { currentNoteOf } from '../../state/notes/navigate';
 import { showPanel } from '../../state/panes';
 import { rerunNewsOf } from '../../state/reruns/news';
 import { setEarlierRun } from '../../state/reruns/relink';
 import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
-import { useApp, useWorkspace } from '../context';
+import { CommandIcons } from '../components/CommandButton';
+import { useApp, useWorkspace, useWorkspaceState } from '../context';
+import { useRoomForPanes } from '../theme/useTheme';
 import { useNoteCount, useStaleCount } from './useCounts';
 
 /** Tells of a new link, with Undo, or offers one. */
@@ -46,6 +53,29 @@ export function StaleNotesBanner(): ReactNode {
   return (
     <Banner message={t('notes.changed', { stale, count })} onDismiss={() => setDismissed(true)}>
       <Button kind="quiet" title={t('notes.review')} onPress={() => showPanel(app, 'notes')} />
+    </Banner>
+  );
+}
+
+/** On a phone the list has to make way for the canvas, so the stepping goes on here. */
+export function NoteStepper(): ReactNode {
+  const { t } = useTranslation();
+  const app = useApp();
+  const workspace = useWorkspace();
+  const current = currentNoteOf(app, workspace);
+  const notes = useWorkspaceState((state) => state.notes);
+  const note = notes[useStore(current) ?? ''];
+  const change = useWorkspaceState(() => note && describeChange(viewerContext(app, workspace), note));
+  if (useRoomForPanes() || !note) return null;
+  const listed = inTimeOrder(notes);
+  const position = t('notes.position', { number: listed.indexOf(note) + 1, total: listed.length });
+  return (
+    <Banner
+      icon="messageSquare"
+      message={change ? `${position}\n${change}` : position}
+      onDismiss={() => current.setState(null)}
+    >
+      <CommandIcons commands={[previousNote, nextNote]} />
     </Banner>
   );
 }

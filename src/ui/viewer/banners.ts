@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 
-import { RerunBanner, StaleNotesBanner } from '../notes/Banners';
+import { NoteStepper, RerunBanner, StaleNotesBanner } from '../notes/Banners';
 import { TraceWarnings } from './TraceWarnings';
 
 /** Under the header, from the top. Each draws nothing while it has nothing to say. */
-export const banners: ComponentType[] = [TraceWarnings, RerunBanner, StaleNotesBanner];
+export const banners: ComponentType[] = [TraceWarnings, RerunBanner, StaleNotesBanner, NoteStepper];
