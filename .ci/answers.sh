@@ -7,3 +7,4 @@ fi
 
 ../shared/check traces reported
 ../shared/check buses riscv detect
+../shared/check gtkw

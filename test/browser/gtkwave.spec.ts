@@ -38,7 +38,7 @@ test('a mailed session finds its trace in the library, and lists what it skipped
   await page.getByRole('dialog', { name: 'Choose the Trace' }).getByRole('button', { name: 'run.vcd' }).tap();
   await button(page, 'Skip').tap();
   await expect(page.getByRole('dialog', { name: 'Import Summary' })).toHaveText(
-    /4 signals.*filters are missing.*states\.txt.*not in this trace.*top\.gone.*unknown directives.*\[future\] 1/,
+    /5 signals.*filters are missing.*states\.txt.*not in this trace.*top\.gone.*unknown directives.*\[future\] 1/,
   );
   await button(page, 'OK').tap();
   await expect(shownRows(page)).toHaveCount(8);

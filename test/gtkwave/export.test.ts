@@ -97,6 +97,14 @@ test('export and then import gives the same view', async () => {
   await fc.assert(roundTrip, { numRuns: 300 });
 });
 
+test('spells names as GTKWave does, and an integer both ways', async () => {
+  const trace = await openVcd(vcd);
+  const tab = newTab('any', trace);
+  tab.content.rows = ['clk', 'up', 'level', 'stamp'].map((name) => newSignalRow(['top', name], 'hex'));
+  const [{ text }] = await exportTab(trace, tab, [], 'run.vcd');
+  expect(text.match(/^top.*/gm)).toEqual(['top.clk', 'top.up[0:3]', 'top.level', 'top.stamp', 'top.stamp[63:0]']);
+});
+
 test('no name or label can start a line that has GTKWave run a program', async () => {
   const trace = await openVcd(vcd);
   const tab = newTab('any', trace);

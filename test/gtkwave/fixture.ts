@@ -1,7 +1,8 @@
+import { expect, vi } from 'vitest';
+
 import { allRows } from '../../src/domain/session/rows';
 import { kindOf } from '../../src/state/waves/kinds';
 import { rowContext, wavesOf, withVariables } from '../../src/state/waves/waves';
-import { expect, vi } from 'vitest';
 import { startTestApp } from '../support/app';
 import { vcd } from './files';
 

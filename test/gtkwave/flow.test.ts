@@ -9,7 +9,7 @@ import { imported, namesAndValues, willPick } from './fixture';
 
 test('asks for a missing trace and filter, and again after the picker is left', async () => {
   const started = await startTestApp();
-  willPick(started, {}, { 'other.vcd': vcd }, { 'renamed.txt': states });
+  willPick(started, {}, { 'other.vcd': vcd, 'view.gtkw': session }, { 'renamed.txt': states });
   started.answers.locateFile = () => 'pick';
   await started.receive({ 'view.gtkw': session });
   expect(started.shown.map(({ message }) => /\w+\.(vcd|txt)/.exec(message)[0])).toEqual([

@@ -28,16 +28,12 @@ function bitNames({ path, bit }: Omit<RowPart, 'inverted'>, { variableAt, format
   return (bit === null ? rangeRight(variable.width) : [bit]).map((each) => spellBit(variable, each, format));
 }
 
-function wholeText(path: Path, context: ExportContext): string {
+function wholeTexts(path: Path, context: ExportContext): string[] {
   const { format } = context;
   const variable = context.variableAt(path);
-  if (!variable) return spellPath(path, format);
-  const name = spellVariable(variable, format);
-  // GTKWave drops the members that it does not know.
-  const members = isKnownByBits(variable, format)
-    ? bitNames({ path, bit: null }, context)
-    : possibleSpellings(variable, format);
-  return members.length > 1 ? `#${braced(name)} ${members.join(' ')}` : name;
+  if (!variable) return [spellPath(path, format)];
+  if (!isKnownByBits(variable, format)) return possibleSpellings(variable, format);
+  return [`#${braced(spellVariable(variable, format))} ${bitNames({ path, bit: null }, context).join(' ')}`];
 }
 
 function isBitSelect(name: string, [part, ...others]: RowPart[], { variableAt }: ExportContext): boolean {
@@ -55,12 +51,19 @@ function partsText(name: string, parts: RowPart[], context: ExportContext): stri
   return [...title, ...members].join(' ');
 }
 
-function signalText({ path, parts, alias }: SignalRow, context: ExportContext): string {
+/** A line for each spelling that the row may have. GTKWave passes over those that it does not know. */
+function signalTexts({ path, parts, alias }: SignalRow, context: ExportContext): string[] {
   const name = path.at(-1) ?? '';
-  const text = parts ? partsText(name, parts, context) : wholeText(path, context);
-  // A name must not pass for another kind of line: one that starts `^>` would have GTKWave run a program.
-  const label = alias ?? (/^\s*[-[*@>^+!?]/.test(text) ? name : null);
-  return label === null ? text : `+${braced(label)} ${text}`;
+  return (parts ? [partsText(name, parts, context)] : wholeTexts(path, context)).map((text) => {
+    // A name must not pass for another kind of line: one that starts `^>` would have GTKWave run a program.
+    const label = alias ?? (/^\s*[-[*@>^+!?]/.test(text) ? name : null);
+    return label === null ? text : `+${braced(label)} ${text}`;
+  });
+}
+
+/** The colour of a name that GTKWave does not know would pass to the next row, so it is taken back. */
+function coloured(text: string, { colour }: SignalRow): string[] {
+  return colour ? [`[color] ${colours.indexOf(colour) + 1}`, text, '[color] 0'] : [text];
 }
 
 /** A curve's sign and kind are format flags there. */
@@ -88,10 +91,9 @@ function signalLines(row: SignalRow, context: ExportContext): string[] {
   );
   return [
     `@${flags}`,
-    ...(row.colour ? [`[color] ${colours.indexOf(row.colour) + 1}`] : []),
     ...(hasPoint ? [`[fpshift_count] ${row.fracBits}`] : []),
     ...(filter ? [`^1 ${filter}`] : []),
-    signalText(row, context),
+    ...signalTexts(row, context).flatMap((text) => coloured(text, row)),
     ...(extensions > 0 ? [`@${flagsText('extension')}`, ...Array<string>(extensions).fill('-')] : []),
   ];
 }

@@ -5,7 +5,7 @@ import { newCommentRow, newGroupRow, type Row } from '../session/model';
 import { hasAny } from './flags';
 import { extendedHeight } from './heights';
 import { type FoundMembers, importSignal } from './importSignal';
-import { type Found, selected } from './names';
+import { type Found, selected, splitSelect } from './names';
 import { checkLimit, type SaveFile, type SignalLine, type Skipped, type TextLine } from './saveFile';
 
 /** What a save file's names stand for on this device. */
@@ -94,11 +94,23 @@ class RowTree {
   }
 }
 
+/** An export can name an integer twice, without its range and then with it. GTKWave knows only one of the two. */
+function isSecondSpelling(
+  { members }: SignalLine,
+  above: SignalLine | TextLine | undefined,
+  { signals }: Matches,
+): boolean {
+  const [first, second, ...others] = above?.kind === 'signal' ? [...above.members, ...members] : [];
+  if (!first || !second || others.length > 0 || first.place !== null || second.place !== null) return false;
+  const { stem, range } = splitSelect(second.name);
+  return range !== undefined && stem === first.name && signals.get(stem)?.variable.kind === 'integer';
+}
+
 export function importRows({ lines }: SaveFile, matches: Matches): ImportedRows {
   const tree = new RowTree(matches);
-  for (const line of lines) {
+  lines.forEach((line, index) => {
     if (line.kind === 'text') tree.addText(line);
-    else tree.addSignal(line);
-  }
+    else if (!isSecondSpelling(line, lines[index - 1], matches)) tree.addSignal(line);
+  });
   return tree.result;
 }

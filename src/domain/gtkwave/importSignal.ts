@@ -18,9 +18,7 @@ function isWholeVariable(members: FoundMembers): boolean {
     !member.inverted && pathKey(member.variable.path) === pathKey(variable.path);
   const isInPlace = ({ bit, place }: FoundMember, index: number): boolean =>
     members.length === variable.width && place === null && bit === variable.width - 1 - index;
-  // A bus that is named twice is one whose spelling was in doubt.
-  const isAllOfIt = ({ bit }: FoundMember): boolean => bit === null && (members.length === 1 || variable.width > 1);
-  return members.every(isOwn) && (members.every(isAllOfIt) || members.every(isInPlace));
+  return members.every(isOwn) && (members.length === 1 ? members[0].bit === null : members.every(isInPlace));
 }
 
 /** GTKWave titles a vector with its full name. Any other title is the user's. */

@@ -78,9 +78,10 @@ export function spellVariable(variable: Variable, format: Format): string {
   return isVector && !isNumber ? withRange(variable, format) : spellPath(path, format);
 }
 
-/** An `integer` has no range in its name and a `time` has one, but both are integers to the engine. */
+/** An `integer` has no range in its name. A `time` has one, as has a VCD's `int`, and the engine calls all integers. */
 export function possibleSpellings(variable: Variable, format: Format): string[] {
-  const isInDoubt = variable.kind === 'integer' && variable.width > 1 && variable.width !== 32;
+  const { kind, width } = variable;
+  const isInDoubt = kind === 'integer' && width > 1 && format !== 'ghw' && (width !== 32 || format === 'vcd');
   return [spellVariable(variable, format), ...(isInDoubt ? [withRange(variable, format)] : [])];
 }
 

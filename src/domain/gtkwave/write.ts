@@ -23,5 +23,5 @@ export function writeSaveFile(tab: ViewTab, destination: Destination): string {
     ...rowLines(tab.content.rows, { ...destination, collapsedGroups }),
   ];
   // A line break in a name or a label would start a line of its own.
-  return lines.map((line) => `${line.replace(/[\r\n\0]/g, ' ')}\n`).join('');
+  return lines.map((line) => `${line.replace(/[\r\n]/g, ' ').replaceAll('\0', '_')}\n`).join('');
 }

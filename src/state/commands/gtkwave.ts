@@ -2,12 +2,13 @@ import { pickFilters, showDeleteMenu } from '../filters/menus';
 import { openChosenSessions } from '../gtkwave/openSessions';
 import { shareSession } from '../gtkwave/shareSession';
 import { receiveFiles } from '../library/receiveFiles';
+import { pairSideFiles } from '../library/sideFiles';
 import { type Command, viewerCommand } from './command';
 
 export const importGtkwave: Command = {
   title: 'gtkwave.import',
   icon: 'fileInput',
-  run: async (app) => receiveFiles(app, await app.services.pickFiles(), [openChosenSessions]),
+  run: async (app) => receiveFiles(app, await app.services.pickFiles(), [pairSideFiles, openChosenSessions]),
 };
 
 export const exportGtkwave = viewerCommand({ title: 'gtkwave.export', icon: 'fileOutput', run: shareSession });

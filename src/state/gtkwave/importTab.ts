@@ -3,7 +3,6 @@ import { uniq, uniqBy } from 'es-toolkit';
 
 import type { TranslateFilter } from '../../domain/filters/filter';
 import { importRows } from '../../domain/gtkwave/importRows';
-import { withEitherRoot } from '../../domain/gtkwave/names';
 import { parseSaveFile } from '../../domain/gtkwave/parse';
 import { isPattern } from '../../domain/gtkwave/pattern';
 import { isListOfRows, looksLikeSaveFile } from '../../domain/gtkwave/recognise';
@@ -13,7 +12,7 @@ import { newTab, type ViewTab } from '../../domain/session/model';
 import type { Trace } from '../../trace/engine';
 import type { StagedFile } from '../library/importTrace';
 import { cannotRead, type FileReading, readText } from '../library/text';
-import { lookUpPatterns, lookUpSignals } from './lookUp';
+import { lookUpPatterns, lookUpScopes, lookUpSignals } from './lookUp';
 
 const mostBytes = 16_000_000;
 
@@ -42,9 +41,7 @@ export async function importTab(
   const signals = await lookUpSignals(trace, names);
   const expressions = names.filter((name) => isPattern(name) && !signals.has(name));
   const patterns = await lookUpPatterns(trace, expressions);
-  const openScopes = await trace.hierarchy.scopesNamed(
-    file.openScopes.flatMap((name) => withEitherRoot(name, trace.format)),
-  );
+  const openScopes = await lookUpScopes(trace, file.openScopes);
 
   const filterIds = new Map([...filters].map(([name, { id }]) => [name, id]));
   const { rows, collapsedGroups, skipped } = importRows(file, { signals, patterns, filterIds });

@@ -1,18 +1,19 @@
 // A save file names files on its author's machine. These find them here: in the delivery, the library or the picker.
-import { sortBy } from 'es-toolkit';
+import { sortBy, union } from 'es-toolkit';
 
 import { looksLikeFilter, type TranslateFilter } from '../../domain/filters/filter';
+import { isListOfRows, looksLikeSaveFile } from '../../domain/gtkwave/recognise';
 import { filterNames, type SaveFile } from '../../domain/gtkwave/saveFile';
 import { Cancelled } from '../../trace/engine';
 import type { App } from '../app';
 import { attempt } from '../errors';
+import { readFilter } from '../filters/read';
 import type { TraceEntry } from '../library/entries';
 import { type StagedFile, stageFiles } from '../library/importTrace';
 import { partitionByHead } from '../library/text';
-import { readFilter } from '../filters/read';
 import type { NamedFilters } from './importTab';
 
-/** What came with the sessions. It grows as the user picks more. */
+/** The sessions and what came with them. It grows as the user picks more. */
 export interface Companions {
   files: StagedFile[];
   used: Set<StagedFile>;
@@ -23,15 +24,23 @@ const mostOffered = 6;
 /** Ignores case, as the author's file system may have. */
 const isSameName = (one: string, other: string | null): boolean => one.toLowerCase() === other?.toLowerCase();
 
+/** Picking everything again is a natural answer, so a file that is already here counts once. */
 async function pick(app: App, companions: Companions): Promise<StagedFile[]> {
-  const picked = await stageFiles(app, await app.services.pickFiles());
-  companions.files.push(...picked);
+  const picked = (await stageFiles(app, await app.services.pickFiles())).map(
+    (file) =>
+      companions.files.find(({ name, contentHash }) => name === file.name && contentHash === file.contentHash) ?? file,
+  );
+  companions.files = union(companions.files, picked);
   return picked;
 }
 
 /** The file of that name, or else the only one that can be a trace. */
 async function dumpAmong(app: App, files: StagedFile[], saveFile: SaveFile): Promise<StagedFile | undefined> {
-  const [, others] = await partitionByHead(app, files, looksLikeFilter);
+  const [, others] = await partitionByHead(
+    app,
+    files,
+    (head) => looksLikeFilter(head) || looksLikeSaveFile(head) || isListOfRows(head),
+  );
   const filters = filterNames(saveFile);
   const traces = others.filter((file) => !filters.some((name) => isSameName(file.name, name)));
   return traces.length === 1 ? traces[0] : traces.find(({ name }) => isSameName(name, saveFile.dump));

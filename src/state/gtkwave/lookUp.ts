@@ -1,11 +1,11 @@
 // Finds a save file's names in a trace, in a few batches however many there are.
-import { uniq } from 'es-toolkit';
+import { difference, uniq } from 'es-toolkit';
 
-import { type Found, foundByStem, splitSelect, withEitherRoot } from '../../domain/gtkwave/names';
+import { type Found, foundByStem, spellPath, splitSelect, withEitherRoot } from '../../domain/gtkwave/names';
 import { globFor } from '../../domain/gtkwave/pattern';
 import { checkLimit, limits } from '../../domain/gtkwave/saveFile';
 import type { Trace } from '../../trace/engine';
-import type { Variable } from '../../trace/messages';
+import type { Path, Variable } from '../../trace/messages';
 
 /** Any dot may part two names, so a look-up costs the square of the length. */
 const longestName = 2000;
@@ -47,4 +47,17 @@ export async function lookUpPatterns(
     found.set(pattern, page?.items ?? null);
   }
   return found;
+}
+
+/** In a GHW, GTKWave opens arrays too. The tree here always lists their elements, so they are kept for an export. */
+export async function lookUpScopes({ hierarchy, format }: Trace, names: string[]): Promise<Path[]> {
+  const scopes = await hierarchy.scopesNamed(names.flatMap((name) => withEitherRoot(name, format)));
+  if (format !== 'ghw') return scopes;
+  const known = scopes.map((scope) => spellPath(scope, format));
+  for (const name of difference(names, known).slice(0, limits.patterns)) {
+    const [, ...path] = name.split('.');
+    const { total } = await hierarchy.search({ text: `${path.join('.')}[*`, kinds: [], start: 0, count: 0 });
+    if (total > 0) scopes.push(path);
+  }
+  return scopes;
 }

@@ -1,6 +1,7 @@
 import { isListOfRows, looksLikeSaveFile } from '../../domain/gtkwave/recognise';
 import type { Skipped } from '../../domain/gtkwave/saveFile';
 import { newSession } from '../../domain/session/model';
+import { nameForCopy } from '../../domain/session/names';
 import { signalRows } from '../../domain/session/rows';
 import { Cancelled, type Job, type Trace } from '../../trace/engine';
 import type { App } from '../app';
@@ -25,7 +26,10 @@ interface Import {
 
 async function showAsNewTab(app: App, workspace: Workspace, { sourceGtkw, tabFor }: Import): Promise<ImportedTab> {
   const imported = await tabFor(workspace.trace);
-  openTab(viewerContext(app, workspace), imported.tab);
+  const { tab } = imported;
+  const context = viewerContext(app, workspace);
+  const titles = context.session.tabs.map(({ title }) => title);
+  openTab(context, titles.includes(tab.title) ? { ...tab, title: nameForCopy(tab.title, titles) } : tab);
   workspace.store.setState(({ session }) => ({ session: { ...session, sourceGtkw } }));
   app.screens.showViewer();
   return imported;
@@ -80,7 +84,7 @@ async function importSession(app: App, file: StagedFile, companions: Companions)
 }
 
 async function importAll(app: App, sessions: StagedFile[], others: StagedFile[]): Promise<StagedFile[]> {
-  const companions: Companions = { files: others, used: new Set() };
+  const companions: Companions = { files: [...sessions, ...others], used: new Set(sessions) };
   for (const file of sessions) await attempt(app, () => importSession(app, file, companions), file.name);
   return companions.files.filter((file) => !companions.used.has(file));
 }
