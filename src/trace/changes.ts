@@ -4,7 +4,7 @@ import type { Changes } from './messages';
 export const SpanFlag = {
   /** Some bit is 1. For an event: it occurs at the span's start. */
   high: 1,
-  /** Some bit is x, u, w or -, or a real is not finite. */
+  /** Some bit is x, u, w or -, or the value reads as NaN or infinity. */
   unknown: 2,
   floating: 4,
   /** Several changes, too close together to tell apart. */

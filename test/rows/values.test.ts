@@ -1,10 +1,13 @@
 import * as fc from 'fast-check';
+import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
 import { numberText, parseFracBits, roughText } from '../../src/domain/formats/analog';
 import { newSignalRow } from '../../src/domain/session/model';
 import { undo } from '../../src/state/commands/editing';
 import * as rows from '../../src/state/commands/rows';
+import { rowContext, sceneOf } from '../../src/state/waves/waves';
+import { vcdOf } from '../canvas/fixture';
 import { bitsOf, curvesVcd, scopedVcd, singleBits } from './fixture';
 import { showRows } from './viewer';
 
@@ -63,6 +66,15 @@ test('curves read their value and range, and follow each change of mode', async 
   await run(undo);
   viewer().setView({ cursorA: 7500n });
   await soon(values).toEqual(['x', '8', '-0.25']);
+});
+
+test('one NaN among thousands of floats still leaves a red gap', async () => {
+  const changes = range(10_000).map((time) => [time, `b${singleBits(time === 5003 ? NaN : time)}`]);
+  const { app, viewer, select, run } = await showRows(vcdOf({ gain: { type: 'wire 32', changes } }, 10_000), ['gain']);
+  select('gain');
+  await run(rows.analog, { analog: 'float' });
+  const inks = () => sceneOf(rowContext(app, viewer())).rows[0].drawing?.figures.map(({ pen }) => pen.ink);
+  await soon(inks).toEqual(['analog', 'unknown']);
 });
 
 test('a row that cannot show what it was asked to says so', async () => {
