@@ -75,3 +75,8 @@ test('names a file that is not there', async () => {
 test('--help lists the verbs', async () => {
   expect(await runTrace(['--help'])).toMatchObject({ status: 0, stdout: expect.stringContaining('read <trace>') });
 });
+
+test('names the converter for a closed format', async () => {
+  const run = await runTrace(['read', tempFile('\0\0\0\0', 'novas.fsdb')]);
+  expect(run).toMatchObject({ status: 1, stderr: expect.stringContaining('fsdb2vcd') });
+});
