@@ -12,15 +12,18 @@ type Test = (row: number) => boolean;
 /** A keyboard for Chinese, Japanese or Korean can type digits at full width. */
 const plain = (text: string): string => text.normalize('NFKC').toLowerCase();
 
+function codesOf(transactions: Transactions, row: number): (keyof Words | undefined)[] {
+  return [transactions.kind(row), transactions.status(row), transactions.reason(row)];
+}
+
 function testFor(term: string, transactions: Transactions, words: Words): Test {
   const named = mapValues(words, (word) => plain(word).includes(term));
+  const namesAnyCode = Object.values(named).includes(true);
   const digits = /^(?:0x|\d*'h)?([\da-f]+|x)$/.exec(term.replaceAll('_', ''))?.[1];
   // An address copied from a log can have more leading zeros than the bus has digits.
   const holdsDigits = (hex?: string): boolean => !!hex && !!digits && hex.padStart(digits.length, '0').includes(digits);
   return (row) =>
-    named[transactions.kind(row)] ||
-    named[transactions.status(row)] ||
-    named[transactions.reason(row) ?? transactions.kind(row)] ||
+    (namesAnyCode && codesOf(transactions, row).some((code) => code && named[code])) ||
     (digits !== undefined && (holdsDigits(transactions.address(row)) || transactions.data(row).some(holdsDigits))) ||
     (transactions.text(row)?.toLowerCase().includes(term) ?? false);
 }

@@ -1,7 +1,7 @@
 import { mapValues } from 'es-toolkit';
 
 import type { Direction, Time, TimeRange } from '../../trace/messages';
-import type { Kind, Transactions } from '../decoders';
+import type { Kind, Status, Transactions } from '../decoders';
 import { inSlices } from './slices';
 import { allBut, countEarlier, only, startAt, type Subset } from './subset';
 
@@ -28,11 +28,14 @@ export class Timeline {
 
   /** Takes in the rows that were decoded since the last call. */
   catchUp(signal?: AbortSignal): Promise<void> {
+    const { count, errorCount, unanswered } = this.transactions;
+    // Most slices bring no trouble, which saves asking for each row's status.
+    const areAllOk = errorCount === this.errorRows.length && unanswered.length === 0;
     const visit = (from: number, to: number): void => {
-      for (let row = from; row < to; row++) this.add(row);
+      for (let row = from; row < to; row++) this.add(row, areAllOk ? 'ok' : this.transactions.status(row));
       this.count = to;
     };
-    return inSlices(this.count, this.transactions.count, visit, { signal });
+    return inSlices(this.count, count, visit, { signal });
   }
 
   get all(): Subset {
@@ -96,7 +99,7 @@ export class Timeline {
     return place >= 0 && place < all.count ? startAt(all, place) : null;
   }
 
-  private add(row: number): void {
+  private add(row: number, status: Status): void {
     const { transactions, latencies } = this;
     const start = transactions.roughStart(row);
     const latency = transactions.latency(row);
@@ -114,7 +117,6 @@ export class Timeline {
       this.inward.push(row);
     }
 
-    const status = transactions.status(row);
     if (status === 'unanswered') return void this.unansweredRows.push(row);
     if (status === 'error') this.errorRows.push(row);
     if (latency < latencies.least) latencies.least = latency;
