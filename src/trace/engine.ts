@@ -1,6 +1,7 @@
 import type {
   ChangePage,
   Changes,
+  CopiedFile,
   Direction,
   EnumEntry,
   Fault,
@@ -13,6 +14,7 @@ import type {
   SignalId,
   Slice,
   Time,
+  TimeRange,
   TraceInfo,
   TreeQuery,
   TreeRow,
@@ -37,9 +39,19 @@ export class EngineError extends Error {
 /** Where an unfinished FST has its hierarchy. */
 export const sideFileOf = (path: string): string => `${path}.hier`;
 
+/** One member of a zip, and where it goes. */
+export interface Unzipping {
+  zip: string;
+  name: string;
+  target: string;
+  mostBytes: number;
+}
+
 export interface TraceEngine {
   /** `path` is relative to the folder that the engine was started in. */
   openTrace(path: string, job?: Job): Promise<Trace>;
+  /** Never writes more than `mostBytes`, whatever the zip claims. After a failure, the caller removes the target. */
+  unzip(member: Unzipping, job?: Job): Promise<CopiedFile>;
 }
 
 /** The design's scopes and variables. They stay in the engine and come out a page at a time. */
@@ -78,6 +90,8 @@ export interface Trace extends TraceInfo {
   sample(query: SampleQuery, job?: Job): Promise<SamplePage>;
   /** A signal made of bits of others, leftmost slice first. */
   deriveSignal(slices: Slice[]): Promise<SignalId>;
+  /** Writes an FST of those variables that the trace has. A unit such as 244 ns becomes 1 ns there. */
+  writeExcerpt(paths: Path[], range: TimeRange, target: string, job?: Job): Promise<unknown>;
   /** Ends its jobs, which reject with `Cancelled`, and frees its files. */
   close(): Promise<void>;
 }

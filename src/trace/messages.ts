@@ -27,6 +27,7 @@ export type Answers = {
   countRises: bigint;
   findChange: bigint | null;
   listChanges: ChangePage;
+  writeExcerpt: null;
   sample: SamplePage;
   derive: number;
 };
@@ -143,6 +144,7 @@ export type Query =
   | { countRises: { clock: number; from: bigint; to: bigint } }
   | { findChange: { signals: Array<number>; from: bigint; direction: Direction } }
   | { listChanges: { signal: number; from: bigint; limit: number } }
+  | { writeExcerpt: { paths: Array<Array<string>>; range: TimeRange; target: string } }
   | { sample: { query: SampleQuery } }
   | { derive: { slices: Array<Slice> } };
 
@@ -161,6 +163,7 @@ export type Reply<Answer> = { done: Answer } | { working: number } | { fault: Fa
  */
 export type Request =
   | { import: { job: number; path: string } }
+  | { unzip: { job: number; zip: string; name: string; target: string; mostBytes: bigint } }
   | { open: { job: number; trace: number; path: string; cacheStem: string } }
   | { ask: { job: number; trace: number; query: Query } }
   | { step: { job: number } }
