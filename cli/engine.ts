@@ -1,5 +1,5 @@
 import { openAsBlob } from 'node:fs';
-import { mkdir, open, readdir, rm, writeFile } from 'node:fs/promises';
+import { copyFile, mkdir, open, readdir, rm, writeFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 
 import { createEngine } from '../modules/trace-engine/src/client';
@@ -14,6 +14,8 @@ export interface NodeEngine {
   sandbox: Sandbox;
   zip: Zip;
   incomingFile(path: string): IncomingFile;
+  /** Copies a sandbox file to a place that the user named. */
+  copyOut(path: string, target: string): Promise<void>;
 }
 
 const streamedFiles = (root: string): StreamedFiles => ({
@@ -43,6 +45,7 @@ export function createNodeEngine(root: string): NodeEngine {
       },
       remove: (path) => rm(join(root, path), { recursive: true, force: true }),
     },
+    copyOut: (path, target) => copyFile(join(root, path), target),
     incomingFile: (source) => ({ name: basename(source), copyTo: (path, job) => engine.importFile(source, path, job) }),
   };
 }

@@ -40,4 +40,12 @@ program
   .argument('<trace>', 'a trace file')
   .action(runVerb(async () => (await import('./verbs/gtkw')).gtkw));
 
+program
+  .command('pack')
+  .description("write a share file. A trace that is too large for mail is cut to the session's signals")
+  .argument('<trace>', 'a trace file')
+  .option('--gtkw <session>', 'the view to open with, and its translate filters beside it')
+  .requiredOption('--out <file>', 'such as failure.wavezip')
+  .action(runVerb(async () => (await import('./verbs/pack')).pack));
+
 void program.parseAsync();

@@ -3,9 +3,9 @@ import type * as ZipArchive from 'react-native-zip-archive';
 import type { Sandbox, Zip } from '../src/services';
 import { Cancelled, type Job } from '../src/trace/engine';
 import { copyToCache } from './outgoing';
-import type { FileSystem } from './sandbox';
+import { type FileSystem, fileUri } from './sandbox';
 
-type Archiver = Pick<typeof ZipArchive, 'zip' | 'subscribe' | 'cancel'>;
+type Archiver = Pick<typeof ZipArchive, 'zip' | 'listContents' | 'subscribe' | 'cancel'>;
 
 export function createPhoneZip(fileSystem: FileSystem, archiver: Archiver, sandbox: Sandbox, sandboxPath: string): Zip {
   return {
@@ -16,10 +16,12 @@ export function createPhoneZip(fileSystem: FileSystem, archiver: Archiver, sandb
         await sandbox.write(target, new Uint8Array());
         // The library strips `file://` but decodes nothing.
         await follow(archiver, () => archiver.zip(decodeURI(folder.uri), `${sandboxPath}/${target}`), job);
+        return new fileSystem.File(fileUri(sandboxPath), target).size;
       } finally {
         folder.delete();
       }
     },
+    list: async (zip) => (await archiver.listContents(`${sandboxPath}/${zip}`)).map(({ path }) => path),
   };
 }
 

@@ -46,8 +46,10 @@ export interface OutgoingFile extends NamedFile {
 
 /** Zip archives in the sandbox. They are streamed, so their size does not matter. */
 export interface Zip {
-  /** Creates the target's folder if need be. */
-  pack(files: NamedFile[], target: string, job?: Job): Promise<void>;
+  /** Creates the target's folder if need be, and gives its size in bytes. */
+  pack(files: NamedFile[], target: string, job?: Job): Promise<number>;
+  /** The entries' names as they stand, safe or not. The engine unpacks them, since only it can cap what is written. */
+  list(path: string): Promise<string[]>;
 }
 
 export interface Locale {

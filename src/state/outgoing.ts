@@ -1,6 +1,6 @@
 // Sending files out of the app.
 import { newId } from '../domain/fields';
-import type { NamedFile } from '../services';
+import type { NamedFile, Sandbox } from '../services';
 import type { App } from './app';
 
 /** A sandbox folder for files on their way out. Names are made safe for every file system. */
@@ -12,19 +12,23 @@ export interface Scratch {
 
 export const safeFileName = (name: string): string => name.replace(/[\x00-\x1f"*/:<>?\\|]|^\./g, '_');
 
-/** The folder is gone afterwards. This takes a turn, so `work` must not wait for another. */
-export function withScratch<Result>(
-  { inTurn, services: { sandbox } }: App,
-  work: (scratch: Scratch) => Promise<Result>,
-): Promise<Result> {
-  const folder = newId();
+export function scratchIn(sandbox: Sandbox, folder: string): Scratch {
   const reserve = (name: string): NamedFile => ({ path: `${folder}/${newId()}`, name: safeFileName(name) });
   const write: Scratch['write'] = async (name, content) => {
     const file = reserve(name);
     await sandbox.write(file.path, typeof content === 'string' ? new TextEncoder().encode(content) : content);
     return file;
   };
-  return inTurn(() => work({ reserve, write }).finally(() => sandbox.remove(folder)));
+  return { reserve, write };
+}
+
+/** The folder is gone afterwards. This takes a turn, so `work` must not wait for another. */
+export function withScratch<Result>(
+  { inTurn, services: { sandbox } }: App,
+  work: (scratch: Scratch) => Promise<Result>,
+): Promise<Result> {
+  const folder = newId();
+  return inTurn(() => work(scratchIn(sandbox, folder)).finally(() => sandbox.remove(folder)));
 }
 
 export function shareContent(app: App, name: string, mimeType: string, content: string | Uint8Array): Promise<void> {

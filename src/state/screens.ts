@@ -3,10 +3,15 @@ import type { Colour } from '../domain/fields';
 import type { AnalogSettings } from '../domain/formats/analog';
 import type { Skipped } from '../domain/gtkwave/saveFile';
 import type { NoteDraft } from '../domain/notes/model';
+import type { Picture } from '../domain/share/picture';
+import type { Inks } from '../domain/share/svgPainter';
 import type { Entry } from '../domain/transactions/merged';
+import type { NamedFile } from '../services';
 import type { Path } from '../trace/messages';
 import type { IconName } from './commands/command';
 import type { NamedBus } from './decoders/edits';
+import type { ThemeName } from './settings';
+import type { ShareOffer } from './share/send';
 
 /** Where a menu was asked for, in window pixels. With room to spare, it opens there. */
 export interface Anchor {
@@ -49,6 +54,9 @@ export interface Sheets {
   note(params: { initial: NoteDraft; id?: string }): void;
   panels(params: object): void;
   prompt(params: { title: string; label: string; initial: string; action: string }): string;
+  share(params: ShareOffer): NamedFile;
+  /** Answers with a PNG in Base64. */
+  sharePicture(params: { picture: Picture }): string;
   signalPicker(params: { role: string; near?: Path }): Path;
   signalTree(params: object): void;
   /** Answers if the user wants to see it on the canvas. */
@@ -64,6 +72,8 @@ export interface Screens {
   /** Gives `undefined` if the sheet is dismissed. */
   show<Name extends SheetName>(name: Name, params: SheetParams<Name>): Promise<SheetAnswer<Name> | undefined>;
   hasRoomForPanes(): boolean;
+  /** A theme's colours, for pictures that leave the app. */
+  inks(theme: ThemeName): Inks;
   showViewer(): void;
   showLibrary(): void;
   showSettings(): void;

@@ -1,4 +1,4 @@
-import type { Time, Timescale } from './messages';
+import type { Time, TimeRange, Timescale, TraceInfo } from './messages';
 
 /** Each unit as a power of ten of a second, finest first. */
 export const unitExponents = { fs: -15, ps: -12, ns: -9, µs: -6, ms: -3, s: 0 } as const;
@@ -32,6 +32,12 @@ export function formatTime(time: Time, timescale: Timescale, chosenUnit?: TimeUn
   const unit = chosenUnit ?? naturalUnit(time, timescale);
   return `${exactDecimal(time * BigInt(timescale.factor), timescale.exponent - unitExponents[unit])} ${unit}`;
 }
+
+export function formatRange({ start, end }: TimeRange, timescale: Timescale): string {
+  return `${formatTime(start, timescale)} – ${formatTime(end, timescale)}`;
+}
+
+export const extentOf = ({ startTime, endTime }: TraceInfo): TimeRange => ({ start: startTime, end: endTime });
 
 /** One over a period above 0, to five digits. */
 export function formatFrequency(period: Time, { factor, exponent }: Timescale): string {

@@ -8,6 +8,8 @@ import { receiveFiles } from '../../src/state/library/receiveFiles';
 import { closeWorkspace } from '../../src/state/workspace/open';
 import { addVariables } from '../../src/state/workspace/signals';
 import { createTranslator } from '../../src/ui/languages';
+import { inksOf } from '../../src/ui/theme/palette';
+import { themes } from '../../src/ui/theme/themes';
 import { tempFile, testEngine } from './engine';
 import { memorySql } from './sql';
 
@@ -42,6 +44,7 @@ export async function startTestApp(given = {}) {
       return answers[name]?.(params);
     },
     hasRoomForPanes: () => false,
+    inks: (theme) => inksOf(themes[theme]),
     showViewer() {},
     showLibrary() {},
     showSettings() {},

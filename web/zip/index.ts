@@ -8,6 +8,7 @@ import type { ZipWorker } from './worker';
 export function createWebZip(root: string): Zip {
   return {
     pack: (files, target, job) => inWorker((worker, onProgress) => worker.pack(root, files, target, onProgress), job),
+    list: (path) => inWorker((worker) => worker.list(root, path)),
   };
 }
 

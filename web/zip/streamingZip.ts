@@ -1,5 +1,5 @@
 // Zips on web streams, which a browser and Node both have.
-import { BlobReader, configure, ZipWriter } from '@zip.js/zip.js';
+import { BlobReader, configure, ZipReader, ZipWriter } from '@zip.js/zip.js';
 import { sumBy } from 'es-toolkit/math';
 
 import type { Zip } from '../../src/services';
@@ -33,6 +33,14 @@ export function streamingZip({ openBlob, writeStream }: StreamedFiles): Zip {
       } catch (error) {
         throw signal?.aborted ? new Cancelled() : error;
       }
+      return (await openBlob(target)).size;
+    },
+    async list(path) {
+      const reader = new ZipReader(new BlobReader(await openBlob(path)));
+      const names = [];
+      for await (const { filename } of reader.getEntriesGenerator({ filenameValidation: 'tolerant' }))
+        names.push(filename);
+      return names;
     },
   };
 }

@@ -16,6 +16,7 @@ const zipIn = (root: string): Zip =>
 const worker = {
   pack: (root: string, files: NamedFile[], target: string, onProgress: Job['onProgress']) =>
     zipIn(root).pack(files, target, { signal: job.signal, onProgress }),
+  list: (root: string, path: string) => zipIn(root).list(path),
   cancel: () => job.abort(),
 };
 

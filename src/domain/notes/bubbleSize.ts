@@ -12,7 +12,7 @@ const bordersAndSlack = 4;
 /** A line breaks between words, which leaves part of it empty. */
 const wrapSlack = 36;
 
-function advanceOf(character: string): number {
+export function advanceOf(character: string): number {
   if (character >= '\u1100') return character.length > 1 ? 16 : 12.4;
   if (" iljtfr.,:;'!|I()[]".includes(character)) return 3.9;
   if ('mwMW@%'.includes(character)) return 11;

@@ -28,7 +28,7 @@ export function shows(viewport: Viewport, time: Time): boolean {
   return place >= 0 && place <= 1;
 }
 
-function within(time: Time, { start, end }: TimeRange): Time {
+export function within(time: Time, { start, end }: TimeRange): Time {
   'worklet';
   if (time < start) return start;
   return time > end ? end : time;

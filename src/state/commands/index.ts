@@ -7,6 +7,7 @@ import * as measuring from './measuring';
 import * as navigation from './navigation';
 import * as notes from './notes';
 import * as rows from './rows';
+import * as sharing from './sharing';
 import * as tabs from './tabs';
 
 /** Every action in the app. Each module here exports commands and nothing else. */
@@ -19,5 +20,6 @@ export const commands: Command[] = [
   navigation,
   notes,
   rows,
+  sharing,
   tabs,
 ].flatMap((module) => Object.values(module));

@@ -1,27 +1,11 @@
-import type { StoreApi } from 'zustand/vanilla';
-
 import { csvColumns, toCsv } from '../../domain/transactions/csv';
 import { Merged } from '../../domain/transactions/merged';
-import { Cancelled, type Job } from '../../trace/engine';
 import type { ViewerContext } from '../commands/command';
 import { shareContent } from '../outgoing';
-import { runTask } from '../tasks';
+import { runTask, until } from '../tasks';
 import { count } from '../usage/count';
-import { tableOf, type Table } from './table';
+import { tableOf } from './table';
 import { wordsOf } from './words';
-
-function whenComplete(table: StoreApi<Table>, { signal }: Job): Promise<Table> {
-  return new Promise((resolve, reject) => {
-    const stop = table.subscribe(check);
-    function check(state: Table): void {
-      if (state.isBusy) return;
-      stop();
-      resolve(state);
-    }
-    signal?.addEventListener('abort', () => reject(new Cancelled()));
-    check(table.getState());
-  });
-}
 
 /** Shares every row that passes the table's filter, the unanswered ones in their place in time. */
 export async function exportCsv(viewer: ViewerContext): Promise<void> {
@@ -29,7 +13,7 @@ export async function exportCsv(viewer: ViewerContext): Promise<void> {
   const headings = csvColumns.map((column) => app.t(`transactions.columns.${column}`));
   const style = { headings, words: wordsOf(app.t), timescale: trace.timescale };
   const csv = await runTask(app, app.t('transactions.exporting'), async (job) => {
-    const { answered, unanswered } = await whenComplete(tableOf(app, viewer), job);
+    const { answered, unanswered } = await until(tableOf(app, viewer), ({ isBusy }) => !isBusy, job);
     return toCsv(new Merged([...answered.parts, ...unanswered.parts]), style, job);
   });
   await shareContent(app, `${entry.fileName.replace(/\.\w+$/, '')}.csv`, 'text/csv', csv);

@@ -39,14 +39,9 @@ export async function openEntry({ services }: App, entry: TraceEntry, job: Job):
   return { entry, trace: await services.engine.openTrace(entry.localPath, job) };
 }
 
-/** Adds the file to the library once it has been read. The same content reopens the entry that is there. */
-export async function importTrace(app: App, file: StagedFile, job: Job): Promise<OpenedTrace> {
-  const [known] = await app.storage.traces.all({ contentHash: file.contentHash });
-  if (known) return openEntry(app, known, job);
-
-  const trace = await app.services.engine.openTrace(file.path, job);
+export function newEntry(file: StagedFile, trace: Trace): TraceEntry {
   const now = Date.now();
-  const entry: TraceEntry = {
+  return {
     id: file.id,
     fileName: file.name,
     format: trace.format,
@@ -60,6 +55,15 @@ export async function importTrace(app: App, file: StagedFile, job: Job): Promise
     importedAt: now,
     openedAt: now,
   };
+}
+
+/** Adds the file to the library once it has been read. The same content reopens the entry that is there. */
+export async function importTrace(app: App, file: StagedFile, job: Job): Promise<OpenedTrace> {
+  const [known] = await app.storage.traces.all({ contentHash: file.contentHash });
+  if (known) return openEntry(app, known, job);
+
+  const trace = await app.services.engine.openTrace(file.path, job);
+  const entry = newEntry(file, trace);
   try {
     // The open trace can be the earlier run, whose latest edits have to come along.
     await saveNow(app);

@@ -3,6 +3,7 @@ import type { App } from '../app';
 import { attempt } from '../errors';
 import { openFilters } from '../filters/keep';
 import { openSessions } from '../gtkwave/openSessions';
+import { openShares } from '../share/receive';
 import { runTask } from '../tasks';
 import { showTrace } from '../workspace/open';
 import { importTrace, stageFiles, type StagedFile } from './importTrace';
@@ -11,7 +12,7 @@ import type { Opener } from './opener';
 import { pairSideFiles, withSideFile } from './sideFiles';
 
 /** In order. What none of them takes is opened as a trace. */
-const OPENERS: Opener[] = [pairSideFiles, openSessions, openFilters];
+const OPENERS: Opener[] = [openShares, pairSideFiles, openSessions, openFilters];
 
 /**
  * The one way in for files, whether picked, dropped or shared. One bad file does not stop the others.

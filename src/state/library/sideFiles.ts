@@ -8,6 +8,9 @@ import { stageFiles, type StagedFile } from './importTrace';
 import type { Opener } from './opener';
 
 const SIDE_FILE_ENDING = /\.hier$/i;
+const HASH_JOINT = '+';
+
+export const hasSideFile = ({ contentHash }: { contentHash: string }): boolean => contentHash.includes(HASH_JOINT);
 
 /** Gives back each side file and its trace as one. */
 export const pairSideFiles: Opener = async (app, files) => {
@@ -58,11 +61,11 @@ async function askFor(app: App, partner: StagedFile, message: string): Promise<S
 }
 
 /** Other names make another trace, so the pair's identity covers both files. */
-async function pair({ services: { sandbox } }: App, trace: StagedFile, side: StagedFile): Promise<StagedFile> {
+export async function pair({ services: { sandbox } }: App, trace: StagedFile, side: StagedFile): Promise<StagedFile> {
   await sandbox.write(sideFileOf(trace.path), await sandbox.read(side.path));
   return {
     ...trace,
     sizeBytes: trace.sizeBytes + side.sizeBytes,
-    contentHash: `${trace.contentHash}+${side.contentHash}`,
+    contentHash: `${trace.contentHash}${HASH_JOINT}${side.contentHash}`,
   };
 }

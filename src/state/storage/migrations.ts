@@ -53,6 +53,11 @@ const migrations: string[][] = [
       updatedAt INTEGER NOT NULL,
       UNIQUE (traceId, originId)
     )`,
+    `CREATE TABLE exchanges (
+      id TEXT PRIMARY KEY REFERENCES traces ON DELETE CASCADE,
+      cutFrom TEXT NOT NULL,
+      revisions TEXT NOT NULL
+    )`,
     'CREATE TABLE filters (id TEXT PRIMARY KEY, name TEXT NOT NULL, entries TEXT NOT NULL)',
     'CREATE TABLE settings (id TEXT PRIMARY KEY, value TEXT NOT NULL)',
     'CREATE TABLE usageQueue (id TEXT PRIMARY KEY, nextSequence INTEGER NOT NULL, batch TEXT NOT NULL)',

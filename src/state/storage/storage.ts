@@ -7,6 +7,7 @@ import { queueSchema, type UsageQueue } from '../../domain/usage/batch';
 import type { Sql } from '../../services';
 import { sessionEntry, traceEntry, type SessionEntry, type TraceEntry } from '../library/entries';
 import { copyRecord, designRecord, type CopyRecord, type DesignRecord } from '../reruns/records';
+import { exchangeRecord, type Exchange } from '../share/exchanges';
 import { migrate } from './migrations';
 import { booleanColumn, jsonColumn, table, type Table } from './table';
 import pLimit from 'p-limit';
@@ -22,6 +23,7 @@ export interface Tables {
   filterNames: Pick<Table<FilterName>, 'all'>;
   designs: Table<DesignRecord>;
   copies: Table<CopyRecord>;
+  exchanges: Table<Exchange>;
   settings: Table<{ id: string; value: unknown }>;
   /** One row while usage statistics are on, and none otherwise. */
   usageQueue: Table<UsageQueue>;
@@ -44,6 +46,10 @@ const noteRow = noteSchema.extend({
   derivation: jsonColumn(noteSchema.shape.derivation),
 });
 const filterRow = filterSchema.extend({ entries: jsonColumn(filterSchema.shape.entries) });
+const exchangeRow = exchangeRecord.extend({
+  cutFrom: jsonColumn(exchangeRecord.shape.cutFrom),
+  revisions: jsonColumn(exchangeRecord.shape.revisions),
+});
 const settingRow = z.object({ id: z.string(), value: jsonColumn(z.unknown()) });
 const usageQueueRow = queueSchema.extend({ batch: jsonColumn(queueSchema.shape.batch) });
 
@@ -57,6 +63,7 @@ function tablesOn(sql: Sql): Tables {
     filterNames: table(sql, 'filters', filterName),
     designs: table(sql, 'designs', designRecord),
     copies: table(sql, 'copies', copyRecord),
+    exchanges: table(sql, 'exchanges', exchangeRow),
     settings: table(sql, 'settings', settingRow),
     usageQueue: table(sql, 'usageQueue', usageQueueRow),
   };

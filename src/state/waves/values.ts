@@ -9,6 +9,14 @@ interface Question {
   time: Time | null;
 }
 
+/** By row id. */
+export async function valuesOf(trace: Trace, { rows, time }: Question): Promise<Map<string, string>> {
+  if (time === null || rows.length === 0) return new Map();
+  const signals = rows.map(({ variable }) => variable.signal);
+  const values = await trace.valuesAt(signals, time);
+  return new Map(rows.map(({ id }, index) => [id, values[index] ?? '']));
+}
+
 /** Gives a function that keeps `values` in step with its latest question, one request at a time. */
 export function valueReader(
   trace: Trace,
@@ -18,16 +26,9 @@ export function valueReader(
   let latest: Question = { rows: [], time: null };
   let reading = false;
 
-  async function answer({ rows, time }: Question): Promise<Map<string, string>> {
-    if (time === null || rows.length === 0) return new Map();
-    const signals = rows.map(({ variable }) => variable.signal);
-    const values = await trace.valuesAt(signals, time);
-    return new Map(rows.map(({ id }, index) => [id, values[index] ?? '']));
-  }
-
   async function read(question: Question): Promise<void> {
     reading = true;
-    const values = await answer(question).catch(report);
+    const values = await valuesOf(trace, question).catch(report);
     store.setState({ values: values ?? new Map() });
     reading = false;
     if (question !== latest) void read(latest);

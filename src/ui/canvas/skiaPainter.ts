@@ -1,12 +1,12 @@
 // Skia is handed in, so that tests and benchmarks can paint without a screen.
 import type { Skia, SkCanvas, SkColor, SkFont, SkPaint, SkPath, SkPicture } from '@shopify/react-native-skia';
-import { mapValues, omit } from 'es-toolkit';
+import { mapValues } from 'es-toolkit';
 
 import type { Bubble } from '../../domain/notes/placement';
 import { paintScene } from '../../domain/scene/paint';
 import { strokeWidth, typeface, type Ink, type Painter, type Pen } from '../../domain/scene/painter';
 import type { Frame, Scene } from '../../domain/scene/scene';
-import type { Theme } from '../theme/palette';
+import { inksOf, type Theme } from '../theme/palette';
 
 export type SkiaApi = typeof Skia;
 
@@ -21,8 +21,7 @@ export interface Kit {
 const strokeStyle = 1;
 
 export function createKit(skia: SkiaApi, font: SkFont, theme: Theme): Kit {
-  const inks = { ...omit(theme, ['dark', 'named']), ...theme.named };
-  return { skia, font, colours: mapValues(inks, (colour) => skia.Color(colour)) };
+  return { skia, font, colours: mapValues(inksOf(theme), (colour) => skia.Color(colour)) };
 }
 
 /** Gives the paint in a colour. Most calls ask for the one that it already has. */

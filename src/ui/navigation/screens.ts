@@ -5,6 +5,8 @@ import { newId } from '../../domain/fields';
 import type { Screens, SheetAnswer, SheetName, SheetParams } from '../../state/screens';
 import { sheets } from '../sheets';
 import { hasRoomForPanes } from '../theme/metrics';
+import { inksOf } from '../theme/palette';
+import { themes } from '../theme/themes';
 import { windowSize } from '../theme/windowSize';
 
 export type HomeTabs = { Library: undefined; Settings: undefined };
@@ -57,6 +59,7 @@ export function isViewerShown(): boolean {
 export const screens: Screens = {
   show,
   hasRoomForPanes: () => hasRoomForPanes(windowSize.getState()),
+  inks: (theme) => inksOf(themes[theme]),
   showViewer() {
     if (isViewerShown()) return navigation.dispatch(StackActions.popTo('Viewer'));
     screens.showLibrary();

@@ -13,7 +13,7 @@ import { Touchable } from '../components/Touchable';
 import { useApp, useTab, useWorkspace } from '../context';
 import { radius, target } from '../theme/metrics';
 import { themedStyles } from '../theme/useTheme';
-import { timeText } from './timeText';
+import { timeText } from '../../domain/notes/timeText';
 
 interface Props {
   draft: NoteDraft;

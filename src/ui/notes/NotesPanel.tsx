@@ -21,7 +21,7 @@ import { useApp, useEnabled, useViewerAction, useWorkspace, useWorkspaceState } 
 import { translucent } from '../theme/palette';
 import { themedStyles, useTheme } from '../theme/useTheme';
 import { AcceptButton, NoteChange } from './NoteChange';
-import { timeText } from './timeText';
+import { timeText } from '../../domain/notes/timeText';
 import { useStaleCount } from './useCounts';
 
 const lineHeight = 72;

@@ -12,6 +12,8 @@ import { TransactionSheet } from '../transactions/TransactionSheet';
 import { GoToTimeSheet } from '../measure/GoToTimeSheet';
 import { PaletteSheet } from '../palette/PaletteSheet';
 import { UsagePromptSheet } from '../settings/UsagePromptSheet';
+import { PictureSheet } from '../share/PictureSheet';
+import { ShareSheet } from '../share/ShareSheet';
 import { SignalTreeSheet } from '../tree/SignalTreeSheet';
 import { PanelSheet } from '../viewer/PanelHosts';
 import { AlertSheet } from './AlertSheet';
@@ -34,6 +36,8 @@ export const sheets: { [Name in SheetName]: (props: SheetProps<Name>) => ReactNo
   note: NoteEditor,
   panels: PanelSheet,
   prompt: PromptSheet,
+  share: ShareSheet,
+  sharePicture: PictureSheet,
   signalPicker: SignalPickerSheet,
   signalTree: SignalTreeSheet,
   transaction: TransactionSheet,

@@ -1,4 +1,7 @@
+import { omit } from 'es-toolkit';
+
 import type { Colour } from '../../domain/fields';
+import type { Ink } from '../../domain/scene/painter';
 
 /** A theme's colours, each as `#rrggbb`. */
 export interface Theme {
@@ -34,6 +37,10 @@ export interface Theme {
 }
 
 export type Tone = Exclude<keyof Theme, 'dark' | 'named'>;
+
+export function inksOf(theme: Theme): Record<Ink, string> {
+  return { ...omit(theme, ['dark', 'named']), ...theme.named };
+}
 
 export function translucent(colour: string, opacity: number): string {
   return (

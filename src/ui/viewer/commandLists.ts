@@ -7,6 +7,7 @@ import { exportGtkwave } from '../../state/commands/gtkwave';
 import { addMarker, goToTime, listMarkers } from '../../state/commands/measuring';
 import { fitAll, nextEdge, previousEdge } from '../../state/commands/navigation';
 import { addNote, showNotes } from '../../state/commands/notes';
+import { shareAnnotated, shareAsPicture, shareAsWebPage } from '../../state/commands/sharing';
 
 /** At the end of the header, in any window. */
 export const headerCommands: Command[] = [undo, redo, commandPalette];
@@ -47,6 +48,9 @@ export const menuCommands: Command[] = [
   addDecoder,
   showNotes,
   listMarkers,
+  shareAnnotated,
+  shareAsWebPage,
+  shareAsPicture,
   saveSession,
   exportGtkwave,
 ];

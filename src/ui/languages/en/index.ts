@@ -13,6 +13,7 @@ export { default as reruns } from './reruns.json';
 export { default as rows } from './rows.json';
 export { default as sample } from './sample.json';
 export { default as settings } from './settings.json';
+export { default as share } from './share.json';
 export { default as sideFile } from './sideFile.json';
 export { default as tabs } from './tabs.json';
 export { default as transactions } from './transactions.json';

@@ -1,4 +1,4 @@
-import type { NoteDraft } from '../../domain/notes/model';
+import type { NoteDraft } from './model';
 import type { Timescale } from '../../trace/messages';
 import { formatTime } from '../../trace/time';
 

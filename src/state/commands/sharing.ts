@@ -1,0 +1,21 @@
+import { sharePicture, shareWaveform } from '../share/send';
+import { viewerCommand } from './command';
+
+export const shareAnnotated = viewerCommand({
+  title: 'share.titles.waveform',
+  icon: 'share2',
+  run: (viewer) => shareWaveform(viewer, 'waveform'),
+});
+
+export const shareAsWebPage = viewerCommand({
+  title: 'share.titles.report',
+  icon: 'globe',
+  run: (viewer) => shareWaveform(viewer, 'report'),
+});
+
+export const shareAsPicture = viewerCommand({
+  title: 'share.titles.picture',
+  icon: 'image',
+  enabled: ({ tab }) => tab.content.rows.length > 0,
+  run: sharePicture,
+});
