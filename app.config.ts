@@ -21,6 +21,9 @@ const otherToolsTypes: FileType[] = [
 ];
 const shareType: FileType = { name: 'WAVEZIP', extensions: ['wavezip'], mimeType: 'application/x-wavezip' };
 
+/** The browser build registers them too. */
+export const fileTypes = [...otherToolsTypes, shareType];
+
 const compressedTypes = {
   ios: ['org.gnu.gnu-zip-archive', 'public.bzip2-archive', 'public.zip-archive'],
   android: ['gzip', 'x-gzip', 'x-bzip2', 'zip', 'x-zip-compressed'].map((subtype) => `application/${subtype}`),
@@ -84,11 +87,7 @@ const ios: ExpoConfig['ios'] = {
   },
 };
 
-const viewedMimeTypes = [
-  ...[...otherToolsTypes, shareType].map((type) => type.mimeType),
-  ...compressedTypes.android,
-  ...guessedMimeTypes,
-];
+const viewedMimeTypes = [...fileTypes.map((type) => type.mimeType), ...compressedTypes.android, ...guessedMimeTypes];
 
 const android: ExpoConfig['android'] = {
   package: appId,

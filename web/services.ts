@@ -8,19 +8,7 @@ import { configuredCollector } from '../usage.config';
 import { createBackButton } from './backButton';
 import { desk, listen } from './desk';
 import { createWebEngine } from './engine';
-
-function onDrop(listener: (files: File[]) => void): Unsubscribe {
-  const subscriptions = [
-    listen(document, 'dragover', (event) => event.preventDefault()),
-    listen(document, 'drop', (event) => {
-      const files = [...(event.dataTransfer?.files ?? [])];
-      if (files.length === 0) return;
-      event.preventDefault();
-      listener(files);
-    }),
-  ];
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-}
+import { onDelivery } from './incoming';
 
 function keepAwake(): Unsubscribe {
   // A browser may refuse, as it does to save the battery, and drops the lock whenever the page is hidden.
@@ -45,7 +33,7 @@ export async function createWebServices(): Promise<Services> {
       const { assets } = await getDocumentAsync({ multiple: true, base64: false });
       return assets?.flatMap(({ file }) => (file ? incomingFile(file) : [])) ?? [];
     },
-    onIncomingFiles: (listener) => onDrop((files) => listener(files.map(incomingFile))),
+    onIncomingFiles: (listener) => onDelivery((files) => listener(files.map(incomingFile))),
     async sampleFile(run) {
       const response = await fetch(Asset.fromModule(sampleAssets[run]).uri);
       return incomingFile(new File([await response.blob()], `${run}.fst`));

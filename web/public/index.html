@@ -7,7 +7,9 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <title>Waveform Viewer</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="icon.svg" />
+    <link rel="apple-touch-icon" href="icon.png" />
+    <link rel="manifest" href="manifest.webmanifest" />
   </head>
   <body>
     <main id="root">
