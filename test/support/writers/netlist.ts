@@ -6,7 +6,6 @@ import type { TraceWriter } from './writer';
 
 const NETS_PER_UNIT = 100;
 const UNITS_PER_TILE = 100;
-const CYCLES = 100;
 const PERIOD = 10_000;
 const STEMS = ['req', 'ack', 'sum', 'carry', 'enable', 'select', 'hit', 'miss', 'parity', 'data'];
 
@@ -19,8 +18,10 @@ export const NETLIST_PATHS = {
   extra: `chip.tile0.unit0.${nameOf(99)}`,
 };
 
+type NetlistOptions = { tiles: number; cycles?: number; seed?: number };
+
 /** Writes the whole trace and closes it. It has a clock, and 10,000 variables in each tile. */
-export function writeNetlist(writer: TraceWriter, { tiles, seed = 1 }: { tiles: number; seed?: number }) {
+export function writeNetlist(writer: TraceWriter, { tiles, cycles = 100, seed = 1 }: NetlistOptions) {
   const random = seededRandom(seed);
   const { clock, nets } = writer.scope('chip', () => ({
     clock: writer.variable('clk', 1),
@@ -28,7 +29,7 @@ export function writeNetlist(writer: TraceWriter, { tiles, seed = 1 }: { tiles: 
   }));
   writer.advanceTo(0);
   nets.forEach((signal, net) => writer.set(signal, 'x'.repeat(widthOf(net))));
-  for (let cycle = 0; cycle < CYCLES; cycle++) {
+  for (let cycle = 0; cycle < cycles; cycle++) {
     writer.set(clock, 0);
     writer.advanceTo((cycle + 0.5) * PERIOD);
     writer.set(clock, 1);
