@@ -18,7 +18,8 @@ test('acceptance 6: cursors at 10 ns and 30 ns show 20 ns and 50 MHz', async ({ 
 
   await readout(page).tap();
   await expect(text(page, 'Δ 0.02 µs')).toBeVisible();
-  await button(page, 'Clear Cursors').tap();
+  await button(page, 'Measure').tap();
+  await menuItem(page, 'Clear Cursors').tap();
   await expect(readout(page)).toBeHidden();
 });
 
