@@ -1,4 +1,5 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
+import { readFileSync } from 'node:fs';
 import { expect, test, vi } from 'vitest';
 
 import { shareLimits } from '../../src/domain/share/limits';
@@ -53,7 +54,7 @@ test('any time range shows the transactions that the sender has there, and no ot
         all.filter(({ start, end }) => end >= startTime && start <= endTime),
       );
     }),
-    { numRuns: Number(process.env.RUNS ?? 15) },
+    { numRuns: 15, examples: [[990, 5]] },
   );
 });
 
@@ -75,6 +76,21 @@ test('a cut covers notes out of view, members of derived rows, the clock and fil
   expect(await receiver.app.storage.filters.all()).toEqual(await sender.app.storage.filters.all());
   expect(textsOf(receiver)).toEqual(['late']);
   await expectFreshNotes(receiver);
+});
+
+test('an unfinished FST goes with its side file', async () => {
+  const fixture = (name) => [name, readFileSync(`test/fixtures/formats/traces/${name}`)];
+  const sender = await appWith(Object.fromEntries(['killed.fst', 'killed.fst.hier'].map(fixture)));
+  const receiver = await appWith({ share: (await send(sender)).bytes });
+  expect(receiver.viewer().entry.contentHash).toBe(sender.viewer().entry.contentHash);
+});
+
+test('a whole re-run in a share file gets the notes of the earlier run', async () => {
+  const regression = await appWith({ 'run.vcd': runVcd({ data: '1' }) });
+  const user = await annotated();
+  await user.receive({ share: (await send(regression)).bytes });
+  expect(user.app.library.getState().traces).toHaveLength(2);
+  expect(textsOf(user)).toEqual(['wrong data']);
 });
 
 test('opening twice duplicates nothing, and undoes no edit', async () => {

@@ -31,15 +31,19 @@ export function spanning(first: Time, others: Time[]): TimeRange {
 
 /** Gives a function that lists the moments just before and after each transaction under way at a time. */
 function surroundings(transactions: Transactions): (time: Time) => Time[] {
+  // One that hangs lasts to the trace's end, and would make every search go back that far.
+  const unanswered = new Set(transactions.unanswered);
   let longest = 0;
-  for (let row = 0; row < transactions.count; row++) longest = Math.max(longest, transactions.latency(row));
+  for (let row = 0; row < transactions.count; row++) {
+    if (!unanswered.has(row)) longest = Math.max(longest, transactions.latency(row));
+  }
   return (time) => {
-    const moments = [];
+    const underWay = transactions.unanswered.slice(0, 1).filter((row) => transactions.start(row) <= time);
     let row = transactions.firstFrom(time + 1n);
     while (--row >= 0 && Number(time - transactions.start(row)) <= longest) {
-      if (transactions.end(row) >= time) moments.push(transactions.start(row) - 1n, transactions.end(row) + 1n);
+      if (transactions.end(row) >= time) underWay.push(row);
     }
-    return moments;
+    return underWay.flatMap((each) => [transactions.start(each) - 1n, transactions.end(each) + 1n]);
   };
 }
 
