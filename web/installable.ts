@@ -8,7 +8,7 @@ import { fileTypes } from '../app.config';
 import { appName } from '../src/ui/languages/en/common.json';
 import { themes } from '../src/ui/theme/themes';
 
-const site = process.argv[2] ?? join(__dirname, 'dist');
+const site = process.argv[2]!;
 
 const icons = [
   { src: 'icon.svg', sizes: 'any', type: 'image/svg+xml' },

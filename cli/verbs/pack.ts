@@ -22,7 +22,9 @@ export async function pack(context: Context, file: string, options: { gtkw?: str
   const shared = { entry, trace, session: newSession(entry.id, entry.fileName, tab), notes: [], filters, cutFrom: [] };
   const packer = { t, services: context, scratch: scratchIn(context.sandbox, 'outgoing') };
   const packed = await packPreset(packer, shared, shareLimits.mail, {});
-  await context.copyOut(packed.file.path, options.out);
+  await context.copyOut(packed.file.path, options.out).catch(({ code }: NodeJS.ErrnoException) => {
+    throw new Refusal(t('share.cannotWrite', { file: options.out, code }));
+  });
   const { bytes, signalCount, isCut } = packed;
   return { bytes, signals: signalCount, cut: isCut, fitsMail: bytes <= shareLimits.mail, skipped };
 }

@@ -71,6 +71,12 @@ test('a phone shares a copy from its cache, and keeps only the last', async () =
   expect(readdirSync(join(cache, 'outgoing'))).toEqual(['second.vcd']);
 });
 
+test("a phone lists a zip's entries by their names as they stand", async () => {
+  const { fileSystem, sandbox, sandboxPath } = await phone();
+  const listContents = async (path) => (path === join(sandboxPath, 'id/trace') ? [{ path: '../x', size: 1 }] : []);
+  expect(await createPhoneZip(fileSystem, { listContents }, sandbox, sandboxPath).list('id/trace')).toEqual(['../x']);
+});
+
 test('a phone packs copies that have the outside names, and removes them', async () => {
   const { cache, fileSystem, sandbox, sandboxPath } = await phone();
   let packed;

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { omit } from 'es-toolkit';
 import { resolve } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';

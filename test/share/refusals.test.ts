@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 
 import { runVcd } from '../notes/fixture';
@@ -68,6 +69,12 @@ test('a failure while storing leaves nothing', async () => {
   expect(receiver.shown).toMatchObject([{ name: 'alert' }]);
   expect(await receiver.app.storage.traces.all()).toEqual([]);
   expect(await receiver.app.storage.annotations.all()).toEqual([]);
+});
+
+test('the manifest in the docs opens', async () => {
+  const [, manifest] = readFileSync('docs/share-file.md', 'utf8').match(/```json(.*?)```/s);
+  const share = await zipped({ 'manifest.json': manifest, 'run.vcd': runVcd() });
+  expect(textsOf(await appWith({ share }))).toEqual(['wrong data']);
 });
 
 test('a manifest that an editor has saved again opens', async () => {

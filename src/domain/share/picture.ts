@@ -100,8 +100,9 @@ export function pictureOf(still: Still, inks: Inks): Picture {
   paintScene(svgPainter(waves, inks, frame.left, width), scene, frame, bubbles);
   const content = s('g', { fontFamily: fonts.mono, fontSize: typeface.size }, [
     s('rect', { width, height, fill: inks.canvas }),
+    s('rect', { width, height: rulerHeight, fill: inks.surface }),
     ...waves,
-    s('rect', { width: frame.left, height, fill: inks.surface }),
+    s('rect', { y: rulerHeight, width: frame.left, height: height - rulerHeight, fill: inks.surface }),
     s('rect', { y: rulerHeight - 1, width: frame.left, height: 1, fill: inks.border }),
     ...captions.map((caption) => captionOf(caption, frame, inks)),
     ...flags,

@@ -64,8 +64,9 @@ async function loadRows(viewer: ViewerContext, { rows, cursors }: Shot, sight: S
 }
 
 function captionOf({ row, top, height, depth }: PlacedRow, context: RowContext): StillCaption {
-  const { marks = '', name, detail, value, isUnknown, problem } = kindOf(row).caption(row, context);
-  return { top, height, depth, name: [marks + name, detail].filter(Boolean).join(' '), value, isUnknown, problem };
+  const { marks = '', scope, name, detail, value, isUnknown, problem } = kindOf(row).caption(row, context);
+  const title = marks + (scope ? `${scope}.` : '') + name + (detail ? ` ${detail}` : '');
+  return { top, height, depth, name: title, value, isUnknown, problem };
 }
 
 export async function takePicture(viewer: ViewerContext, shot: Shot, job: Job): Promise<Picture> {

@@ -18,7 +18,7 @@ export { default as chevronLeft } from 'lucide-react-native/icons/chevron-left';
 export { default as chevronRight } from 'lucide-react-native/icons/chevron-right';
 export { default as chevronsUpDown } from 'lucide-react-native/icons/chevrons-up-down';
 export { default as circle } from 'lucide-react-native/icons/circle';
-export { default as circleDot } from 'lucide-react-native/icons/circle-dot';
+export { default as circleCheck } from 'lucide-react-native/icons/circle-check';
 export { default as clockArrowRight } from 'lucide-react-native/icons/clock-arrow-right';
 export { default as command } from 'lucide-react-native/icons/command';
 export { default as copy } from 'lucide-react-native/icons/copy';

@@ -12,7 +12,8 @@ const components: Record<string, ElementType> = { g: G, path: Path, rect: Rect, 
 const pixelsPerPoint = 2;
 
 function render(node: ElementContent, key = 0): ReactNode {
-  if (node.type !== 'element') return node.value;
+  // In a browser, the library's export would turn double quotes into single ones.
+  if (node.type !== 'element') return node.value.replaceAll('"', '″');
   return createElement(components[node.tagName] ?? G, { ...node.properties, key }, node.children.map(render));
 }
 

@@ -72,7 +72,7 @@ export function ShareSheet(props: SheetProps<'share'>): ReactNode {
                 key={choice}
                 role="radio"
                 aria-checked={checked}
-                picture={<Icon name={checked ? 'circleDot' : 'circle'} tone={checked ? 'accent' : 'muted'} />}
+                picture={<Icon name={checked ? 'circleCheck' : 'circle'} tone={checked ? 'accent' : 'muted'} />}
                 title={t(`share.choices.${choice}.title`)}
                 subtitle={t(`share.choices.${choice}.hint`)}
                 disabled={!choices.includes(choice)}
