@@ -89,6 +89,10 @@ export interface Desk {
   onKey(listener: (press: KeyPress) => boolean): Unsubscribe;
   onWheel(view: unknown, listener: (turn: WheelTurn) => void): Unsubscribe;
   onRightClick(view: unknown, listener: (at: { x: number; y: number }) => void): Unsubscribe;
+  /** What a mouse that rests on the view is told. */
+  setTooltip(view: unknown, text: string): void;
+  /** Keeps the keyboard's focus on the view, and gives it back afterwards. */
+  holdFocus(view: unknown): Unsubscribe;
 }
 
 /** A browser's Back button. A phone's reaches the navigator by itself. */

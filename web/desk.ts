@@ -32,4 +32,18 @@ export const desk: Desk = {
       // A long press raises this event too, and has its own handler.
       if (event.pointerType !== 'touch') listener({ x: event.clientX, y: event.clientY });
     }),
+  setTooltip: (view, text) => void ((view as HTMLElement).title = text),
+  holdFocus(view) {
+    const before = document.activeElement as HTMLElement | null;
+    const unsubscribe = listen(document, 'keydown', (event) => {
+      if (event.key === 'Tab') event.preventDefault();
+      (view as HTMLElement).focus();
+    });
+    (view as HTMLElement).focus();
+    return () => {
+      unsubscribe();
+      // A sheet that opened meanwhile keeps the focus that it took.
+      if ([view, document.body].includes(document.activeElement)) before?.focus();
+    };
+  },
 };

@@ -1,3 +1,5 @@
+import { decoderRows } from '../domain/session/decoderRows';
+import { activeTab, type ViewTab } from '../domain/session/model';
 import type { App } from './app';
 
 declare global {
@@ -12,6 +14,8 @@ export type PanelName = RegisteredPanels['name'];
 export interface Panes {
   signalTree: boolean;
   bottom: boolean;
+  /** The bottom pane also opens by itself under a view with decoders, until the user closes it there. */
+  followsDecoders: boolean;
   panelSheet: boolean;
   /** The panel in front, in the bottom pane or the sheet. */
   panel: PanelName;
@@ -22,8 +26,9 @@ export interface Panes {
 export const firstPanes: Panes = {
   signalTree: true,
   bottom: false,
+  followsDecoders: true,
   panelSheet: false,
-  panel: 'markers',
+  panel: 'transactions',
   sideWidth: 304,
   bottomHeight: 312,
 };
@@ -41,9 +46,26 @@ export function showPanel({ screens, panes }: App, panel: PanelName): void {
   void screens.show('panels', {}).then(() => panes.setState({ panelSheet: false }));
 }
 
+export const hasDecoders = ({ content }: ViewTab): boolean => decoderRows(content.rows).length > 0;
+
+function showsDecoders({ workspace }: App): boolean {
+  const session = workspace.getState()?.store.getState().session;
+  return session !== undefined && hasDecoders(activeTab(session));
+}
+
+export function isBottomOpen({ bottom, followsDecoders }: Panes, withDecoders: boolean): boolean {
+  return bottom || (followsDecoders && withDecoders);
+}
+
+export function closeBottom(app: App): void {
+  const followsDecoders = app.panes.getState().followsDecoders && !showsDecoders(app);
+  app.panes.setState({ bottom: false, followsDecoders, panel: firstPanes.panel });
+}
+
 export function togglePanel(app: App, name: PanelName): void {
-  const { bottom, panel } = app.panes.getState();
-  if (app.screens.hasRoomForPanes() && bottom && panel === name) app.panes.setState({ bottom: false });
+  const panes = app.panes.getState();
+  if (app.screens.hasRoomForPanes() && isBottomOpen(panes, showsDecoders(app)) && panes.panel === name)
+    closeBottom(app);
   else showPanel(app, name);
 }
 

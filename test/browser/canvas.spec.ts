@@ -26,11 +26,11 @@ test('acceptance 6: cursors at 10 ns and 30 ns show 20 ns and 50 MHz', async ({ 
 test('a flag is dragged from edge to edge, and the toolbar steps on', async ({ page }) => {
   await showGallery(page);
   await tap(page, await pointAt(page, 0.1, 1));
-  await expect(button(page, 'data: x')).toBeVisible();
+  await expect(button(page, 'data [32]: x')).toBeVisible();
   await drag(page, await pointAt(page, 0.1, 'ruler'), await pointAt(page, 0.57, 'ruler'));
   await expect(text(page, 'A 60 ns')).toBeVisible();
   await button(page, 'Previous Edge').tap();
-  await button(page, 'data: 4000_000c').tap();
+  await button(page, 'data [32]: 4000_000c').tap();
   await expect(page.getByText('0100_0000_0000_0000_0000_0000_0000_1100')).toBeVisible();
 });
 

@@ -53,7 +53,7 @@ test('acceptance 5: Remove All in Scope takes 6 signals, and Undo restores them'
 test('acceptance 7: 0x0180 with 8 fractional bits reads 1.5', async ({ page }) => {
   await showSignals(page, curvesVcd, ['dac']);
   await tap(page, await pointAt(page, 0.03, 0));
-  await expect(nameAt(page, 0)).toHaveAccessibleName('dac: 180');
+  await expect(nameAt(page, 0)).toHaveAccessibleName('dac [16]: 180');
   await longPress(page, await centreOf(nameAt(page, 0)));
   await menuItem(page, 'Analog').tap();
 
@@ -63,7 +63,7 @@ test('acceptance 7: 0x0180 with 8 fractional bits reads 1.5', async ({ page }) =
   await page.getByRole('radio', { name: 'Fixed point' }).tap();
   await page.getByRole('textbox', { name: 'Fractional bits' }).fill('8');
   await button(page, 'Show Curve').tap();
-  await expect(nameAt(page, 0)).toHaveAccessibleName('dac: 1.5');
+  await expect(nameAt(page, 0)).toHaveAccessibleName(/^dac \[16\]: 1\.5 /);
   await expect(nameAt(page, 0)).toContainText('-1.5');
   await expect(readout(page)).not.toContainText('Δ');
 });

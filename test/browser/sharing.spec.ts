@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { pathToFileURL } from 'node:url';
 
-import { button, expect, launch, menuItem, shareIn, test } from './support/app';
+import { button, expect, launch, menuItem, shareIn, signalName, test } from './support/app';
 import { tablet } from './support/sizes';
 
 const note = '<script>alert("応答なし")</script>';
@@ -11,7 +11,10 @@ test.use({ viewport: tablet });
 test.beforeEach(async ({ page }) => {
   await button(page, 'Open Sample Waveform').tap();
   await button(page, 'Add Note').tap();
-  await button(page.getByRole('dialog'), 'TOP.tb.uart_tx').tap();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: signalName('TOP.tb.uart_tx') })
+    .tap();
   await page.getByRole('textbox', { name: 'Text' }).fill(note);
   await button(page, 'Save').tap();
   await expect(page.getByRole('note', { name: note })).toBeVisible();

@@ -1,10 +1,10 @@
 import { hangVcd, manyReadsVcd } from '../transactions/axi';
-import { button, expect, file, menuItem, openTrace, query, test } from './support/app';
+import { button, expect, file, menuItem, openTrace, query, signalName, test } from './support/app';
 import { pointAt, readout, shownRows, visibleRange, waveform } from './support/canvas';
 import { tablet } from './support/sizes';
 
 const table = (page) => page.getByRole('group', { name: 'Transactions' });
-const lines = (page) => table(page).getByRole('button', { name: /^\d/ });
+const lines = (page) => table(page).locator('[aria-current]');
 
 async function decodeAxi(page, vcd) {
   await openTrace(page, file('bus.vcd', vcd));
@@ -78,7 +78,7 @@ test('the form names what is wrong beside each field, adds the decoder once it i
     await role(name).getByRole('button').first().tap();
     const picker = page.getByRole('dialog', { name: `Signal for ${name}` });
     await picker.getByRole('textbox').fill(path);
-    await button(picker, path).tap();
+    await picker.getByRole('button', { name: signalName(path) }).tap();
   }
   await button(page, 'Open Sample Waveform').tap();
   await button(page, 'Transactions').tap();
@@ -101,7 +101,7 @@ test('the form names what is wrong beside each field, adds the decoder once it i
   await button(form, 'Add Decoder').tap();
 
   await page.getByLabel('Filter transactions').fill('console');
-  await expect(lines(page).first()).toHaveAccessibleName(/Console, rx, 4f 'O', ok$/);
+  await expect(lines(page).first()).toHaveAccessibleName(/^rx 4f 'O' .* Console ok$/);
 
   await button(page, 'Close').tap();
   await shownRows(page)
@@ -122,8 +122,7 @@ test.describe('on a tablet', () => {
     page,
   }) => {
     await decodeAxi(page, manyReadsVcd(30_000, { thenHang: true }));
-    await expect(button(page, 'top')).toContainText('AXI4-Lite');
-    await button(page, 'Transactions').tap();
+    await expect(button(page, 'top AXI4-Lite')).toBeVisible();
     await button(page, '1 unanswered').tap();
     await expect(lines(page).filter({ hasText: 'dead' })).toBeInViewport();
 

@@ -7,16 +7,19 @@ test.use({ viewport: tablet });
 
 const tree = (page) => page.getByRole('group', { name: 'Scopes and signals' });
 const search = (page) => page.getByRole('textbox', { name: 'Search, or use *' });
+/** Each line's name, after its scope if it shows one. */
 const listed =
   (page, options = {}) =>
   () =>
     tree(page)
       .getByRole('checkbox', options)
-      .evaluateAll((rows) => rows.map((row) => row.getAttribute('aria-label')));
+      .evaluateAll((rows) =>
+        rows.map((row) => row.innerText.replaceAll('\u200e', '').split('\n').slice(0, -1).reverse().join('.')),
+      );
 
 test('search takes words and globs, and the filters narrow it', async ({ page }) => {
   await openTrace(page, file('run.vcd', counterVcd()));
-  await expect.poll(listed(page)).toEqual(['tb.clk', 'tb.volts']);
+  await expect.poll(listed(page)).toEqual(['clk', 'volts']);
 
   await search(page).fill('CLK counter');
   await expect.poll(listed(page)).toEqual(['tb.counter.clk']);
@@ -43,10 +46,10 @@ test('search takes words and globs, and the filters narrow it', async ({ page })
 
 test("Add All takes a scope's own signals, or those below it too", async ({ page }) => {
   await openTrace(page, file('run.vcd', counterVcd()));
-  await button(page, 'counter').tap();
+  await button(page, 'counter 3').tap();
   await button(page, 'Actions for tb').tap();
   await menuItem(page, /^Add All 2$/).tap();
-  await expect.poll(listed(page, { checked: true })).toEqual(['tb.clk', 'tb.volts']);
+  await expect.poll(listed(page, { checked: true })).toEqual(['clk', 'volts']);
 
   await button(page, 'Actions for tb').tap();
   await menuItem(page, 'Add All with Sub-scopes 6').tap();
@@ -60,7 +63,7 @@ test('a scope of a million variables scrubs to its end, and is searched', async 
 
   const rail = await page.getByRole('slider', { name: 'Position in the list' }).boundingBox();
   await drag(page, { x: rail.x + 20, y: rail.y + 20 }, { x: rail.x + 20, y: rail.y + rail.height - 5 });
-  await expect(page.getByRole('checkbox', { name: 'chip.n999999_q' })).toBeInViewport();
+  await expect(page.getByRole('checkbox', { name: 'n999999_q' })).toBeInViewport();
 
   await search(page).fill('*.n76543*');
   await expect(page.getByText('11 signals match')).toBeVisible();

@@ -7,7 +7,8 @@ import { addMarker } from '../../src/state/commands/measuring';
 import { searchCommands } from '../../src/state/commands/search';
 import { keysOf } from '../../src/state/commands/shortcuts';
 import { duplicateTab } from '../../src/state/commands/tabs';
-import { showPanel, togglePanel } from '../../src/state/panes';
+import { hasDecoders, isBottomOpen, showPanel, togglePanel } from '../../src/state/panes';
+import { receiveSample } from '../../src/state/sample/receiveSample';
 import { changeSettings } from '../../src/state/settings';
 import { arrange } from '../../src/ui/viewer/arrangement';
 import { headerCommands, menuCommands, thumbCommands, toolbarCommands } from '../../src/ui/viewer/commandLists';
@@ -83,4 +84,18 @@ test('panels share one sheet on a phone, and a pane that toggles on a tablet', a
     return app.panes.getState().bottom && app.panes.getState().panel;
   };
   expect(['transactions', 'markers', 'markers'].map(after)).toEqual(['transactions', 'markers', false]);
+});
+
+test('the table opens by itself under a view with decoders, until it is closed there', async () => {
+  const { app, viewer } = await openCounter();
+  app.screens.hasRoomForPanes = () => true;
+  const shown = () => isBottomOpen(app.panes.getState(), hasDecoders(viewer().tab)) && app.panes.getState().panel;
+  togglePanel(app, 'markers');
+  togglePanel(app, 'markers');
+  expect(shown()).toBe(false);
+  await receiveSample(app);
+  expect(shown()).toBe('transactions');
+  togglePanel(app, 'transactions');
+  await receiveSample(app);
+  expect(shown()).toBe(false);
 });

@@ -1,15 +1,12 @@
 import { decoderFor } from '../../domain/decoders';
-import { decoderRows } from '../../domain/session/decoderRows';
 import type { DecoderRow } from '../../domain/session/model';
 import * as edits from '../decoders/edits';
 import { exportCsv } from '../decoders/exportCsv';
 import { showNextError } from '../decoders/navigate';
-import { togglePanel } from '../panes';
+import { hasDecoders, togglePanel } from '../panes';
 import { soleSelected } from '../rows/selection';
 import { receiveSample } from '../sample/receiveSample';
 import { viewerCommand, type Command, type ViewerContext } from './command';
-
-const hasDecoders = ({ tab }: ViewerContext): boolean => decoderRows(tab.content.rows).length > 0;
 
 /** A command of the row menu, for the selected decoder. */
 function decoderCommand(
@@ -33,6 +30,7 @@ function decoderCommand(
 
 export const openSample: Command = {
   title: 'sample.open',
+  shortTitle: 'sample.short',
   icon: 'activity',
   run: receiveSample,
 };
@@ -67,20 +65,20 @@ export const nextError = viewerCommand({
   title: 'transactions.nextError',
   icon: 'octagonAlert',
   shortcuts: ['e'],
-  enabled: hasDecoders,
+  enabled: ({ tab }) => hasDecoders(tab),
   run: showNextError,
 });
 
 export const decoderSummary = viewerCommand({
   title: 'transactions.summary.title',
   icon: 'chartColumn',
-  enabled: hasDecoders,
+  enabled: ({ tab }) => hasDecoders(tab),
   run: ({ app }) => app.screens.show('decoderSummary', {}),
 });
 
 export const exportTransactions = viewerCommand({
   title: 'transactions.export',
   icon: 'fileSpreadsheet',
-  enabled: hasDecoders,
+  enabled: ({ tab }) => hasDecoders(tab),
   run: exportCsv,
 });

@@ -7,6 +7,7 @@ import { type Command, viewerCommand } from './command';
 
 export const importGtkwave: Command = {
   title: 'gtkwave.import',
+  shortTitle: 'gtkwave.short',
   icon: 'fileInput',
   run: async (app) => receiveFiles(app, await app.services.pickFiles(), [pairSideFiles, openChosenSessions]),
 };

@@ -83,7 +83,7 @@ export const selectRowBelow = viewerCommand({
 
 export const clearCursors = viewerCommand({
   title: 'canvas.clearCursors',
-  icon: 'x',
+  icon: 'locateOff',
   shortcuts: ['Escape'],
   enabled: ({ tab }) => tab.view.cursorA !== null || tab.view.cursorB !== null,
   run: ({ setView }) => setView({ cursorA: null, cursorB: null }),

@@ -17,6 +17,7 @@ export function addDecoder(context: ViewerContext, bus: NamedBus): void {
   context.edit(context.app.t('transactions.added', { name: bus.name }), ({ rows }) => rows.push(row));
   context.setView({ selectedRows: [row.id] });
   revealRow(context, row.id);
+  context.app.panes.setState({ panel: 'transactions' });
   void count(context.app, { event: 'decoder_added', protocol: bus.protocol });
 }
 

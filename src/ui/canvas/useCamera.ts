@@ -42,6 +42,8 @@ export interface Camera {
   scrollTo(y: number): void;
   /** Stops where it is, for a gesture to take over. That ends with `coast` or `settle`. */
   halt(): void;
+  /** Halts at the end of its flight, for a gesture that must not cut a zoom short. */
+  arrive(): void;
   /** Settles at once if it is coasting, and says whether it was. */
   brake(): boolean;
   settle(): void;
@@ -133,6 +135,12 @@ export function useCamera(stage: Stage, onSettle: (viewport: Viewport, scrollY: 
       scrollTo: (y) => {
         'worklet';
         scrollY.set(withTiming(clamp(y, 0, lastScroll), travel));
+      },
+      arrive: () => {
+        'worklet';
+        const route = flight.get();
+        halt();
+        if (route) viewport.set(route.to);
       },
       brake: () => {
         'worklet';

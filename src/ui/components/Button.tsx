@@ -39,7 +39,7 @@ interface IconButtonProps extends TouchableProps {
 
 export function IconButton({ label, icon, tone, style, ...rest }: IconButtonProps): ReactNode {
   return (
-    <Touchable aria-label={label} style={[useStyles().iconButton, style]} {...rest}>
+    <Touchable aria-label={label} tooltip={label} style={[useStyles().iconButton, style]} {...rest}>
       <Icon name={icon} tone={tone} />
     </Touchable>
   );

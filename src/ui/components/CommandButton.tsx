@@ -9,6 +9,7 @@ import { Button, IconButton, type ButtonProps } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useShortcutKeys } from './useShortcutKeys';
 
 interface Props {
   command: Command;
@@ -26,7 +27,10 @@ export function CommandButton({ command, ...look }: Props & Pick<ButtonProps, 'k
 
 export function CommandIcon({ command }: Props): ReactNode {
   const { t } = useTranslation();
-  return <IconButton label={t(command.title)} icon={command.icon} {...usePress(command)} />;
+  const label = t(command.title);
+  const keys = useShortcutKeys(command).join('+');
+  const tooltip = keys ? t('common.withShortcut', { label, keys }) : label;
+  return <IconButton label={label} tooltip={tooltip} icon={command.icon} {...usePress(command)} />;
 }
 
 export function CommandIcons({ commands }: { commands: Command[] }): ReactNode {

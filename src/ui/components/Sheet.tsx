@@ -10,6 +10,8 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Anchor, SheetAnswer, SheetName, SheetParams } from '../../state/screens';
@@ -18,6 +20,8 @@ import { translucent } from '../theme/palette';
 import { themedStyles, useRoomForPanes } from '../theme/useTheme';
 import { IconButton } from './Button';
 import { Text } from './Text';
+import { SheetToast } from './Toast';
+import { useSheetMotion } from './useSheetMotion';
 
 export type SheetProps<Name extends SheetName> = SheetParams<Name> & { close: (answer?: SheetAnswer<Name>) => void };
 
@@ -38,7 +42,7 @@ interface Props {
 const popoverWidth = 300;
 const margin = 8;
 
-/** Rises from the bottom on a phone. In a larger window it is a dialog, or a popover at its anchor. */
+/** On a phone it rises, and its header swipes it away. With more room it is a dialog, or a popover at its anchor. */
 export function Sheet({ title, heading, onClose, role = 'dialog', anchor, tall, actions, children }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -46,6 +50,7 @@ export function Sheet({ title, heading, onClose, role = 'dialog', anchor, tall, 
   const window = useWindowDimensions();
   const roomy = useRoomForPanes();
   const [height, setHeight] = useState(0);
+  const { entrance, swipe, swiped } = useSheetMotion(!roomy, onClose);
 
   const popover: ViewStyle | undefined =
     roomy && anchor
@@ -61,8 +66,8 @@ export function Sheet({ title, heading, onClose, role = 'dialog', anchor, tall, 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, !popover && styles.shade]}>
       <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={() => onClose()} />
-      <View style={[styles.stage, roomy && styles.centred, { paddingTop: insets.top + margin }]}>
-        <View
+      <Animated.View style={[styles.stage, roomy && styles.centred, { paddingTop: insets.top + margin }, swiped]}>
+        <Animated.View
           role={role}
           aria-modal
           aria-label={title}
@@ -72,26 +77,31 @@ export function Sheet({ title, heading, onClose, role = 'dialog', anchor, tall, 
             !roomy && [styles.docked, { paddingBottom: insets.bottom }],
             tall && styles.tall,
             popover,
+            entrance,
           ]}
         >
-          <View style={styles.header}>
-            {heading ?? (
-              <Text
-                role="heading"
-                aria-level={2}
-                variant={popover ? 'strong' : 'title'}
-                numberOfLines={2}
-                style={styles.title}
-              >
-                {title}
-              </Text>
-            )}
-            <IconButton label={t('common.close')} icon="x" tone="muted" onPress={() => onClose()} />
-          </View>
+          <GestureDetector gesture={swipe} touchAction="pan-x">
+            <View collapsable={false} style={styles.header}>
+              {!roomy && <View style={styles.grabber} />}
+              {heading ?? (
+                <Text
+                  role="heading"
+                  aria-level={2}
+                  variant={popover ? 'strong' : 'title'}
+                  numberOfLines={2}
+                  style={styles.title}
+                >
+                  {title}
+                </Text>
+              )}
+              <IconButton label={t('common.close')} icon="x" tone="muted" onPress={() => onClose()} />
+            </View>
+          </GestureDetector>
           {children}
+          <SheetToast />
           {actions && <View style={styles.actions}>{actions}</View>}
-        </View>
-      </View>
+        </Animated.View>
+      </Animated.View>
     </KeyboardAvoidingView>
   );
 }
@@ -106,7 +116,7 @@ export function SheetBody({ children }: { children: ReactNode }): ReactNode {
 }
 
 const useStyles = themedStyles((theme) => ({
-  fill: { flex: 1 },
+  fill: { flex: 1, overflow: 'hidden' },
   shade: { backgroundColor: translucent(theme.shade, 0.55) },
   stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
   centred: { justifyContent: 'center', paddingBottom: margin },
@@ -123,7 +133,26 @@ const useStyles = themedStyles((theme) => ({
   docked: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0, borderBottomWidth: 0 },
   tall: { height: 700 },
   header: { flexDirection: 'row', alignItems: 'center', padding: 4 },
+  grabber: {
+    position: 'absolute',
+    top: 4,
+    left: '50%',
+    width: 36,
+    height: 4,
+    marginLeft: -18,
+    borderRadius: 2,
+    opacity: 0.5,
+    backgroundColor: theme.muted,
+  },
   title: { flex: 1, paddingLeft: 12 },
   body: { padding: 16, paddingTop: 4, gap: 16 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', padding: 16, paddingTop: 4, gap: 8 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    paddingHorizontal: 16,
+    paddingTop: 8,
+    paddingBottom: 12,
+    gap: 8,
+  },
 }));

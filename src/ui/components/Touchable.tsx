@@ -21,6 +21,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   onLongPress?: (anchor?: Anchor) => void;
   /** Without one, a right click is a long press. */
   onRightClick?: (anchor: Anchor) => void;
+  tooltip?: string;
 }
 
 /** A press by keyboard has no place. */
@@ -36,13 +37,14 @@ function modifiersOf({ nativeEvent }: GestureResponderEvent): Modifiers {
 
 /** The base of every control: it shows that it is hovered, pressed or disabled. */
 export function Touchable(props: TouchableProps): ReactNode {
-  const { ref, style, onPress, onLongPress, onRightClick = onLongPress, disabled, ...rest } = props;
+  const { ref, style, onPress, onLongPress, onRightClick = onLongPress, tooltip, disabled, ...rest } = props;
   const styles = useStyles();
   const desk = useContext(AppContext)?.services.desk;
   const view = useRef<View>(null);
   const isHeld = useRef(false);
   useImperativeHandle(ref, () => view.current as View, []);
   useEffect(() => onRightClick && desk?.onRightClick(view.current, onRightClick), [desk, onRightClick]);
+  useEffect(() => void (tooltip && desk?.setTooltip(view.current, tooltip)), [desk, tooltip]);
 
   function hold(event: GestureResponderEvent): void {
     isHeld.current = true;

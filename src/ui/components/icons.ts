@@ -46,6 +46,7 @@ export { default as listChecks } from 'lucide-react-native/icons/list-checks';
 export { default as listPlus } from 'lucide-react-native/icons/list-plus';
 export { default as listTree } from 'lucide-react-native/icons/list-tree';
 export { default as listX } from 'lucide-react-native/icons/list-x';
+export { default as locateOff } from 'lucide-react-native/icons/locate-off';
 export { default as maximize } from 'lucide-react-native/icons/maximize';
 export { default as messageSquare } from 'lucide-react-native/icons/message-square';
 export { default as messageSquarePlus } from 'lucide-react-native/icons/message-square-plus';

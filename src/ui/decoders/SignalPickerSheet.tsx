@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Variable } from '../../trace/messages';
-import { joinPath } from '../../trace/paths';
 import { EmptyState } from '../components/EmptyState';
 import { PathText } from '../components/PathText';
 import { Sheet, type SheetProps } from '../components/Sheet';
@@ -39,7 +38,7 @@ export function SignalPickerSheet({ role, near, close }: SheetProps<'signalPicke
     if (!variable) return null;
     const { path, width } = variable;
     return (
-      <Touchable aria-label={joinPath(path)} style={styles.line} onPress={() => close(path)}>
+      <Touchable style={styles.line} onPress={() => close(path)}>
         <View style={styles.name}>
           <Text numberOfLines={1}>{path.at(-1)}</Text>
           <PathText path={path.slice(0, -1)} />

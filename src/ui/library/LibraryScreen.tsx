@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { commandPalette } from '../../state/commands/general';
@@ -10,11 +9,11 @@ import { deleteSession, renameSession } from '../../state/library/sessions';
 import { deleteTrace, renameTrace } from '../../state/library/traces';
 import { chooseEarlierRun } from '../../state/reruns/relink';
 import { openFromLibrary } from '../../state/workspace/open';
-import { CommandButtons, CommandIcon } from '../components/CommandButton';
-import { Page, Section } from '../components/Page';
+import { CommandIcon } from '../components/CommandButton';
+import { ListPage } from '../components/Page';
 import { useApp } from '../context';
 import { EntryRow } from './EntryRow';
-import { startCommands } from './startCommands';
+import { OpenBar } from './OpenBar';
 import { Welcome } from './Welcome';
 
 function factsOf(t: TFunction, { format, sizeBytes }: TraceEntry, openedAt: number): string {
@@ -60,27 +59,15 @@ export function LibraryScreen(): ReactNode {
   const { traces, sessions } = useStore(useApp().library);
   if (traces.length === 0) return <Welcome />;
   return (
-    <Page title={t('library.title')} action={<CommandIcon command={commandPalette} />}>
-      <View style={styles.actions}>
-        <CommandButtons commands={startCommands} style={styles.action} />
-      </View>
-      <Section title={t('library.traces')}>
-        {traces.map((trace) => (
-          <TraceRow key={trace.id} trace={trace} />
-        ))}
-      </Section>
-      {sessions.length > 0 && (
-        <Section title={t('library.sessions')}>
-          {sessions.map((session) => (
-            <SessionRow key={session.id} session={session} />
-          ))}
-        </Section>
-      )}
-    </Page>
+    <ListPage<TraceEntry | SessionEntry>
+      title={t('library.title')}
+      action={<CommandIcon command={commandPalette} />}
+      footer={<OpenBar />}
+      sections={[
+        { title: t('library.traces'), data: traces },
+        { title: t('library.sessions'), data: sessions },
+      ]}
+      rowOf={(entry) => ('traceId' in entry ? <SessionRow session={entry} /> : <TraceRow trace={entry} />)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  action: { flexGrow: 1, maxWidth: '100%' },
-});

@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { openSample } from '../../state/commands/decoders';
+import { openFile } from '../../state/commands/general';
+import { importGtkwave } from '../../state/commands/gtkwave';
 import { CommandButtons } from '../components/CommandButton';
 import { Page } from '../components/Page';
 import { Text } from '../components/Text';
-import { startCommands } from './startCommands';
 import { WelcomePicture } from './WelcomePicture';
 
 export function Welcome(): ReactNode {
@@ -21,7 +23,7 @@ export function Welcome(): ReactNode {
           <Text tone="muted">{t('library.welcome')}</Text>
         </View>
         <View style={styles.group}>
-          <CommandButtons commands={startCommands} />
+          <CommandButtons commands={[openSample, openFile, importGtkwave]} />
         </View>
         <Text variant="caption" tone="muted">
           {t('library.staysOnDevice')}

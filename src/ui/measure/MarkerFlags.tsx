@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useDerivedValue, useSharedValue, type SharedValue } from 'react-native-reanimated';
-import { clamp } from 'react-native-redash';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { rulerHeight, xOf } from '../../domain/scene/scene';
 import type { Marker } from '../../domain/session/model';
-import { placeOf, shows } from '../../domain/viewport/viewport';
+import { placeOf } from '../../domain/viewport/viewport';
 import { dropMarker, showMarkerMenu } from '../../state/measure/markers';
 import type { Anchor } from '../../state/screens';
 import type { Aim } from '../../state/waves/cursors';
@@ -22,6 +21,7 @@ import { usePressInPlace } from '../components/usePressInPlace';
 import { useTab, useViewerAction, useWorkspace } from '../context';
 import { slop, target } from '../theme/metrics';
 import { themedStyles } from '../theme/useTheme';
+import { useFlagPlaces, type FlagPlaces } from './useFlagPlaces';
 
 interface Props {
   marker: Marker;
@@ -50,30 +50,33 @@ function useCarrying({ marker, camera }: Props, carriedTo: SharedValue<Time | nu
   }, [act, aimOf, frame, marker, carriedTo, lineFromFinger]);
 }
 
-function MarkerFlag({ marker, camera }: Props): ReactNode {
+function MarkerFlag({ marker, camera, places, setWidth }: Props & FlagPlaces): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const act = useViewerAction();
   const { timescale } = useWorkspace().trace;
   const { viewport, stage } = camera;
   const showMenu = (anchor?: Anchor): void => act(showMarkerMenu, marker, anchor);
-  const width = useSharedValue(target);
   const carriedTo = useSharedValue<Time | null>(null);
 
   const x = useDerivedValue(() => placeOf(viewport.get(), carriedTo.get() ?? marker.time) * stage.width);
   const carriedLine = useAnimatedStyle(() =>
     carriedTo.get() === null ? { opacity: 0 } : { opacity: 1, transform: [{ translateX: x.get() }] },
   );
-  const placed = useAnimatedStyle(() => ({
-    display: shows(viewport.get(), marker.time) ? 'flex' : 'none',
-    transform: [{ translateX: clamp(x.get() - width.get() / 2, 0, stage.width - width.get()) }],
-  }));
+  const placed = useAnimatedStyle(() => {
+    const place = places.get()[marker.id];
+    if (!place) return { display: 'none' };
+    return { display: 'flex', transform: [{ translateX: place.left }, { translateY: -place.lane * target }] };
+  });
 
   return (
     <>
       <Animated.View style={[styles.line, carriedLine]} />
       <GestureDetector gesture={useCarrying({ marker, camera }, carriedTo)}>
-        <Animated.View style={[styles.flag, placed]} onLayout={(event) => width.set(event.nativeEvent.layout.width)}>
+        <Animated.View
+          style={[styles.flag, placed]}
+          onLayout={(event) => setWidth(marker, event.nativeEvent.layout.width)}
+        >
           <Touchable
             aria-label={t('markers.at', { label: marker.label, time: formatTime(marker.time, timescale) })}
             style={styles.target}
@@ -93,10 +96,11 @@ function MarkerFlag({ marker, camera }: Props): ReactNode {
 /** The markers' labels, at the foot of their lines, where no cursor's flag can cover them. */
 export function MarkerFlags({ camera }: { camera: Camera }): ReactNode {
   const markers = useTab(({ content }) => content.markers);
+  const flagPlaces = useFlagPlaces(markers, camera);
   return (
     <View style={[useStyles().layer, { left: camera.stage.left }]}>
       {markers.map((marker) => (
-        <MarkerFlag key={marker.id} marker={marker} camera={camera} />
+        <MarkerFlag key={marker.id} marker={marker} camera={camera} {...flagPlaces} />
       ))}
     </View>
   );

@@ -7,7 +7,11 @@ import { clamp } from 'react-native-redash';
 
 import { cursorNames } from '../../domain/scene/scene';
 import { panned, shareOf } from '../../domain/viewport/viewport';
+import { formatTime, naturalUnit } from '../../trace/time';
 import type { Camera } from '../canvas/useCamera';
+import { Text } from '../components/Text';
+import { useWorkspace } from '../context';
+import { target } from '../theme/metrics';
 import { translucent } from '../theme/palette';
 import { themedStyles } from '../theme/useTheme';
 import { overviewLayers } from '../viewer/overviewLayers';
@@ -16,7 +20,7 @@ import { CursorMark } from './OverviewMarks';
 const narrowestWindow = 8;
 
 /** A touch beside the window centres it there. One inside takes hold of it as it is. */
-function useScrubbing({ viewport, bounds, stage, halt, settle }: Camera): PanGesture {
+function useScrubbing({ viewport, bounds, stage, arrive, settle }: Camera): PanGesture {
   const grip = useSharedValue(0);
   return useMemo(() => {
     const width = stage.left + stage.width;
@@ -28,15 +32,29 @@ function useScrubbing({ viewport, bounds, stage, halt, settle }: Camera): PanGes
     return Gesture.Pan()
       .minDistance(0)
       .onBegin(({ x }) => {
+        arrive();
         const { middle, size } = shareOf(viewport.get(), bounds);
         const offCentre = x / width - middle;
-        halt();
         grip.set(Math.abs(offCentre) <= size / 2 ? offCentre : 0);
         follow(x);
       })
       .onUpdate(({ x }) => follow(x))
       .onFinalize(() => settle());
-  }, [viewport, bounds, stage, halt, settle, grip]);
+  }, [viewport, bounds, stage, arrive, settle, grip]);
+}
+
+function Ends(): ReactNode {
+  const { startTime, endTime, timescale } = useWorkspace().trace;
+  const unit = naturalUnit(endTime, timescale);
+  return (
+    <View style={useStyles().ends}>
+      {[startTime, endTime].map((time, index) => (
+        <Text key={index} variant="tiny" tone="muted">
+          {formatTime(time, timescale, unit)}
+        </Text>
+      ))}
+    </View>
+  );
 }
 
 function Strip({ camera }: { camera: Camera }): ReactNode {
@@ -52,13 +70,16 @@ function Strip({ camera }: { camera: Camera }): ReactNode {
   return (
     <GestureDetector gesture={useScrubbing(camera)}>
       <View accessible role="img" aria-label={t('measure.overview')} style={styles.strip}>
-        <Animated.View style={[styles.window, placed]} />
-        {overviewLayers.map((Layer, index) => (
-          <Layer key={index} />
-        ))}
-        {cursorNames.map((name) => (
-          <CursorMark key={name} name={name} />
-        ))}
+        <Ends />
+        <View style={styles.track}>
+          <Animated.View style={[styles.window, placed]} />
+          {overviewLayers.map((Layer, index) => (
+            <Layer key={index} />
+          ))}
+          {cursorNames.map((name) => (
+            <CursorMark key={name} name={name} />
+          ))}
+        </View>{' '}
       </View>
     </GestureDetector>
   );
@@ -66,12 +87,14 @@ function Strip({ camera }: { camera: Camera }): ReactNode {
 
 /** The whole trace, and the part of it that the canvas shows. It holds its place until the canvas has a camera. */
 export function Overview({ camera }: { camera: Camera | null }): ReactNode {
-  return <View style={useStyles().track}>{camera && <Strip camera={camera} />}</View>;
+  return <View style={useStyles().place}>{camera && <Strip camera={camera} />}</View>;
 }
 
 const useStyles = themedStyles((theme) => ({
-  track: { height: 24, backgroundColor: theme.raised },
+  place: { height: target, backgroundColor: theme.surface },
   strip: { flex: 1, overflow: 'hidden', cursor: 'pointer' },
+  ends: { flex: 1, paddingHorizontal: 12, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  track: { height: 24, backgroundColor: theme.raised },
   window: {
     flex: 1,
     borderWidth: 1,

@@ -10,10 +10,10 @@ import { AppContext } from '../context';
 import { themes } from '../theme/themes';
 import { ThemeContext } from '../theme/useTheme';
 import { goBack } from './back';
+import { expireNotices } from './expireNotices';
 import { handleKey } from './keyboard';
 import { Navigator } from './Navigator';
 import { TaskOverlay } from './TaskOverlay';
-import { Toast } from './Toast';
 
 /** The running app: its screens, what floats over them, and the input that reaches it from outside. */
 export function Shell({ app }: { app: App }): ReactNode {
@@ -37,12 +37,13 @@ export function Shell({ app }: { app: App }): ReactNode {
     if (navigable && !promptShown) void attempt(app, () => askAboutUsage(app));
   }, [app, navigable, promptShown]);
 
+  useEffect(() => expireNotices(app), [app]);
+
   return (
     <AppContext value={app}>
       <ThemeContext value={theme}>
         <StatusBar style={theme.dark ? 'light' : 'dark'} />
         <Navigator onReady={() => setNavigable(true)} />
-        <Toast />
         <TaskOverlay />
       </ThemeContext>
     </AppContext>

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -23,12 +23,16 @@ export function TaskOverlay(): ReactNode {
 function Progress({ title, fraction, cancel }: Task): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { desk } = useApp().services;
+  const cancelButton = useRef<View>(null);
   const [shown, setShown] = useState(false);
 
   useEffect(() => {
     const timer = setTimeout(() => setShown(true), showAfterMs);
     return () => clearTimeout(timer);
   }, []);
+
+  useEffect(() => (shown ? desk?.holdFocus(cancelButton.current) : undefined), [desk, shown]);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;
@@ -50,7 +54,7 @@ function Progress({ title, fraction, cancel }: Task): ReactNode {
           <Text variant="value" tone="muted">
             {t('common.percent', { percent: Math.floor(fraction * 100) })}
           </Text>
-          <Button title={t('common.cancel')} onPress={cancel} />
+          <Button ref={cancelButton} title={t('common.cancel')} onPress={cancel} />
         </View>
       </View>
     </View>

@@ -40,7 +40,11 @@ export function NotePlace({ draft, stored, onChange }: Props): ReactNode {
   return (
     <View style={styles.place}>
       <Touchable
-        aria-label={t('notes.signal', { path: joinPath(signalPath), time: timeText(draft, timescale) })}
+        aria-label={t('notes.signal', {
+          name: signalPath.at(-1),
+          scope: joinPath(signalPath.slice(0, -1)),
+          time: timeText(draft, timescale),
+        })}
         style={styles.signal}
         onPress={() => void pickSignal(app, signalPath).then((signal) => signal && onChange(signal))}
       >

@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { FoundCommand } from '../../state/commands/search';
-import { keysOf } from '../../state/commands/shortcuts';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
-import { useApp } from '../context';
+import { useShortcutKeys } from '../components/useShortcutKeys';
 import { translucent } from '../theme/palette';
 import { themedStyles } from '../theme/useTheme';
 
@@ -18,9 +17,7 @@ interface Props extends FoundCommand {
 
 export function CommandLine({ command, title, enabled, chosen, onPress }: Props): ReactNode {
   const styles = useStyles();
-  const { desk } = useApp().services;
-  const shortcut = command.shortcuts?.[0];
-  const keys = desk && shortcut ? keysOf(shortcut, desk.commandKey) : [];
+  const keys = useShortcutKeys(command);
   return (
     <Touchable
       aria-label={title}

@@ -99,7 +99,6 @@ export const TransactionLine = memo(function TransactionLine({ wide, picked, ...
   return (
     <View style={[styles.line, picked && styles.picked]}>
       <Touchable
-        aria-label={Object.values(cells).filter(Boolean).join(', ')}
         aria-current={picked}
         accessibilityState={{ selected: picked }}
         style={styles.body}

@@ -5,7 +5,6 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { Anchor } from '../../state/screens';
 import { addVariables, removeVariable, showScopeMenu, toggleScope } from '../../state/workspace/signals';
 import type { Path, Scope, Variable, VariableKind } from '../../trace/messages';
-import { joinPath } from '../../trace/paths';
 import { IconButton } from '../components/Button';
 import { Icon } from '../components/Icon';
 import { PathText } from '../components/PathText';
@@ -28,8 +27,6 @@ export function ScopeLine({ scope, open, kinds }: { scope: Scope; open: boolean;
   return (
     <View style={styles.scope}>
       <Touchable
-        aria-label={name}
-        accessibilityHint={protocols}
         aria-expanded={open}
         style={[styles.line, indent(scope.path)]}
         onPress={() => act(toggleScope, scope.path)}
@@ -64,7 +61,6 @@ export function VariableLine({ variable, shown, found }: VariableProps): ReactNo
     <Touchable
       role="checkbox"
       aria-checked={shown}
-      aria-label={joinPath(path)}
       style={[styles.line, styles.variable, !found && indent(path)]}
       onPress={() => (shown ? act(removeVariable, variable) : act(addVariables, [variable]))}
     >

@@ -15,7 +15,7 @@ export function useIsEmptyView(): boolean {
   return useTab(({ content }) => content.rows.length === 0);
 }
 
-export function ActiveView(): ReactNode {
+export function ActiveView({ hasOverview }: { hasOverview: boolean }): ReactNode {
   const { t } = useTranslation();
   const [camera, setCamera] = useState<Camera | null>(null);
   if (useIsEmptyView()) {
@@ -29,7 +29,7 @@ export function ActiveView(): ReactNode {
   }
   return (
     <>
-      <Overview camera={camera} />
+      {hasOverview && <Overview camera={camera} />}
       <View style={styles.fill}>
         <WaveCanvas cameraRef={setCamera} />
         {camera && <MarkerFlags camera={camera} />}

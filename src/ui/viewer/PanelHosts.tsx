@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { PanelName } from '../../state/panes';
+import { closeBottom, type PanelName } from '../../state/panes';
 import { IconButton } from '../components/Button';
 import { Sheet, type SheetProps } from '../components/Sheet';
 import { Tab, TabList } from '../components/Tabs';
@@ -58,17 +58,12 @@ function FrontPanel(): ReactNode {
 
 export function PanelPane(): ReactNode {
   const { t } = useTranslation();
-  const { panes } = useApp();
+  const app = useApp();
   return (
     <>
       <View style={useStyles().header}>
         <PanelTabs />
-        <IconButton
-          label={t('viewer.closePane')}
-          icon="chevronDown"
-          tone="muted"
-          onPress={() => panes.setState({ bottom: false })}
-        />
+        <IconButton label={t('viewer.closePane')} icon="chevronDown" tone="muted" onPress={() => closeBottom(app)} />
       </View>
       <FrontPanel />
     </>

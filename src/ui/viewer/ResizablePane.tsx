@@ -50,20 +50,20 @@ export function ResizablePane({ edge, children }: { edge: keyof typeof edges; ch
     <View style={[styles.pane, styles[edge], { [extent]: size }]}>
       <View style={styles.content}>{children}</View>
       <GestureDetector gesture={drag}>
-        <View
-          accessible
-          role="slider"
-          aria-label={t(`viewer.resize.${edge}`)}
-          aria-valuemin={least}
-          aria-valuemax={most}
-          aria-valuenow={size}
-          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            resize(size + (nativeEvent.actionName === 'increment' ? target : -target))
-          }
-          style={[styles.divider, { [extent]: gutter }]}
-        >
-          <View style={styles.handle}>
+        <View style={[styles.divider, { [extent]: gutter }]}>
+          <View
+            accessible
+            role="slider"
+            aria-label={t(`viewer.resize.${edge}`)}
+            aria-valuemin={least}
+            aria-valuemax={most}
+            aria-valuenow={size}
+            accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+            onAccessibilityAction={({ nativeEvent }) =>
+              resize(size + (nativeEvent.actionName === 'increment' ? target : -target))
+            }
+            style={styles.handle}
+          >
             <View style={[styles.pill, { [extent]: 4 }, grip !== null && styles.held]} />
           </View>
         </View>

@@ -4,8 +4,10 @@ import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStore } from 'zustand';
 
 import { clearCursors } from '../../state/commands/navigation';
+import { hasDecoders, isBottomOpen } from '../../state/panes';
 import { CommandIcons } from '../components/CommandButton';
-import { useApp, useEnabled } from '../context';
+import { FloatingToast } from '../components/Toast';
+import { useApp, useEnabled, useTab } from '../context';
 import { Readout } from '../measure/Readout';
 import { themedStyles } from '../theme/useTheme';
 import { windowSize } from '../theme/windowSize';
@@ -30,22 +32,22 @@ function useHasReadout(): boolean {
   return useEnabled(clearCursors) || !isEmpty;
 }
 
-/** The tabs and the readout, a line each. */
+/** The tabs and the readout: on one line where both fit, and else a line each. */
 function ViewBars({ tabStrip, posture }: Arrangement): ReactNode {
   const styles = useStyles();
   const hasReadout = useHasReadout();
   return (
-    <>
-      <View style={styles.bar}>
+    <View style={styles.bars}>
+      <View style={[styles.bar, styles.tabBar]}>
         <TabStrip style={styles.fill} />
         <CommandIcons commands={tabStrip} />
       </View>
       {hasReadout && (
-        <View style={styles.bar}>
+        <View style={[styles.bar, styles.readoutBar]}>
           <Readout compact={posture !== 'roomy'} />
         </View>
       )}
-    </>
+    </View>
   );
 }
 
@@ -67,7 +69,8 @@ export function ViewerScreen(): ReactNode {
   const arrangement = useArrangement();
   const { posture } = arrangement;
   const hasSidePane = useStore(panes, ({ signalTree }) => signalTree && posture === 'roomy');
-  const hasBottomPane = useStore(panes, ({ bottom }) => bottom && posture === 'roomy');
+  const withDecoders = useTab(hasDecoders);
+  const hasBottomPane = useStore(panes, (state) => isBottomOpen(state, withDecoders) && posture === 'roomy');
   return (
     <SafeAreaView style={styles.screen}>
       <Header {...arrangement}>{posture === 'sideways' ? <HeaderBars /> : <TraceTitle />}</Header>
@@ -82,12 +85,13 @@ export function ViewerScreen(): ReactNode {
         )}
         <View style={styles.main}>
           {posture !== 'sideways' && <ViewBars {...arrangement} />}
-          <ActiveView />
+          <ActiveView hasOverview={posture !== 'sideways'} />
           {hasBottomPane && (
             <ResizablePane edge="bottom">
               <PanelPane />
             </ResizablePane>
           )}
+          <FloatingToast />
         </View>
         {posture === 'sideways' && <ThumbBar {...arrangement} />}
       </KeyboardAvoidingView>
@@ -101,7 +105,12 @@ const useStyles = themedStyles((theme) => ({
   fill: { flex: 1 },
   across: { flex: 1, flexDirection: 'row' },
   main: { flex: 1, backgroundColor: theme.canvas },
+  bars: { flexDirection: 'row', flexWrap: 'wrap' },
+  tabBar: { flexBasis: 300 },
+  readoutBar: { flexBasis: 560 },
   bar: {
+    flexGrow: 1,
+    flexShrink: 1,
     paddingRight: 2,
     flexDirection: 'row',
     borderBottomWidth: StyleSheet.hairlineWidth,

@@ -2,7 +2,14 @@ import { difference, union } from 'es-toolkit';
 
 import type { Command } from '../../state/commands/command';
 import { hasRoomForPanes, target } from '../theme/metrics';
-import { headerCommands, menuCommands, tabStripCommands, thumbCommands, toolbarCommands } from './commandLists';
+import {
+  headerCommands,
+  menuCommands,
+  sidewaysCommands,
+  tabStripCommands,
+  thumbCommands,
+  toolbarCommands,
+} from './commandLists';
 
 interface Size {
   width: number;
@@ -36,7 +43,8 @@ export function arrange(window: Size, safe: Size): Arrangement {
   const tiles = Math.floor(posture === 'sideways' ? safe.height / target - 1 : safe.width / tileWidth);
 
   const always = headerCommands.slice(0, slots);
-  const header = posture === 'roomy' ? [...toolbarCommands.slice(0, slots - always.length), ...always] : always;
+  const extras = { roomy: toolbarCommands, sideways: sidewaysCommands, upright: [] }[posture];
+  const header = [...extras.slice(0, slots - always.length), ...always];
   const thumb = posture === 'roomy' ? [] : thumbCommands.slice(0, tiles);
   const tabStrip = posture === 'upright' ? tabStripCommands : [];
   const wanted = [...headerCommands, ...toolbarCommands, ...thumbCommands];

@@ -12,6 +12,9 @@ import { shareAnnotated, shareAsPicture, shareAsWebPage } from '../../state/comm
 /** At the end of the header, in any window. */
 export const headerCommands: Command[] = [undo, redo, commandPalette];
 
+/** In the header of a phone held sideways, which has no height for the overview. */
+export const sidewaysCommands: Command[] = [fitAll];
+
 /** Under the thumb, on a phone. */
 export const thumbCommands: Command[] = [
   signalTree,

@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import { escapeRegExp } from 'es-toolkit';
 
 /** Starts each test on a fresh install, and fails it on any uncaught error. */
 export const test = base.extend({
@@ -51,6 +52,12 @@ export async function openTrace(page, files) {
 /** Sends files in as another app would. */
 export const shareIn = (page, files) => page.locator('#STAND_IN-share-sheet').setInputFiles(files);
 
+/** What a search result is called: its name, then its scope between direction marks. */
+export function signalName(path: string) {
+  const names = path.split('.');
+  return new RegExp(`^${escapeRegExp(`${names.at(-1)} \u200e${names.slice(0, -1).join('.')}\u200e`)}`);
+}
+
 /** Adds signals by their dotted paths, through the tree's search, at any window size. */
 export async function addSignals(page, ...paths) {
   const search = page.getByRole('textbox', { name: 'Search, or use *' });
@@ -58,7 +65,7 @@ export async function addSignals(page, ...paths) {
   if (inSheet) await button(page, 'Signal Tree').first().tap();
   for (const path of paths) {
     await search.fill(path);
-    await page.getByRole('checkbox', { name: path, exact: true }).tap();
+    await page.getByRole('checkbox', { name: signalName(path) }).tap();
   }
   await search.fill('');
   if (inSheet) await button(page, 'Close').tap();

@@ -1,3 +1,5 @@
+import { compact } from 'es-toolkit';
+import type { TFunction } from 'i18next';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -36,14 +38,20 @@ function linesOf(context: RowContext): Line[] {
   }));
 }
 
+/** All that the cell shows, in its order, so that voice control finds it by what is seen. */
+function labelOf(t: TFunction, { marks = '', scope, name, detail, value, most, least }: Caption): string {
+  const title = compact([marks + (scope ? `${scope}.${name}` : name), detail]).join(' ') || t('rows.blank');
+  const words = value ? t('canvas.nameAndValue', { name: title, value }) : title;
+  return most === undefined ? words : `${words} (${most} … ${least})`;
+}
+
 const RowCaption = memo(function RowCaption({ nameWidth, lifted, ...line }: Line & Props): ReactNode {
-  const { row, top, height, depth, isOpen, selected, marks = '', scope, value } = line;
+  const { row, top, height, depth, isOpen, selected } = line;
   const { t } = useTranslation();
   const styles = useStyles();
   const act = useViewerAction();
   const isGroup = row.kind === 'group';
   const isHeading = isGroup || row.kind === 'comment';
-  const name = marks + (scope ? `${scope}.${line.name}` : line.name) || t('rows.blank');
 
   function press(anchor?: Anchor, keys?: Modifiers): void {
     if (!anchor || !lifted.get()) act(pressRow, row, keys);
@@ -53,7 +61,7 @@ const RowCaption = memo(function RowCaption({ nameWidth, lifted, ...line }: Line
     <View role="listitem" aria-current={selected} aria-level={depth + 1} style={[styles.row, { top, height }]}>
       {isGroup && <View style={[styles.band, { width: nameWidth }]} />}
       <Touchable
-        aria-label={value ? t('canvas.nameAndValue', { name, value }) : name}
+        aria-label={labelOf(t, line)}
         aria-expanded={isGroup ? isOpen : undefined}
         accessibilityState={{ selected }}
         accessibilityActions={[{ name: 'longpress', label: t('rows.actions') }]}
