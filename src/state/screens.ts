@@ -41,6 +41,7 @@ export interface Sheets {
   decoderSummary(params: object): void;
   goToTime(params: object): void;
   importSummary(params: { message: string; skipped: Skipped[] }): void;
+  licences(params: object): void;
   /** A number is the index of a match. */
   locateFile(params: {
     title: string;

@@ -62,6 +62,12 @@ export function SettingsScreen(): ReactNode {
       <PrivacySection />
       <Section>
         <ListRow
+          title={t('settings.licences')}
+          icon="info"
+          endIcon="chevronRight"
+          onPress={() => void app.screens.show('licences', {})}
+        />
+        <ListRow
           title={t('settings.deleteAll.title')}
           icon="trash2"
           tone="danger"

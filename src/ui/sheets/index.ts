@@ -11,6 +11,7 @@ import { SummarySheet } from '../transactions/SummarySheet';
 import { TransactionSheet } from '../transactions/TransactionSheet';
 import { GoToTimeSheet } from '../measure/GoToTimeSheet';
 import { PaletteSheet } from '../palette/PaletteSheet';
+import { LicencesSheet } from '../settings/LicencesSheet';
 import { UsagePromptSheet } from '../settings/UsagePromptSheet';
 import { PictureSheet } from '../share/PictureSheet';
 import { ShareSheet } from '../share/ShareSheet';
@@ -30,6 +31,7 @@ export const sheets: { [Name in SheetName]: (props: SheetProps<Name>) => ReactNo
   decoderSummary: SummarySheet,
   goToTime: GoToTimeSheet,
   importSummary: ImportSummarySheet,
+  licences: LicencesSheet,
   locateFile: LocateFileSheet,
   menu: MenuSheet,
   palette: PaletteSheet,
