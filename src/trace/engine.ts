@@ -69,6 +69,8 @@ export interface Hierarchy {
   resolveLoosely(names: string[]): Promise<(Variable | null)[]>;
   /** The scopes that fit any of these joined paths, as loosely. */
   scopesNamed(names: string[]): Promise<Path[]>;
+  /** For a bus that the file declares in pieces, their widths, leftmost first. Any other signal has none. */
+  pieceWidths(signals: SignalId[]): Promise<number[][]>;
   enumTable(id: number): Promise<EnumEntry[]>;
 }
 

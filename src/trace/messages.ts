@@ -21,6 +21,7 @@ export type Answers = {
   pathSketch: Array<number>;
   resolveLoosely: Array<Variable | null>;
   scopesNamed: Array<Array<string>>;
+  pieceWidths: Array<Array<number>>;
   enumTable: Array<EnumEntry>;
   window: Array<Changes>;
   valuesAt: Array<string>;
@@ -138,6 +139,7 @@ export type Query =
   | { pathSketch: { size: number } }
   | { resolveLoosely: { names: Array<string> } }
   | { scopesNamed: { names: Array<string> } }
+  | { pieceWidths: { signals: Array<number> } }
   | { enumTable: { id: number } }
   | { window: { query: WindowQuery } }
   | { valuesAt: { signals: Array<number>; time: bigint } }
