@@ -1,4 +1,4 @@
-import { numberStyleOf } from '../../domain/formats/analog';
+import { styleOf } from '../../domain/formats/rowStyle';
 import { enumLabels, formatValue } from '../../domain/formats/value';
 import type { Note } from '../../domain/notes/model';
 import { changeOf } from '../../domain/notes/staleness';
@@ -18,13 +18,11 @@ export function describeChange(context: ViewerContext, note: Note): string | und
 
   const row = rowFor(context, note, change);
   const { encoding, enumEntries, value } = change;
-  const labels = row.enumerated && !row.enumFilterId ? enumLabels(enumEntries) : undefined;
-  const translation = context.translations.get(row.enumFilterId ?? '');
+  const labels = enumLabels(enumEntries);
   const [was, now] = [note.recordedValue, value].map((raw) => {
-    const number = numberStyleOf(row, { encoding, width: raw.length });
     // The signal can have been a real or a text in the earlier run.
     const fits = encoding !== 'bits' || /^[01xzuwlh-]+$/.test(raw);
-    return fits ? formatValue(raw, { encoding, format: row.format, labels, translation, number }) : raw;
+    return fits ? formatValue(raw, styleOf(row, { encoding, width: raw.length }, { labels }, context)) : raw;
   });
   // Values that differ can read the same, as two with an x in them do.
   return t('notes.wasNow', was === now ? { was: note.recordedValue, now: value } : { was, now });

@@ -1,20 +1,12 @@
 import type { NoteSignal } from '../../domain/notes/model';
 import type { Observation, Spot } from '../../domain/notes/staleness';
 import { rowOfNote } from '../../domain/notes/rows';
-import { sourcePaths } from '../../domain/session/rows';
-import { slicesOf } from '../../domain/session/slices';
 import { EngineError, type Trace } from '../../trace/engine';
 import type { Variable } from '../../trace/messages';
+import { findVariable } from '../workspace/variables';
 
-type Source = Pick<Variable, 'signal' | 'encoding' | 'enumTable'>;
-
-export async function findSource(trace: Trace, signal: NoteSignal): Promise<Source | null> {
-  const row = rowOfNote(signal, 'bin');
-  const paths = sourcePaths(row);
-  const variables = await trace.hierarchy.resolve(paths);
-  const whole = row.parts ? null : (variables[0] ?? null);
-  const slices = signal.derivation && slicesOf(row, (path) => variables[paths.indexOf(path)]);
-  return slices ? { encoding: 'bits', enumTable: null, ...whole, signal: await trace.deriveSignal(slices) } : whole;
+export function findSource(trace: Trace, signal: NoteSignal): Promise<Variable | null> {
+  return findVariable(trace, rowOfNote(signal, 'bin'));
 }
 
 async function read(trace: Trace, spot: Spot): Promise<Observation> {

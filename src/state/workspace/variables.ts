@@ -34,17 +34,27 @@ async function derive(trace: Trace, row: SignalRow, sources: Variables): Promise
   return { path: row.path, kind: 'wire', encoding: 'bits', range: null, enumTable: null, ...whole, signal, width };
 }
 
-async function resolveNewRows({ store, trace }: Workspace): Promise<void> {
-  const { session, variables } = store.getState();
-  const rows = signalRows(activeTab(session).content.rows).filter((row) => !variables.has(keyOf(row)));
-  if (rows.length === 0) return;
+async function resolveRows(trace: Trace, rows: SignalRow[]): Promise<Variables> {
   const paths = uniqBy(rows.flatMap(sourcePaths), pathKey);
   const found = await trace.hierarchy.resolve(paths);
   const sources = new Map(paths.map((path, index) => [pathKey(path), found[index] ?? null]));
   const derived = await Promise.all(
     rows.filter(isDerived).map(async (row) => [keyOf(row), await derive(trace, row, sources)] as const),
   );
-  store.setState((state) => ({ variables: new Map([...state.variables, ...sources, ...derived]) }));
+  return new Map([...sources, ...derived]);
+}
+
+/** For a row that need not be in a tab. */
+export async function findVariable(trace: Trace, row: SignalRow): Promise<Variable | null> {
+  return (await resolveRows(trace, [row])).get(keyOf(row)) ?? null;
+}
+
+async function resolveNewRows({ store, trace }: Workspace): Promise<void> {
+  const { session, variables } = store.getState();
+  const rows = signalRows(activeTab(session).content.rows).filter((row) => !variables.has(keyOf(row)));
+  if (rows.length === 0) return;
+  const resolved = await resolveRows(trace, rows);
+  store.setState((state) => ({ variables: new Map([...state.variables, ...resolved]) }));
 }
 
 /** Keeps `variables` and `translations` in step with the rows, however they came to be there. */

@@ -1,5 +1,6 @@
 import { numberStyleOf, roughText, type NumberStyle } from '../../../domain/formats/analog';
-import { formatValue, type ValueStyle } from '../../../domain/formats/value';
+import { styleOf } from '../../../domain/formats/rowStyle';
+import { formatValue } from '../../../domain/formats/value';
 import type { Drawing } from '../../../domain/scene/drawing';
 import { drawWave } from '../../../domain/scene/waves';
 import { extremesOf } from '../../../domain/scene/waves/curve';
@@ -14,16 +15,6 @@ import type { Caption, RowContext, RowKind } from './kind';
 
 const drawn = new WeakMap<Loaded, { row: SignalRow; translations: unknown; drawing: Drawing }>();
 const distinguishers = new WeakMap<Row[], (row: SignalRow) => Distinction>();
-
-function styleOf(row: SignalRow, variable: Variable, { labels }: Loaded, { translations }: RowContext): ValueStyle {
-  return {
-    encoding: variable.encoding,
-    format: row.format,
-    labels: row.enumerated && !row.enumFilterId ? labels : undefined,
-    translation: translations.get(row.enumFilterId ?? ''),
-    number: numberStyleOf(row, variable),
-  };
-}
 
 function heightOf({ analog, height }: SignalRow): number {
   return analog === 'off' ? waveRowHeight : curveHeight(height);
