@@ -3,6 +3,7 @@ import { range, trimEnd } from 'es-toolkit';
 
 import type { Reading, Variable } from '../../trace/messages';
 import { mostFracBits, type AnalogMode, type SignalRow } from '../session/model';
+import { asMeant } from '../typing';
 
 export type AnalogSettings = Pick<SignalRow, 'analog' | 'fracBits' | 'unsigned' | 'height'>;
 
@@ -20,7 +21,7 @@ export function suits(mode: AnalogMode, { encoding, width }: Shape): boolean {
 
 /** What the user typed, if it is a count that a row can have. An East Asian keyboard gives full-width digits. */
 export function parseFracBits(typed: string): number | undefined {
-  const digits = typed.normalize('NFKC').trim();
+  const digits = asMeant(typed);
   return /^\d+$/.test(digits) && Number(digits) <= mostFracBits ? Number(digits) : undefined;
 }
 

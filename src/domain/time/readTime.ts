@@ -1,5 +1,6 @@
 import type { Time, TraceInfo } from '../../trace/messages';
 import { naturalUnit, timeUnits, unitExponents, type TimeUnit } from '../../trace/time';
+import { asMeant } from '../typing';
 
 export type TimeProblem = 'notATime' | 'unknownUnit' | 'ambiguousComma' | 'severalPoints' | 'beforeStart' | 'afterEnd';
 
@@ -33,19 +34,11 @@ const timePattern = /^([@#]?) ?([+-]?)([.,]?\d[\d.,'_ ]*)(?:e([+-]?\d+))? ?([^\d
 const wholePattern = /^([\d_]*|[1-9]\d{0,2}([,' ])\d{3}(\2\d{3})*)$/;
 const fractionPattern = /^([\d_]*|(\d{3} )+\d{1,3})$/;
 
-/** Undoes what keyboards, input methods and mail programs do to a number. */
-function plain(text: string): string {
-  const folded = text.normalize('NFKC').toLowerCase();
-  return folded
-    .replace(/[\u200b-\u200f\u202a-\u202e\ufeff]/g, '')
-    .replaceAll('。', '.')
-    .replaceAll('、', ',')
-    .replaceAll('’', "'")
-    .replaceAll('−', '-')
-    .replace(/\s+/g, ' ')
-    .trim()
+/** Without the punctuation of the sentence that it was copied from. */
+const plain = (text: string): string =>
+  asMeant(text)
+    .toLowerCase()
     .replace(/[.,:;]$/, '');
-}
 
 /** `digits` × 10^`power`. A comma only ever groups thousands. */
 function readDecimal(text: string): { digits: bigint; power: number } | { problem: TimeProblem } {

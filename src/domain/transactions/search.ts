@@ -2,6 +2,7 @@ import { mapValues } from 'es-toolkit';
 
 import type { Job } from '../../trace/engine';
 import type { Transactions } from '../decoders';
+import { asMeant } from '../typing';
 import type { Source } from './merged';
 import { inSlices } from './slices';
 import { only, type Subset } from './subset';
@@ -9,8 +10,7 @@ import type { Words } from './words';
 
 type Test = (row: number) => boolean;
 
-/** A keyboard for Chinese, Japanese or Korean can type digits at full width. */
-const plain = (text: string): string => text.normalize('NFKC').toLowerCase();
+const plain = (text: string): string => asMeant(text).toLowerCase();
 
 function codesOf(transactions: Transactions, row: number): (keyof Words | undefined)[] {
   return [transactions.kind(row), transactions.status(row), transactions.reason(row)];

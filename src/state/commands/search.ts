@@ -1,6 +1,7 @@
 import { partition } from 'es-toolkit';
 import { go as fuzzySearch } from 'fuzzysort';
 
+import { asMeant } from '../../domain/typing';
 import type { App } from '../app';
 import { commands } from '.';
 import { isEnabled, type Command } from './command';
@@ -18,7 +19,7 @@ export function searchCommands(app: App, query: string): FoundCommand[] {
     .filter((command) => command !== commandPalette)
     .map((command) => ({ command, title: app.t(command.title), enabled: isEnabled(app, command) }));
   const english = ({ command }: FoundCommand): string => app.t(command.title, { lng: 'en' });
-  const text = query.normalize('NFKC').trim();
+  const text = asMeant(query);
   const found = text
     ? fuzzySearch(text, all, { keys: ['title', english], limit: 0, threshold: 0 }).map(({ obj }) => obj)
     : all.sort((one, other) => one.title.localeCompare(other.title));

@@ -1,6 +1,7 @@
 // A decoder as its form holds it: a number that was typed is still text.
 import { paramFields, type Decoder } from '../../domain/decoders';
 import { busTitle } from '../../domain/session/decoderRows';
+import { asMeant } from '../../domain/typing';
 import type { NamedBus } from './edits';
 
 export function draftOf({ protocol, params }: Decoder, bus?: NamedBus): NamedBus {
@@ -14,7 +15,7 @@ const groupedByDots = /^[1-9]\d{0,2}\.\d{3}$/;
 
 /** Any text that is not plainly a number stays text, which validation refuses. */
 function numberFrom(typed: string): number | string {
-  const text = typed.normalize('NFKC').trim();
+  const text = asMeant(typed);
   return numeral.test(text) && !groupedByDots.test(text) ? Number(text.replace(/[,_ ]/g, '')) : typed;
 }
 

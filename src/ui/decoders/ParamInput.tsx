@@ -18,7 +18,7 @@ interface Props {
 export function ParamInput({ field, value, isWrong, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const label = paramTitle(t, field.name);
-  if (field.type === 'integer') {
+  if (field.type === 'number') {
     const rule = t(`transactions.form.${Number.isInteger(field.min) ? 'range' : 'positive'}`, { replace: field });
     const error = isWrong ? rule : undefined;
     return <TextField label={label} inputMode="decimal" value={String(value)} error={error} onChangeText={onChange} />;

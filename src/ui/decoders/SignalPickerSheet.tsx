@@ -2,6 +2,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { asMeant } from '../../domain/typing';
 import type { Variable } from '../../trace/messages';
 import { EmptyState } from '../components/EmptyState';
 import { PathText } from '../components/PathText';
@@ -18,7 +19,7 @@ export function SignalPickerSheet({ role, near, close }: SheetProps<'signalPicke
   const { t } = useTranslation();
   const { hierarchy } = useWorkspace().trace;
   const [typed, setTyped] = useState('');
-  const text = typed.trim();
+  const text = asMeant(typed);
 
   const source = useCallback<PageSource<Variable>>(
     async (range) => {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { shownPaths } from '../../domain/session/rows';
+import { asMeant } from '../../domain/typing';
 import type { TreeRow, VariableKind } from '../../trace/messages';
 import { pathKey } from '../../trace/paths';
 import { Chip } from '../components/Chip';
@@ -25,7 +26,7 @@ export function SignalTree(): ReactNode {
   const shown = useMemo(() => shownPaths(rows), [rows]);
   const [typed, setTyped] = useState('');
   const [kinds, setKinds] = useState<VariableKind[]>([]);
-  const text = typed.trim();
+  const text = asMeant(typed);
 
   const source = useCallback<PageSource<TreeRow>>(
     async (range) => {
