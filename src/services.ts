@@ -131,6 +131,10 @@ export interface Services {
   clearCaches?(): Promise<void>;
   /** Names the interface's language to a browser, which chooses the forms of Han characters by it. */
   declareLanguage?(language: string): void;
+  /** Asks a browser not to clear the library when it runs short of space. It may ask the user in turn. */
+  keepStorage?(): void;
+  /** Has a browser ask before the page is closed or reloaded, whenever `wouldLoseWork`. */
+  guardLeaving?(wouldLoseWork: () => boolean): Unsubscribe;
   desk?: Desk;
   backButton?: BackButton;
 }

@@ -1,6 +1,7 @@
 import { type Remote, wrap } from 'comlink';
 
 import { createEngine } from '../modules/trace-engine/src/client';
+import { Gone } from '../modules/trace-engine/src/connection';
 import type { IncomingFile, OutgoingFile, Sandbox, Zip } from '../src/services';
 import type { TraceEngine } from '../src/trace/engine';
 import { download } from './download';
@@ -57,7 +58,7 @@ function startWorker(onEnd: () => void): Ask {
   const worker = new Worker(new URL('./worker', window.location.href));
   const remote = wrap<EngineWorker>(worker);
   const life = new AbortController();
-  const end = (): void => life.abort(new Error('the Worker ended'));
+  const end = (): void => life.abort(new Gone());
   life.signal.addEventListener('abort', () => {
     worker.terminate();
     onEnd();

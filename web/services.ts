@@ -1,11 +1,12 @@
+import { once } from 'es-toolkit';
 import { Asset } from 'expo-asset';
 import { getDocumentAsync } from 'expo-document-picker';
-import { openDatabaseAsync } from 'expo-sqlite';
 
 import { sampleAssets } from '../sample/assets';
 import type { Services, Unsubscribe } from '../src/services';
 import { configuredCollector } from '../usage.config';
 import { createBackButton } from './backButton';
+import { openDatabase } from './database';
 import { desk, listen } from './desk';
 import { createWebEngine } from './engine';
 import { onDelivery } from './incoming';
@@ -22,13 +23,18 @@ function keepAwake(): Unsubscribe {
   };
 }
 
+function guardLeaving(wouldLoseWork: () => boolean): Unsubscribe {
+  const ask = (event: Event): void => void (wouldLoseWork() && event.preventDefault());
+  window.addEventListener('beforeunload', ask);
+  return () => window.removeEventListener('beforeunload', ask);
+}
+
 export async function createWebServices(): Promise<Services> {
   const { incomingFile, ...fileServices } = createWebEngine();
-  const database = await openDatabaseAsync('library.db');
   const { language, region } = new Intl.Locale(navigator.language);
   return {
     ...fileServices,
-    sql: (statement, parameters = []) => database.getAllAsync(statement, parameters),
+    sql: await openDatabase(),
     async pickFiles() {
       const { assets } = await getDocumentAsync({ multiple: true, base64: false });
       return assets?.flatMap(({ file }) => (file ? incomingFile(file) : [])) ?? [];
@@ -43,6 +49,8 @@ export async function createWebServices(): Promise<Services> {
     keepAwake,
     usage: configuredCollector,
     declareLanguage: (tag) => void (document.documentElement.lang = tag),
+    keepStorage: once(() => void navigator.storage.persist()),
+    guardLeaving,
     desk,
     backButton: createBackButton(),
   };

@@ -13,6 +13,9 @@ export const colours = ['red', 'orange', 'yellow', 'green', 'blue', 'indigo', 'v
 export const colourField = z.enum(colours);
 export type Colour = z.infer<typeof colourField>;
 
+/** Keeps the fields that a later version has added, so that saving drops none. Its type has only the known ones. */
+export const openObject = z.looseObject as <Shape extends z.ZodRawShape>(shape: Shape) => z.ZodObject<Shape>;
+
 export function newId(): string {
   return nanoid();
 }

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import type { i18n, TFunction } from 'i18next';
 import pLimit, { type LimitFunction } from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -10,6 +11,7 @@ import { loadSettings, type Settings } from './settings';
 import { openStorage, type Storage } from './storage/storage';
 import type { Task } from './tasks';
 import { sendCounts } from './usage/send';
+import type { Unsaved } from './workspace/autosave';
 import type { Workspace } from './workspace/workspace';
 
 /** A short message that goes away by itself. */
@@ -30,12 +32,17 @@ export interface App {
   panes: StoreApi<Panes>;
   task: StoreApi<Task | null>;
   notice: StoreApi<Notice | null>;
-  /** Imports, openings and deletions take turns, so that none removes a file that another is using. */
+  unsaved: Set<Unsaved>;
+  /** The sheets that hold something typed. Each resolves as it closes. */
+  drafts: Set<Promise<void>>;
+  /** Imports, openings, closings and deletions take turns, so that none removes a file that another is using. */
   inTurn: LimitFunction;
 }
 
 export async function startApp(services: Services, screens: Screens, translator: i18n): Promise<App> {
-  const storage = await openStorage(services.sql);
+  const notice = createStore<Notice | null>(() => null);
+  const onUnreadable = (): void => notice.setState({ message: translator.t('recovery.unreadable') }, true);
+  const storage = await openStorage(services.sql, onUnreadable);
   const settings = await loadSettings(storage);
   const app: App = {
     services,
@@ -47,7 +54,9 @@ export async function startApp(services: Services, screens: Screens, translator:
     workspace: createStore<Workspace | null>(() => null),
     panes: createStore(() => firstPanes),
     task: createStore<Task | null>(() => null),
-    notice: createStore<Notice | null>(() => null),
+    notice,
+    unsaved: new Set(),
+    drafts: new Set(),
     inTurn: pLimit(1),
   };
 
@@ -56,7 +65,9 @@ export async function startApp(services: Services, screens: Screens, translator:
     services.declareLanguage?.(translator.resolvedLanguage ?? translator.language);
   }
   app.settings.subscribe((now, before) => now.language !== before.language && applyLanguage(now));
-  await Promise.all([applyLanguage(settings), refreshLibrary(app), removeStrayFiles(app)]);
+  await applyLanguage(settings);
+  // After a reload, the last page's Worker can still hold a stray file. The next clearing takes it.
+  await Promise.all([refreshLibrary(app), removeStrayFiles(app).catch(noop)]);
   void sendCounts(app);
   return app;
 }

@@ -1,5 +1,5 @@
 import type { App } from './app';
-import { refreshLibrary, removeStrayFiles } from './library/library';
+import { refreshLibrary } from './library/library';
 import { firstPanes } from './panes';
 import { loadSettings } from './settings';
 import { closeWorkspace } from './workspace/open';
@@ -7,6 +7,7 @@ import { closeWorkspace } from './workspace/open';
 /** Once the user has confirmed, leaves the app as it was installed. */
 export async function deleteAllData(app: App): Promise<void> {
   const { t, screens, storage } = app;
+  const { sandbox } = app.services;
   const confirmed = await screens.show('confirm', {
     title: t('settings.deleteAll.question'),
     message: t('settings.deleteAll.consequence'),
@@ -17,15 +18,16 @@ export async function deleteAllData(app: App): Promise<void> {
 
   await app.inTurn(async () => {
     await closeWorkspace(app);
+    // The files go first, since on a full disk even deleting records needs room.
+    for (const name of await sandbox.list()) await sandbox.remove(name);
     await storage.clear();
+    app.unsaved.clear();
     screens.showLibrary();
     app.settings.setState(await loadSettings(storage), true);
     app.panes.setState(firstPanes, true);
     app.notice.setState(null, true);
     await refreshLibrary(app);
-    await removeStrayFiles(app);
     await app.services.clearCaches?.();
-    // Last, since on a full disk it needs the room that the traces took.
     await storage.compact();
   });
 }

@@ -7,9 +7,13 @@ import type { Fault, Timescale, Warning } from '../trace/messages';
 import { formatTime } from '../trace/time';
 import type { App } from './app';
 import { NewerDatabase } from './storage/migrations';
+import { WorkspaceClosed } from './workspace/workspace';
 
 /** A refusal whose message is already in the user's language. */
 export class Refusal extends Error {}
+
+/** As SQLite, browsers, Android and iOS word it. An error keeps only its text on the way from a Worker or native code. */
+const fullDisk = /disk is full|QuotaExceeded|ENOSPC|no space left|out of space/i;
 
 function reasonFor(t: TFunction, fault: Fault, fileName: string): string {
   switch (fault.code) {
@@ -42,7 +46,9 @@ export function describeError(t: TFunction, error: unknown, fileName?: string): 
   if (error instanceof PastLimit) {
     return t('faults.cannotRead', { reason: t(`gtkwave.pastLimit.${error.limit}`, { most: limits[error.limit] }) });
   }
+  if (error instanceof WorkspaceClosed) return t('recovery.traceClosed');
   if (error instanceof NewerDatabase) return t('faults.newerDatabase');
+  if (fullDisk.test(String(error))) return t('recovery.diskFull');
   return t('faults.unexpected', { detail: error instanceof Error ? error.message : String(error) });
 }
 

@@ -10,17 +10,18 @@ export type Language = (typeof languages)[number];
 export const themeNames = ['dark', 'light', 'solarized', 'highContrast', 'oscilloscope', 'oled'] as const;
 export type ThemeName = (typeof themeNames)[number];
 
+/** A setting that is absent, or has a value unknown here, takes its default. */
 const settingsSchema = z.object({
-  theme: z.enum(themeNames).default('dark'),
+  theme: z.enum(themeNames).catch('dark'),
   /** Without one, the device's language is used. */
-  language: z.enum(languages).nullable().default(null),
-  defaultFormat: z.enum(baseFormats).default('hex'),
+  language: z.enum(languages).nullable().catch(null),
+  defaultFormat: z.enum(baseFormats).catch('hex'),
   /** Of the name column, in pixels. Without one, it follows the window. */
-  nameWidth: z.number().nullable().default(null),
-  usageStats: z.boolean().default(false),
+  nameWidth: z.number().nullable().catch(null),
+  usageStats: z.boolean().catch(false),
   /** There is one only while usage statistics are on. */
-  installId: z.string().nullable().default(null),
-  promptShown: z.boolean().default(false),
+  installId: z.string().nullable().catch(null),
+  promptShown: z.boolean().catch(false),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

@@ -10,19 +10,35 @@ export interface Task {
   cancel(): void;
 }
 
+/** The oldest first. */
+const runningIn = new WeakMap<App['task'], Set<Task>>();
+
+/** Of several tasks at once, `task` holds the one that began last. */
 export async function runTask<Result>(
   { task }: App,
   title: string,
   work: (job: Job) => Promise<Result>,
 ): Promise<Result> {
   const controller = new AbortController();
-  const cancel = (): void => controller.abort();
-  const onProgress = (fraction: number): void => task.setState({ title, fraction, cancel }, true);
-  onProgress(0);
+  const own: Task = { title, fraction: 0, cancel: () => controller.abort() };
+  const running = (runningIn.get(task) ?? new Set()).add(own);
+  runningIn.set(task, running);
+
+  function showLatest(): void {
+    const latest = [...running].at(-1);
+    task.setState(latest ? { ...latest } : null, true);
+  }
+  function onProgress(fraction: number): void {
+    own.fraction = fraction;
+    showLatest();
+  }
+
+  showLatest();
   try {
     return await work({ signal: controller.signal, onProgress });
   } finally {
-    task.setState(null, true);
+    running.delete(own);
+    showLatest();
   }
 }
 

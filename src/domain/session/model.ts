@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import type { Path, TraceInfo } from '../../trace/messages';
-import { colourField, newId, pathField, timeField } from '../fields';
+import { colourField, newId, openObject, pathField, timeField } from '../fields';
 
 export const baseFormats = ['hex', 'udec', 'sdec', 'bin', 'oct', 'ascii'] as const;
 export type BaseFormat = (typeof baseFormats)[number];
@@ -16,7 +16,7 @@ export const rowHeights = { least: 44, most: 440 };
 const caveat = z.enum(['timeShift', 'processFilter', 'transactionFilter', 'missingFilter', 'unsupportedFormat']);
 export type Caveat = z.infer<typeof caveat>;
 
-const part = z.object({
+const part = openObject({
   path: pathField,
   /** Counted from the rightmost bit, whatever the declared range. Without one, the whole signal. */
   bit: z.int().nonnegative().nullable().default(null),
@@ -26,7 +26,7 @@ export type RowPart = z.infer<typeof part>;
 
 export const rowId = z.string().default(newId);
 
-const signalRow = z.object({
+const signalRow = openObject({
   kind: z.literal('signal'),
   id: rowId,
   /** With `parts`, it only gives the row a scope and a name, such as `data[3]`. */
@@ -53,11 +53,11 @@ const signalRow = z.object({
 export type SignalRow = z.infer<typeof signalRow>;
 
 /** Without text, it is a blank. */
-const commentRow = z.object({ kind: z.literal('comment'), id: rowId, text: z.string().default('') });
+const commentRow = openObject({ kind: z.literal('comment'), id: rowId, text: z.string().default('') });
 export type CommentRow = z.infer<typeof commentRow>;
 
 /** Its roles and parameters are stored unread, so that a protocol unknown here is saved back unchanged. */
-const decoderRow = z.object({
+const decoderRow = openObject({
   kind: z.literal('decoder'),
   id: rowId,
   name: z.string(),
@@ -77,20 +77,31 @@ export interface GroupRow {
   rows: Row[];
 }
 
-export type Row = z.infer<(typeof leafRows)[number]> | GroupRow;
+const storedRow = z.looseObject({ kind: z.string(), id: rowId });
 
-const rows: z.ZodType<Row[]> = z.lazy(() => z.array(z.discriminatedUnion('kind', [...leafRows, groupRow])));
-const groupRow = z.object({ kind: z.literal('group'), id: rowId, name: z.string(), rows });
+/** A row that this version cannot read. It is shown greyed, and saved back as it came. */
+const unknownRow = z.codec(storedRow, z.object({ kind: z.literal('unknown'), id: z.string(), stored: storedRow }), {
+  decode: (stored) => ({ kind: 'unknown' as const, id: stored.id, stored }),
+  encode: ({ id, stored }) => ({ ...stored, id }),
+});
+export type UnknownRow = z.infer<typeof unknownRow>;
 
-const marker = z.object({ id: z.string().default(newId), time: timeField, label: z.string() });
+export type Row = z.infer<(typeof leafRows)[number]> | GroupRow | UnknownRow;
+
+const rows: z.ZodType<Row[]> = z.lazy(() =>
+  z.array(z.discriminatedUnion('kind', [...leafRows, groupRow]).or(unknownRow)),
+);
+const groupRow = openObject({ kind: z.literal('group'), id: rowId, name: z.string(), rows });
+
+const marker = openObject({ id: z.string().default(newId), time: timeField, label: z.string() });
 export type Marker = z.infer<typeof marker>;
 
 /** What undo covers. */
-const tabContent = z.object({ rows, markers: z.array(marker).default([]) });
+const tabContent = openObject({ rows, markers: z.array(marker).default([]) });
 export type TabContent = z.infer<typeof tabContent>;
 
 /** What undo leaves alone, so that it never moves the picture. */
-const tabView = z.object({
+const tabView = openObject({
   zoomStart: timeField,
   zoomEnd: timeField,
   scrollY: z.number().default(0),
@@ -104,7 +115,7 @@ const tabView = z.object({
 });
 export type TabView = z.infer<typeof tabView>;
 
-const viewTab = z.object({ id: z.string(), title: z.string(), content: tabContent, view: tabView });
+const viewTab = openObject({ id: z.string(), title: z.string(), content: tabContent, view: tabView });
 export type ViewTab = z.infer<typeof viewTab>;
 
 export const sessionSchema = z.object({

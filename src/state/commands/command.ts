@@ -26,7 +26,7 @@ export interface Command<Context = App> {
   run: (context: Context, anchor?: Anchor) => unknown;
 }
 
-/** What a command sees while a trace is open. */
+/** What a command sees while a trace is open. It writes to its own `tab`, even if the user has moved on by then. */
 export interface ViewerContext extends Workspace, WorkspaceState {
   app: App;
   tab: ViewTab;
@@ -34,7 +34,8 @@ export interface ViewerContext extends Workspace, WorkspaceState {
 
 export function viewerContext(app: App, workspace: Workspace): ViewerContext {
   const state = workspace.store.getState();
-  return { ...workspace, ...state, app, tab: activeTab(state.session) };
+  const tab = activeTab(state.session);
+  return { ...workspace, ...workspace.writerOf(tab.id), ...state, app, tab };
 }
 
 /** A command that needs an open trace. */

@@ -1,6 +1,7 @@
 import { pickFilters, showDeleteMenu } from '../filters/menus';
 import { openChosenSessions } from '../gtkwave/openSessions';
 import { shareSession } from '../gtkwave/shareSession';
+import { unzipSessions } from '../gtkwave/unzipSessions';
 import { receiveFiles } from '../library/receiveFiles';
 import { pairSideFiles } from '../library/sideFiles';
 import { type Command, viewerCommand } from './command';
@@ -9,7 +10,8 @@ export const importGtkwave: Command = {
   title: 'gtkwave.import',
   shortTitle: 'gtkwave.short',
   icon: 'fileInput',
-  run: async (app) => receiveFiles(app, await app.services.pickFiles(), [pairSideFiles, openChosenSessions]),
+  run: async (app) =>
+    receiveFiles(app, await app.services.pickFiles(), [unzipSessions, pairSideFiles, openChosenSessions]),
 };
 
 export const exportGtkwave = viewerCommand({ title: 'gtkwave.export', icon: 'fileOutput', run: shareSession });

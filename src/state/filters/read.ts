@@ -4,10 +4,10 @@ import { isGarbled } from '../../domain/lines';
 import type { StagedFile } from '../library/importTrace';
 import { cannotRead, type FileReading, readText } from '../library/text';
 
-const mostBytes = 4_000_000;
+export const mostFilterBytes = 4_000_000;
 
 export async function readFilter(app: FileReading, file: StagedFile): Promise<TranslateFilter> {
-  const text = await readText(app, file, mostBytes);
+  const text = await readText(app, file, mostFilterBytes);
   const entries = parseFilter(text);
   if (entries.flat().some(isGarbled)) throw cannotRead(app, app.t('filters.notUtf8'));
   const isSomethingElse = looksLikeSaveFile(text) || text.includes('$enddefinitions');

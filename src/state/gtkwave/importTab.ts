@@ -14,7 +14,7 @@ import type { StagedFile } from '../library/importTrace';
 import { cannotRead, type FileReading, readText } from '../library/text';
 import { lookUpPatterns, lookUpScopes, lookUpSignals } from './lookUp';
 
-const mostBytes = 16_000_000;
+export const mostSessionBytes = 16_000_000;
 
 /** By the names that a save file calls them. */
 export type NamedFilters = ReadonlyMap<string, TranslateFilter>;
@@ -25,7 +25,7 @@ export interface ImportedTab {
 }
 
 export async function readSaveFile(app: FileReading, file: StagedFile): Promise<SaveFile> {
-  const text = await readText(app, file, mostBytes);
+  const text = await readText(app, file, mostSessionBytes);
   if (!looksLikeSaveFile(text) && !isListOfRows(text)) throw cannotRead(app, app.t('gtkwave.notSession'));
   return parseSaveFile(text);
 }

@@ -8,7 +8,7 @@ import type { App } from '../app';
 import { viewerContext } from '../commands/command';
 import { attempt } from '../errors';
 import type { TraceEntry } from '../library/entries';
-import { importTrace, openEntry, type StagedFile } from '../library/importTrace';
+import { closingOnFailure, importTrace, openEntry, type StagedFile } from '../library/importTrace';
 import type { Opener } from '../library/opener';
 import { cannotRead, partitionByHead } from '../library/text';
 import { runTask } from '../tasks';
@@ -42,16 +42,13 @@ async function showAsNewSession(
   job: Job,
 ): Promise<ImportedTab> {
   const { entry, trace } = await ('localPath' in dump ? openEntry(app, dump, job) : importTrace(app, dump, job));
-  try {
+  return closingOnFailure(trace, async () => {
     const imported = await tabFor(trace);
     const session = { ...newSession(entry.id, sourceGtkw, imported.tab), sourceGtkw };
     await app.storage.sessions.put(session);
     await showTrace(app, { entry, trace }, session.id);
     return imported;
-  } catch (error) {
-    await trace.close();
-    throw error;
-  }
+  });
 }
 
 function report({ t, notice, screens }: App, signals: number, skipped: Skipped[]): void {

@@ -1,9 +1,10 @@
 import type { App } from '../app';
 import type { Tables } from '../storage/storage';
+import { saveNow } from '../workspace/autosave';
 import { closeWorkspace } from '../workspace/open';
-import { refreshLibrary, removeStrayFiles } from './library';
+import { refreshLibrary } from './library';
 
-/** Changes what is stored about a trace. An open trace closes first, or its next save would undo the change. */
+/** Changes what is stored about a trace. An open trace closes first, so that it shows nothing that is gone. */
 export function changeLibrary(app: App, traceId: string, change: (tables: Tables) => Promise<void>): Promise<void> {
   return app.inTurn(async () => {
     if (app.workspace.getState()?.entry.id === traceId) {
@@ -11,8 +12,9 @@ export function changeLibrary(app: App, traceId: string, change: (tables: Tables
       app.screens.showLibrary();
     }
     await app.storage.transaction(change);
+    // A deletion can have made the room that a save lacked.
+    await saveNow(app);
     await refreshLibrary(app);
-    await removeStrayFiles(app);
   });
 }
 

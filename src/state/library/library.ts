@@ -1,7 +1,7 @@
 import { orderBy } from 'es-toolkit';
 
 import type { App } from '../app';
-import type { SessionEntry, TraceEntry } from './entries';
+import { folderOf, type SessionEntry, type TraceEntry } from './entries';
 
 /** Both lists start with the last opened. */
 export interface Library {
@@ -18,6 +18,6 @@ export async function refreshLibrary({ storage, library }: App): Promise<void> {
 
 /** Removes every folder that no library entry owns, which is all that a failed, cancelled or killed import leaves. */
 export async function removeStrayFiles({ storage, services: { sandbox } }: App): Promise<void> {
-  const owned = new Set((await storage.traces.all()).map((trace) => trace.id));
+  const owned = new Set((await storage.traceFiles.all()).map(folderOf));
   for (const name of await sandbox.list()) if (!owned.has(name)) await sandbox.remove(name);
 }

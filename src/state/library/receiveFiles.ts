@@ -1,8 +1,11 @@
+import { noop } from 'es-toolkit';
+
 import type { IncomingFile } from '../../services';
 import type { App } from '../app';
 import { attempt } from '../errors';
 import { openFilters } from '../filters/keep';
 import { openSessions } from '../gtkwave/openSessions';
+import { unzipSessions } from '../gtkwave/unzipSessions';
 import { openShares } from '../share/receive';
 import { runTask } from '../tasks';
 import { showTrace } from '../workspace/open';
@@ -12,7 +15,7 @@ import type { Opener } from './opener';
 import { pairSideFiles, withSideFile } from './sideFiles';
 
 /** In order. What none of them takes is opened as a trace. */
-const OPENERS: Opener[] = [openShares, pairSideFiles, openSessions, openFilters];
+const OPENERS: Opener[] = [openShares, unzipSessions, pairSideFiles, openSessions, openFilters];
 
 /**
  * The one way in for files, whether picked, dropped or shared. One bad file does not stop the others.
@@ -25,7 +28,8 @@ export function receiveFiles(app: App, files: IncomingFile[], expected: Opener[]
       for (const open of [...expected, ...OPENERS]) rest = await open(app, rest);
       for (const file of rest) await attempt(app, () => openAsTrace(app, file), file.name);
     } finally {
-      await removeStrayFiles(app);
+      // What cannot be removed now goes the next time.
+      await removeStrayFiles(app).catch(noop);
       await refreshLibrary(app);
     }
   });

@@ -8,12 +8,13 @@ import type { SessionEntry } from './entries';
 import { refreshLibrary } from './library';
 
 /** Work goes on in the open session, and the copy stays as it is now. */
-export async function saveNamedCopy({ app, session }: ViewerContext): Promise<void> {
+export async function saveNamedCopy({ app, store, session: { name: original } }: ViewerContext): Promise<void> {
   const taken = app.library.getState().sessions.map((each) => each.name);
-  const name = await askName(app, app.t('library.saveSession'), nameForCopy(session.name, taken));
+  const name = await askName(app, app.t('library.saveSession'), nameForCopy(original, taken));
   if (!name) return;
-  const now = Date.now();
   await app.storage.transaction(async ({ sessions }) => {
+    const { session } = store.getState();
+    const now = Date.now();
     await sessions.put({ ...session, updatedAt: now });
     // A trace reopens in its latest session, which must not be the copy.
     await sessions.put({ ...session, id: newId(), name, updatedAt: now - 1 });

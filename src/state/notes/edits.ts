@@ -1,4 +1,5 @@
 import { isEqual } from 'es-toolkit';
+import { current } from 'immer';
 
 import { newNote, revisedNote, type Note, type NoteDraft } from '../../domain/notes/model';
 import { rowShowing } from '../../domain/notes/rows';
@@ -8,6 +9,7 @@ import { Refusal } from '../errors';
 import { count } from '../usage/count';
 import { revealRow, revealTime } from '../waves/view';
 import { editOfferingUndo } from '../workspace/offerUndo';
+import { WorkspaceClosed } from '../workspace/workspace';
 import { observe } from './observe';
 import { rowFor } from './rowFor';
 
@@ -16,8 +18,8 @@ import { rowFor } from './rowFor';
  * hide what a re-run changed.
  */
 export async function saveNote(context: ViewerContext, draft: NoteDraft, before?: Note): Promise<void> {
-  const { app, key, entry, trace, tab, edit } = context;
-  if (app.workspace.getState()?.key !== key) throw new Refusal(app.t('notes.traceClosed'));
+  const { app, key, entry, trace, edit } = context;
+  if (app.workspace.getState()?.key !== key) throw new WorkspaceClosed();
   if (before && isEqual(before, { ...before, ...draft })) return;
   const label = app.t(before ? 'notes.edited' : 'notes.added');
   if (before && spotKey(before) === spotKey(draft)) {
@@ -31,7 +33,7 @@ export async function saveNote(context: ViewerContext, draft: NoteDraft, before?
   const row = rowFor(context, note, found);
   edit(label, ({ rows }, notes) => {
     notes[note.id] = note;
-    if (!rowShowing(note, tab.content.rows)) rows.push(row);
+    if (!rowShowing(note, current(rows))) rows.push(row);
   });
   revealRow(context, row.id);
   revealTime(context, note.t0);

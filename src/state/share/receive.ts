@@ -8,7 +8,14 @@ import type { Job } from '../../trace/engine';
 import { extentOf } from '../../trace/time';
 import type { App } from '../app';
 import { attempt } from '../errors';
-import { newEntry, openEntry, type OpenedTrace, type StagedFile } from '../library/importTrace';
+import {
+  closingOnFailure,
+  newEntry,
+  openEntry,
+  openKnown,
+  type OpenedTrace,
+  type StagedFile,
+} from '../library/importTrace';
 import type { Opener } from '../library/opener';
 import { addRun, sketchOf } from '../reruns/recognise';
 import type { Tables } from '../storage/storage';
@@ -29,10 +36,12 @@ interface Stored extends OpenedTrace {
 
 /** The library's fullest copy of the trace, so that a reply to a cut finds the trace that it was cut from. */
 async function findHome(app: App, { manifest }: ShareFile, file: StagedFile, job: Job): Promise<Home> {
-  for (const contentHash of [...manifest.trace.cutFrom, file.contentHash]) {
+  for (const contentHash of manifest.trace.cutFrom) {
     const [known] = await app.storage.traces.all({ contentHash });
     if (known) return { ...(await openEntry(app, known, job)), isNew: false };
   }
+  const same = await openKnown(app, file, job);
+  if (same) return { ...same, isNew: false };
   const trace = await app.services.engine.openTrace(file.path, job);
   return { entry: newEntry(file, trace), trace, isNew: true };
 }
@@ -85,10 +94,7 @@ async function store(app: App, share: ShareFile, { isNew, ...home }: Home): Prom
 async function openShare(app: App, share: ShareFile, job: Job): Promise<void> {
   const file = await extractTrace(app, share, partOf(job, 0, 0.5));
   const home = await findHome(app, share, file, partOf(job, 0.5, 1));
-  const { sessionId, newNotes, ...opened } = await store(app, share, home).catch(async (error: unknown) => {
-    await home.trace.close();
-    throw error;
-  });
+  const { sessionId, newNotes, ...opened } = await closingOnFailure(home.trace, () => store(app, share, home));
   await showTrace(app, opened, sessionId);
   if (home.isNew) return;
   const message = newNotes > 0 ? app.t('share.newNotes', { count: newNotes }) : app.t('share.noNewNotes');

@@ -2,33 +2,16 @@
 import { shareLimits } from '../../domain/share/limits';
 import { manifestName, readManifest, type Manifest } from '../../domain/share/manifest';
 import { escapesFolder } from '../../domain/share/names';
-import { EngineError, sideFileOf, type Job } from '../../trace/engine';
+import { sideFileOf, type Job } from '../../trace/engine';
 import type { App } from '../app';
-import { stageFile, type StagedFile } from '../library/importTrace';
+import type { StagedFile } from '../library/importTrace';
 import { pair } from '../library/sideFiles';
 import { cannotRead, readText } from '../library/text';
+import { entryNamesOf, extract } from '../library/zips';
 
 export interface ShareFile extends StagedFile {
   manifest: Manifest;
   entryNames: string[];
-}
-
-const zipStart = 'PK\x03\x04';
-
-async function entryNamesOf({ services }: App, { path }: StagedFile): Promise<string[]> {
-  if (String.fromCharCode(...(await services.sandbox.read(path, zipStart.length))) !== zipStart) return [];
-  return services.zip.list(path).catch(() => {
-    throw new EngineError({ code: 'damaged', part: 'packing' });
-  });
-}
-
-function extract(app: App, zip: StagedFile, name: string, mostBytes: number, job: Job): Promise<StagedFile> {
-  const { engine } = app.services;
-  return stageFile(
-    app,
-    { name, copyTo: (target) => engine.unzip({ zip: zip.path, name, target, mostBytes }, job) },
-    job,
-  );
 }
 
 /** Gives `null` for any other kind of file, and refuses a share file that cannot be trusted. */

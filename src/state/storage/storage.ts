@@ -5,15 +5,24 @@ import { noteSchema, type Note } from '../../domain/notes/model';
 import { sessionSchema, type Session } from '../../domain/session/model';
 import { queueSchema, type UsageQueue } from '../../domain/usage/batch';
 import type { Sql } from '../../services';
-import { sessionEntry, traceEntry, type SessionEntry, type TraceEntry } from '../library/entries';
+import {
+  sessionEntry,
+  traceEntry,
+  traceFile,
+  type SessionEntry,
+  type TraceEntry,
+  type TraceFile,
+} from '../library/entries';
 import { copyRecord, designRecord, type CopyRecord, type DesignRecord } from '../reruns/records';
 import { exchangeRecord, type Exchange } from '../share/exchanges';
 import { migrate } from './migrations';
-import { booleanColumn, jsonColumn, table, type Table } from './table';
+import { booleanColumn, jsonColumn, table, type Database, type Table } from './table';
 import pLimit from 'p-limit';
 
 export interface Tables {
   traces: Table<TraceEntry>;
+  /** Where each trace lies, also one whose other columns cannot be read. */
+  traceFiles: Pick<Table<TraceFile>, 'all'>;
   sessions: Table<Session>;
   /** Sessions without their tabs, for the library's list. */
   sessionEntries: Pick<Table<SessionEntry>, 'all'>;
@@ -53,9 +62,10 @@ const exchangeRow = exchangeRecord.extend({
 const settingRow = z.object({ id: z.string(), value: jsonColumn(z.unknown()) });
 const usageQueueRow = queueSchema.extend({ batch: jsonColumn(queueSchema.shape.batch) });
 
-function tablesOn(sql: Sql): Tables {
+function tablesOn(sql: Database): Tables {
   return {
     traces: table(sql, 'traces', traceRow),
+    traceFiles: table(sql, 'traces', traceFile),
     sessions: table(sql, 'sessions', sessionRow),
     sessionEntries: table(sql, 'sessions', sessionEntry),
     annotations: table(sql, 'annotations', noteRow),
@@ -76,7 +86,14 @@ async function clearTables(sql: Sql): Promise<void> {
   for (const { name } of tables) await sql(`DELETE FROM ${name}`);
 }
 
-export async function openStorage(sql: Sql): Promise<Storage> {
+/** `tellOfUnreadable` is called once for each record that a table leaves out. */
+export async function openStorage(sql: Sql, tellOfUnreadable: () => void): Promise<Storage> {
+  const told = new Set<string>();
+  function onUnreadable(name: string, id: unknown): void {
+    if (!told.has(`${name} ${id}`)) tellOfUnreadable();
+    told.add(`${name} ${id}`);
+  }
+
   // There is one connection, so a statement from elsewhere would otherwise join an open transaction.
   const inTurn = pLimit(1);
   const atomically = <Result>(work: () => Promise<Result>): Promise<Result> =>
@@ -97,8 +114,8 @@ export async function openStorage(sql: Sql): Promise<Storage> {
   await sql('PRAGMA secure_delete = ON');
   await atomically(() => migrate(sql));
   return {
-    ...tablesOn((statement, parameters) => inTurn(sql, statement, parameters)),
-    transaction: (work) => atomically(() => work(tablesOn(sql))),
+    ...tablesOn({ sql: (statement, parameters) => inTurn(sql, statement, parameters), onUnreadable }),
+    transaction: (work) => atomically(() => work(tablesOn({ sql, onUnreadable }))),
     clear: () => atomically(() => clearTables(sql)),
     async compact() {
       await inTurn(sql, 'VACUUM');

@@ -1,26 +1,35 @@
-import { maxBy } from 'es-toolkit';
+import { maxBy, noop } from 'es-toolkit';
 
 import { newSession, newTab, type Session } from '../../domain/session/model';
 import type { Hierarchy } from '../../trace/engine';
 import type { Path } from '../../trace/messages';
 import type { App } from '../app';
+import { Refusal } from '../errors';
 import type { TraceEntry } from '../library/entries';
 import { openEntry, type OpenedTrace } from '../library/importTrace';
 import { refreshLibrary } from '../library/library';
 import { followNotes } from '../notes/follow';
 import { runTask } from '../tasks';
 import { count } from '../usage/count';
-import { saveContinuously } from './autosave';
+import { ensureSaved, saveContinuously } from './autosave';
 import { followVariables } from './variables';
 import { createWorkspace } from './workspace';
 
-/** Opens a library entry in the Viewer. */
-export function openFromLibrary(app: App, entry: TraceEntry, sessionId?: string): Promise<void> {
-  return app.inTurn(() =>
-    runTask(app, app.t('library.reading', { name: entry.fileName }), async (job) =>
+function isShown({ workspace }: App, traceId: string, sessionId?: string): boolean {
+  const session = workspace.getState()?.store.getState().session;
+  return session?.traceId === traceId && session.id === (sessionId ?? session.id);
+}
+
+/** Opens a library entry in the Viewer, as it is when its turn comes. */
+export function openFromLibrary(app: App, { id }: TraceEntry, sessionId?: string): Promise<void> {
+  return app.inTurn(async () => {
+    if (isShown(app, id, sessionId)) return app.screens.showViewer();
+    const entry = app.library.getState().traces.find((trace) => trace.id === id);
+    if (!entry) return;
+    await runTask(app, app.t('library.reading', { name: entry.fileName }), async (job) =>
       showTrace(app, await openEntry(app, entry, job), sessionId),
-    ),
-  );
+    );
+  });
 }
 
 /** Shows a trace with the given stored session, else its latest, else a new one. */
@@ -28,9 +37,12 @@ export async function showTrace(app: App, { entry, trace }: OpenedTrace, session
   try {
     // Closing saves, and the session that it saves can be the one about to be read.
     await closeWorkspace(app);
+    await ensureSaved(app, entry.id);
     const stored = await app.storage.sessions.all(sessionId ? { id: sessionId } : { traceId: entry.id });
-    const session = maxBy(stored, ({ updatedAt }) => updatedAt) ?? (await firstSession(app, { entry, trace }));
-    await markOpened(app, entry, session);
+    if (sessionId && stored.length === 0) throw new Refusal(app.t('recovery.unreadableSession'));
+    const session = maxBy(stored, ({ updatedAt }) => updatedAt) ?? (await addFirstSession(app, { entry, trace }));
+    // A trace opens on a full disk too.
+    await markOpened(app, entry, session).catch(noop);
 
     const workspace = createWorkspace(entry, trace, session);
     await followVariables(app, workspace);
@@ -47,6 +59,7 @@ export async function showTrace(app: App, { entry, trace }: OpenedTrace, session
   }
 }
 
+/** Its caller holds the turn, so that nothing reads or removes what is still being saved and closed. */
 export async function closeWorkspace(app: App): Promise<void> {
   const workspace = app.workspace.getState();
   if (!workspace) return;
@@ -65,10 +78,12 @@ async function markOpened(app: App, entry: TraceEntry, session: Session): Promis
   await refreshLibrary(app);
 }
 
-async function firstSession({ t }: App, { entry, trace }: OpenedTrace): Promise<Session> {
+async function addFirstSession({ t, storage }: App, { entry, trace }: OpenedTrace): Promise<Session> {
   const tab = newTab(t('viewer.tabTitle', { number: 1 }), trace);
   tab.view.openScopes = await loneScopes(trace.hierarchy);
-  return newSession(entry.id, entry.fileName, tab);
+  const session = newSession(entry.id, entry.fileName, tab);
+  await storage.sessions.put(session);
+  return session;
 }
 
 /** The scopes down to the first real choice, which nobody should have to open by hand. */

@@ -8,7 +8,8 @@ export function perWorkspace<Thing>(
   // By its store, which a command's context shares with the workspace that it was spread from.
   const things = new WeakMap<Workspace['store'], Thing>();
   return (app, workspace) => {
-    const thing = things.get(workspace.store) ?? create(app, workspace);
+    // The thing outlives the tab of the context that first asked for it.
+    const thing = things.get(workspace.store) ?? create(app, { ...workspace, ...workspace.writerOf() });
     things.set(workspace.store, thing);
     return thing;
   };

@@ -38,7 +38,8 @@ async function addAll(context: ViewerContext, scope: Path, descend: boolean, kin
     count: mostAddedAtOnce,
   });
   if (total > items.length) throw new Refusal(context.app.t('tree.tooMany', { most: mostAddedAtOnce }));
-  const shown = shownPaths(context.tab.content.rows);
+  const tab = context.store.getState().session.tabs.find(({ id }) => id === context.tab.id);
+  const shown = shownPaths(tab?.content.rows ?? []);
   addVariables(
     context,
     items.filter(({ path }) => !shown.has(pathKey(path))),

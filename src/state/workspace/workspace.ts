@@ -7,7 +7,7 @@ import type { Notes } from '../../domain/notes/model';
 import { safePatches } from '../../domain/notes/patches';
 import type { Observations } from '../../domain/notes/staleness';
 import * as history from '../../domain/session/history';
-import { activeTab, type Session, type TabContent, type TabView } from '../../domain/session/model';
+import { activeTab, type Session, type TabContent, type TabView, type ViewTab } from '../../domain/session/model';
 import type { Trace } from '../../trace/engine';
 import type { Variable } from '../../trace/messages';
 import type { TraceEntry } from '../library/entries';
@@ -28,18 +28,26 @@ export interface WorkspaceState {
   noteConflicts: number;
 }
 
-/** An open trace with the session that shows it. Its methods act on the active tab. */
-export interface Workspace {
-  /** New at each opening. */
-  key: string;
-  entry: TraceEntry;
-  trace: Trace;
-  store: StoreApi<WorkspaceState>;
+export interface TabWriter {
   /** The one writer of a tab's content and of the notes. Each call is one undo entry. */
   edit(label: string, change: (content: Draft<TabContent>, notes: Notes) => void): void;
   undo(): void;
   redo(): void;
   setView(view: Partial<TabView>): void;
+}
+
+/** An edit came after the last save. */
+export class WorkspaceClosed extends Error {}
+
+/** An open trace with the session that shows it. It writes to the tab that is active at the time. */
+export interface Workspace extends TabWriter {
+  /** New at each opening. */
+  key: string;
+  entry: TraceEntry;
+  trace: Trace;
+  store: StoreApi<WorkspaceState>;
+  /** Writes to that tab, in front or not, and does nothing once it is closed. Without an id, to the active one. */
+  writerOf(tabId?: string): TabWriter;
   /** Adds to what closing does. */
   onClose(cleanUp: () => unknown): void;
   close(): Promise<void>;
@@ -56,6 +64,17 @@ export function activeHistory({ session, histories }: WorkspaceState): history.H
   return histories[activeTab(session).id] ?? history.emptyHistory;
 }
 
+function tabOf(session: Session, id?: string): ViewTab | undefined {
+  return id === undefined ? activeTab(session) : session.tabs.find((tab) => tab.id === id);
+}
+
+function withChangedTab(session: Session, id: string | undefined, change: (tab: ViewTab) => unknown): Session {
+  return produce(session, (draft) => {
+    const tab = tabOf(draft, id);
+    if (tab) change(tab);
+  });
+}
+
 export function createWorkspace(entry: TraceEntry, trace: Trace, session: Session): Workspace {
   const store = createStore<WorkspaceState>(() => ({
     session,
@@ -67,40 +86,50 @@ export function createWorkspace(entry: TraceEntry, trace: Trace, session: Sessio
     noteConflicts: 0,
   }));
   const cleanUps: (() => unknown)[] = [];
+  let isClosed = false;
 
-  function track(step: (tracked: Tracked, apply: history.Apply<Edited>) => Tracked): void {
+  function track(step: (tracked: Tracked, apply: history.Apply<Edited>) => Tracked, tabId?: string): void {
+    if (isClosed) throw new WorkspaceClosed();
     const state = store.getState();
-    const tab = activeTab(state.session);
+    const tab = tabOf(state.session, tabId);
+    if (!tab) return;
     let { noteConflicts } = state;
     const apply: history.Apply<Edited> = (value, patches, opposite) => {
       const safe = safePatches(value.notes, patches, opposite);
       noteConflicts += patches.length - safe.length;
       return applyPatches(value, safe);
     };
-    const next = step({ value: { content: tab.content, notes: state.notes }, history: activeHistory(state) }, apply);
+    const value = { content: tab.content, notes: state.notes };
+    const next = step({ value, history: state.histories[tab.id] ?? history.emptyHistory }, apply);
     store.setState({
-      session: produce(state.session, (draft) => void (activeTab(draft).content = next.value.content)),
+      session: withChangedTab(state.session, tabId, (draft) => (draft.content = next.value.content)),
       notes: next.value.notes,
       noteConflicts,
       histories: { ...state.histories, [tab.id]: next.history },
     });
   }
 
+  const writerOf = (tabId?: string): TabWriter => ({
+    edit: (label, change) =>
+      track((tracked) => history.edit(tracked, label, ({ content, notes }) => change(content, notes)), tabId),
+    undo: () => track(history.undo, tabId),
+    redo: () => track(history.redo, tabId),
+    setView: (view) =>
+      store.setState(({ session }) => ({
+        session: withChangedTab(session, tabId, (tab) => Object.assign(tab.view, view)),
+      })),
+  });
+
   return {
+    ...writerOf(),
     key: newId(),
     entry,
     trace,
     store,
-    edit: (label, change) =>
-      track((tracked) => history.edit(tracked, label, ({ content, notes }) => change(content, notes))),
-    undo: () => track(history.undo),
-    redo: () => track(history.redo),
-    setView: (view) =>
-      store.setState((state) => ({
-        session: produce(state.session, (draft) => void Object.assign(activeTab(draft).view, view)),
-      })),
+    writerOf,
     onClose: (cleanUp) => void cleanUps.push(cleanUp),
     async close() {
+      isClosed = true;
       await Promise.all(cleanUps.splice(0).map((cleanUp) => cleanUp()));
       await trace.close();
     },

@@ -1,6 +1,5 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { isEqual, omit } from 'es-toolkit';
-import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -13,6 +12,7 @@ import { Section } from '../components/Page';
 import { Sheet, SheetBody, type SheetProps } from '../components/Sheet';
 import { Text } from '../components/Text';
 import { TextField } from '../components/TextField';
+import { useDiscardGuard } from '../components/useDiscardGuard';
 import { useApp, useWorkspace } from '../context';
 import { ParamInput } from './ParamInput';
 import { RoleInput } from './RoleInput';
@@ -30,9 +30,7 @@ export function DecoderForm({ decoder, editing, close, onBack }: Props): ReactNo
   const fields = useMemo(() => paramFields(decoder), [decoder]);
   const [draft, setDraft] = useState(() => draftOf(decoder, editing));
   const [problems, setProblems] = useState<Problem[]>();
-  const isChanged = !isEqual(draft, draftOf(decoder, editing));
-  const mayLeave = useRef(false);
-  const navigation = useNavigation();
+  const { release, discard } = useDiscardGuard(!isEqual(draft, draftOf(decoder, editing)));
   const problemWith = (name: string): Problem | undefined => problems?.find(({ field }) => field === name);
 
   async function isValid(checked: NamedBus): Promise<boolean> {
@@ -53,22 +51,10 @@ export function DecoderForm({ decoder, editing, close, onBack }: Props): ReactNo
     if (path) change({ roles: { ...draft.roles, [role]: path } });
   }
 
-  async function leave(go: () => void): Promise<void> {
-    const question = {
-      title: t('transactions.form.discardTitle'),
-      message: t('transactions.form.discardMessage'),
-      action: t('transactions.form.discard'),
-      destructive: true,
-    };
-    mayLeave.current = mayLeave.current || !isChanged || Boolean(await app.screens.show('confirm', question));
-    if (mayLeave.current) go();
-  }
-  // Escape and the system's Back do not pass through the sheet.
-  usePreventRemove(isChanged, ({ data }) => void leave(() => navigation.dispatch(data.action)));
-
   async function save(): Promise<void> {
-    mayLeave.current = await isValid(draft);
-    if (mayLeave.current) close(busFromDraft(decoder, draft));
+    if (!(await isValid(draft))) return;
+    release();
+    close(busFromDraft(decoder, draft));
   }
 
   const actions = (
@@ -76,7 +62,7 @@ export function DecoderForm({ decoder, editing, close, onBack }: Props): ReactNo
       <Text variant="caption" tone="danger" aria-live="polite" style={styles.tally}>
         {problems?.length ? t('transactions.form.toFix', { count: problems.length }) : null}
       </Text>
-      {!editing && <Button title={t('transactions.form.back')} onPress={() => void leave(onBack)} />}
+      {!editing && <Button title={t('transactions.form.back')} onPress={() => void discard(onBack)} />}
       <Button
         kind="primary"
         title={t(editing ? 'transactions.form.save' : 'transactions.addDecoder')}
@@ -85,7 +71,7 @@ export function DecoderForm({ decoder, editing, close, onBack }: Props): ReactNo
     </>
   );
   return (
-    <Sheet tall title={decoder.name} onClose={() => void leave(close)} actions={actions}>
+    <Sheet tall title={decoder.name} onClose={close} actions={actions}>
       <SheetBody>
         <Section title={t('transactions.form.signals')}>
           {Object.entries(decoder.roles).map(([name, { required }]) => (

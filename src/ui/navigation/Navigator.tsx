@@ -67,7 +67,8 @@ export function Navigator({ onReady }: { onReady: () => void }): ReactNode {
   function followScreens(): void {
     app.services.backButton?.expect(stepsBack());
     settleClosedSheets();
-    if (!isViewerShown()) void attempt(app, () => closeWorkspace(app));
+    // By its turn, an import can have brought the Viewer back.
+    if (!isViewerShown()) void attempt(app, () => app.inTurn(async () => isViewerShown() || closeWorkspace(app)));
   }
   return (
     <NavigationContainer

@@ -1,11 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { App } from '../../state/app';
+import { hasUnsavedWork, receiveAfterDrafts } from '../../state/drafts';
 import { attempt } from '../../state/errors';
-import { receiveFiles } from '../../state/library/receiveFiles';
 import { askAboutUsage } from '../../state/usage/consent';
+import { saveNow } from '../../state/workspace/autosave';
 import { AppContext } from '../context';
 import { themes } from '../theme/themes';
 import { ThemeContext } from '../theme/useTheme';
@@ -22,8 +24,14 @@ export function Shell({ app }: { app: App }): ReactNode {
   const [navigable, setNavigable] = useState(false);
 
   useEffect(() => {
-    if (navigable) return app.services.onIncomingFiles((files) => void attempt(app, () => receiveFiles(app, files)));
+    if (!navigable) return;
+    return app.services.onIncomingFiles((files) => void attempt(app, () => receiveAfterDrafts(app, files)));
   }, [app, navigable]);
+
+  // A hidden page or an app in the background can be ended without a word. Coming back retries a save that failed.
+  useEffect(() => AppState.addEventListener('change', () => void saveNow(app)).remove, [app]);
+
+  useEffect(() => app.services.guardLeaving?.(() => hasUnsavedWork(app)), [app]);
 
   useEffect(() => {
     if (navigable) return app.services.desk?.onKey((press) => handleKey(app, press));

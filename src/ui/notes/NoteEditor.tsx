@@ -10,11 +10,11 @@ import { removeNote, saveNote } from '../../state/notes/edits';
 import { Button } from '../components/Button';
 import { Sheet, SheetBody, type SheetProps } from '../components/Sheet';
 import { TextField } from '../components/TextField';
+import { useDiscardGuard } from '../components/useDiscardGuard';
 import { useViewerAction, useWorkspaceState } from '../context';
 import { AcceptButton, NoteChange } from './NoteChange';
 import { ColourField, KindField } from './NoteFields';
 import { NotePlace } from './NotePlace';
-import { useDiscardGuard } from './useDiscardGuard';
 
 export function NoteEditor({ initial, id, close }: SheetProps<'note'>): ReactNode {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export function NoteEditor({ initial, id, close }: SheetProps<'note'>): ReactNod
   const [draft, setDraft] = useState(initial);
   const [busy, setBusy] = useState(false);
   const text = draft.text.replace(/\r\n?/g, '\n').trim();
-  const release = useDiscardGuard(text !== initial.text.trim());
+  const { release } = useDiscardGuard(text !== initial.text.trim());
   const fits = noteText.safeParse(text).success;
   const counter = { length: countCharacters(text), most: mostCharacters };
 

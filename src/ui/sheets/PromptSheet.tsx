@@ -3,10 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '../components/Button';
 import { Sheet, SheetBody, type SheetProps } from '../components/Sheet';
 import { TextField } from '../components/TextField';
+import { useDraft } from '../components/useDraft';
 
 export function PromptSheet({ title, label, initial, action, close }: SheetProps<'prompt'>): ReactNode {
   const [text, setText] = useState(initial);
   const answer = text.trim();
+  useDraft(text !== initial);
   const submit = (): void => void (answer && close(answer));
   return (
     <Sheet

@@ -5,8 +5,15 @@ import { decoder } from './decoder';
 import { group } from './group';
 import type { RowKind } from './kind';
 import { signal } from './signal';
+import { unknown } from './unknown';
 
-const kinds: { [Kind in Row['kind']]: RowKind<Extract<Row, { kind: Kind }>> } = { signal, group, comment, decoder };
+const kinds: { [Kind in Row['kind']]: RowKind<Extract<Row, { kind: Kind }>> } = {
+  signal,
+  group,
+  comment,
+  decoder,
+  unknown,
+};
 
 export function kindOf(row: Row): RowKind<Row> {
   return kinds[row.kind];

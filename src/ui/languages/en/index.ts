@@ -9,6 +9,7 @@ export { default as markers } from './markers.json';
 export { default as measure } from './measure.json';
 export { default as notes } from './notes.json';
 export { default as palette } from './palette.json';
+export { default as recovery } from './recovery.json';
 export { default as reruns } from './reruns.json';
 export { default as rows } from './rows.json';
 export { default as sample } from './sample.json';
