@@ -9,6 +9,8 @@ import type {
   Path,
   SamplePage,
   SampleQuery,
+  Scan,
+  ScanQuery,
   ScopeQuery,
   SearchQuery,
   SignalId,
@@ -82,6 +84,8 @@ export interface Trace extends TraceInfo {
   getWindow(query: WindowQuery, job?: Job): Promise<Changes[]>;
   /** Settled values, spelled as `Encoding` says. */
   valuesAt(signals: SignalId[], time: Time, job?: Job): Promise<string[]>;
+  /** Goes through every signal of a scope, loading none but the stalled pairs. */
+  scan(query: ScanQuery, job?: Job): Promise<Scan>;
   /** How often a one-bit signal goes from 0 to 1 after `from`, up to and at `to`. */
   countRises(clock: SignalId, from: Time, to: Time, job?: Job): Promise<bigint>;
   /** The nearest change of any of the signals, strictly after or before `from`. */

@@ -25,6 +25,7 @@ export type Answers = {
   enumTable: Array<EnumEntry>;
   window: Array<Changes>;
   valuesAt: Array<string>;
+  scan: Scan;
   countRises: bigint;
   findChange: bigint | null;
   listChanges: ChangePage;
@@ -120,6 +121,27 @@ export type Fault =
 
 export type Format = 'vcd' | 'fst' | 'ghw' | 'lxt' | 'lxt2';
 
+export type History = {
+  /**
+   * The first value counts as one.
+   */
+  changes: bigint;
+  lastChange: bigint;
+  /**
+   * Between two changes.
+   */
+  longestPause: bigint;
+  /**
+   * Set while it is unknown after having been known.
+   */
+  unknownSince: bigint | null;
+  /**
+   * How many such spells have ended.
+   */
+  recoveries: number;
+  longestUnknown: bigint;
+};
+
 export type Limit =
   'fileSize' | 'unpackedSize' | 'variables' | 'width' | 'nesting' | 'gaps' | 'wrappers' | 'zipMembers';
 
@@ -143,6 +165,7 @@ export type Query =
   | { enumTable: { id: number } }
   | { window: { query: WindowQuery } }
   | { valuesAt: { signals: Array<number>; time: bigint } }
+  | { scan: { query: ScanQuery } }
   | { countRises: { clock: number; from: bigint; to: bigint } }
   | { findChange: { signals: Array<number>; from: bigint; direction: Direction } }
   | { listChanges: { signal: number; from: bigint; limit: number } }
@@ -245,6 +268,49 @@ export type SampledWord = {
   lanes: number;
 };
 
+/**
+ * Each list holds at most a few hundred, and names a signal once however many aliases it has.
+ */
+export type Scan = {
+  /**
+   * Once known and now unknown. Those that never were so before come first, and then the earliest.
+   */
+  unknown: Array<Scanned>;
+  /**
+   * Once busy and now silent for far longer than ever before, latest first.
+   */
+  stopped: Array<Scanned>;
+  /**
+   * Latest first, and then those that change least often.
+   */
+  changed: Array<Scanned>;
+  /**
+   * Valid and not ready, earliest first.
+   */
+  stalls: Array<Stall>;
+  /**
+   * The single bit that changes most, which is probably a clock.
+   */
+  busiest: Scanned | null;
+};
+
+export type ScanQuery = {
+  /**
+   * With its sub-scopes. The empty path stands for the whole design.
+   */
+  scope: Array<string>;
+  /**
+   * Later changes do not count.
+   */
+  until: bigint;
+  /**
+   * Turning unknown within one of these, ends included, is to be expected.
+   */
+  resets: Array<TimeRange>;
+};
+
+export type Scanned = { variable: Variable; history: History };
+
 export type Scope = { path: Array<string>; ownVariables: number; allVariables: number };
 
 export type ScopeQuery = {
@@ -269,6 +335,8 @@ export type Slice = {
   width: number;
   inverted: boolean;
 };
+
+export type Stall = { valid: Variable; ready: Variable; since: bigint; earlier: Waits };
 
 export type TimeRange = { start: bigint; end: bigint };
 
@@ -314,6 +382,14 @@ export type Variable = {
  * The tree's five filters, and `other` for what fits none of them.
  */
 export type VariableKind = 'wire' | 'reg' | 'integer' | 'real' | 'parameter' | 'other';
+
+export type Waits = {
+  longest: bigint;
+  /**
+   * Whether valid and ready have ever been high together.
+   */
+  transferred: boolean;
+};
 
 export type Warning =
   | { code: 'noTimescale' }
