@@ -1,6 +1,6 @@
 # System packages, the pinned compilers and node_modules. Expects Debian with Node and micromamba.
 
-packages=(chromium fonts-noto-cjk g++ gcc gcc-aarch64-linux-gnu libc6-dev libc6-dev-arm64-cross postgresql qemu-user ruby shellcheck)
+packages=(chromium fonts-noto-cjk g++ gcc gcc-aarch64-linux-gnu iverilog libc6-dev libc6-dev-arm64-cross postgresql qemu-user ruby shellcheck)
 installed=$(dpkg-query --show --showformat '${db:Status-Status}\n' "${packages[@]}" 2>/dev/null | grep -cx installed || true)
 if ((installed < ${#packages[@]})); then
   apt-get update -qq

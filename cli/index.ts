@@ -34,6 +34,13 @@ program
   .action(runVerb(async () => (await import('./verbs/buses')).buses));
 
 program
+  .command('findings')
+  .description('print what went wrong, most telling first: lasting X, stalls, bus errors and unanswered requests')
+  .argument('<trace>', 'a trace file')
+  .option('--at <text>', 'a time or a log line: print what led up to it')
+  .action(runVerb(async () => (await import('./verbs/findings')).findings));
+
+program
   .command('gtkw')
   .description('print the view that a GTKWave session gives, and what it skips')
   .argument('<session>', 'a .gtkw or .sav file, with its translate filters beside it')

@@ -14,7 +14,7 @@ export interface ReadTime {
 
 export type TimeReading = ReadTime | { problem: TimeProblem };
 
-type Timeline = Pick<TraceInfo, 'timescale' | 'startTime' | 'endTime'>;
+export type Timeline = Pick<TraceInfo, 'timescale' | 'startTime' | 'endTime'>;
 
 const unitSpellings: Record<TimeUnit, RegExp> = {
   fs: /^(fs(ec)?|femtoseconds?|飞秒|フェムト秒|펨토초)$/,

@@ -1,6 +1,7 @@
 import type { Command } from './command';
 import * as decoders from './decoders';
 import * as editing from './editing';
+import * as findings from './findings';
 import * as general from './general';
 import * as gtkwave from './gtkwave';
 import * as measuring from './measuring';
@@ -14,6 +15,7 @@ import * as tabs from './tabs';
 export const commands: Command[] = [
   decoders,
   editing,
+  findings,
   general,
   gtkwave,
   measuring,

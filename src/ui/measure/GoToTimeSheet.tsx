@@ -1,14 +1,18 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { readTime, type ReadTime } from '../../domain/time/readTime';
+import { readMoment } from '../../domain/time/readLog';
+import type { ReadTime } from '../../domain/time/readTime';
+import { listSuspects } from '../../state/findings/scans';
 import { goTo } from '../../state/measure/span';
+import { describeTimeProblem, rangeTexts } from '../../state/measure/timeProblem';
 import type { Timescale } from '../../trace/messages';
 import { formatTime } from '../../trace/time';
 import { Button } from '../components/Button';
 import { Sheet, SheetBody, type SheetProps } from '../components/Sheet';
 import { TextField } from '../components/TextField';
 import { useViewerAction, useWorkspace } from '../context';
+import { LogReading } from './LogReading';
 
 /** In the unit that was read, and as the readout will show it. */
 function spell({ time, unit }: ReadTime, timescale: Timescale): string {
@@ -22,13 +26,13 @@ export function GoToTimeSheet({ close }: SheetProps<'goToTime'>): ReactNode {
   const { timescale } = trace;
   const [text, setText] = useState('');
 
-  const reading = readTime(text, trace);
+  const reading = useMemo(() => readMoment(text, trace), [text, trace]);
+  const { log } = reading;
   const read = 'time' in reading ? reading : null;
-  const range = { start: formatTime(trace.startTime, timescale), end: formatTime(trace.endTime, timescale) };
-  const error = 'problem' in reading && text.trim() ? t(`measure.problems.${reading.problem}`, range) : undefined;
+  const error = 'problem' in reading && text.trim() ? describeTimeProblem(t, reading.problem, trace) : undefined;
   const hint = read
     ? t(read.rounded ? 'measure.roundedTo' : 'measure.readAs', { time: spell(read, timescale) })
-    : t('measure.range', range);
+    : t('measure.range', rangeTexts(trace));
 
   function go(): void {
     if (!read) return;
@@ -36,7 +40,23 @@ export function GoToTimeSheet({ close }: SheetProps<'goToTime'>): ReactNode {
     act(goTo, read.time);
   }
 
-  const actions = <Button kind="primary" title={t('measure.go')} disabled={!read} onPress={go} />;
+  function investigate(): void {
+    if (!read) return;
+    close();
+    act(listSuspects, read.time, log?.paths ?? []);
+  }
+
+  const actions = (
+    <>
+      <Button
+        kind={log ? 'primary' : 'secondary'}
+        title={t('findings.whatLedToIt')}
+        disabled={!read}
+        onPress={investigate}
+      />
+      <Button kind={log ? 'secondary' : 'primary'} title={t('measure.go')} disabled={!read} onPress={go} />
+    </>
+  );
   return (
     <Sheet title={t('measure.goToTime')} onClose={close} actions={actions}>
       <SheetBody>
@@ -51,8 +71,9 @@ export function GoToTimeSheet({ close }: SheetProps<'goToTime'>): ReactNode {
           hint={hint}
           error={error}
           onChangeText={setText}
-          onSubmitEditing={go}
+          onSubmitEditing={log ? investigate : go}
         />
+        {log && <LogReading {...log} />}
       </SheetBody>
     </Sheet>
   );

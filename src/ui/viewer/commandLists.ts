@@ -2,6 +2,7 @@
 import type { Command } from '../../state/commands/command';
 import { addDecoder, transactions } from '../../state/commands/decoders';
 import { clearCanvas, redo, undo } from '../../state/commands/editing';
+import { findings } from '../../state/commands/findings';
 import { commandPalette, saveSession, signalTree } from '../../state/commands/general';
 import { exportGtkwave } from '../../state/commands/gtkwave';
 import { addMarker, goToTime, listMarkers } from '../../state/commands/measuring';
@@ -39,10 +40,11 @@ export const toolbarCommands: Command[] = [
   addMarker,
   addNote,
   transactions,
+  findings,
 ];
 
 /** At the end of the tab strip, on an upright phone. */
-export const tabStripCommands: Command[] = [goToTime, fitAll];
+export const tabStripCommands: Command[] = [findings, goToTime, fitAll];
 
 /** Always in the overflow menu. */
 export const menuCommands: Command[] = [
@@ -62,5 +64,6 @@ export const menuCommands: Command[] = [
 export const emptyViewCommands: Command[] = [
   // The first is the main one
   signalTree,
+  findings,
   addDecoder,
 ];

@@ -1,6 +1,8 @@
 import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
 
+import { FindingsPanel } from '../findings/FindingsPanel';
+import { useFindingCount } from '../findings/useScans';
 import { NotesPanel } from '../notes/NotesPanel';
 import { useNoteCount } from '../notes/useCounts';
 import { TransactionsPanel } from '../transactions/TransactionsPanel';
@@ -20,6 +22,7 @@ export const panels = {
   transactions: { title: 'transactions.title', useCount: useTransactionCount, Content: TransactionsPanel },
   markers: markersPanel,
   notes: { title: 'notes.title', useCount: useNoteCount, Content: NotesPanel },
+  findings: { title: 'findings.title', useCount: useFindingCount, Content: FindingsPanel },
 } satisfies Record<string, Panel>;
 
 declare global {

@@ -3,6 +3,7 @@ export { default as canvas } from './canvas.json';
 export { default as common } from './common.json';
 export { default as faults } from './faults.json';
 export { default as filters } from './filters.json';
+export { default as findings } from './findings.json';
 export { default as gtkwave } from './gtkwave.json';
 export { default as library } from './library.json';
 export { default as markers } from './markers.json';

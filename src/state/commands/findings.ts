@@ -1,0 +1,9 @@
+import { listFindings } from '../findings/scans';
+import { viewerCommand } from './command';
+
+export const findings = viewerCommand({
+  title: 'findings.title',
+  icon: 'stethoscope',
+  shortcuts: ['i'],
+  run: listFindings,
+});
