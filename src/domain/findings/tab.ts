@@ -8,18 +8,17 @@ import { busTitle, newDecoderRow } from '../session/decoderRows';
 import { type BaseFormat, newGroupRow, newSignalRow, newTab, type Row, type ViewTab } from '../session/model';
 import { clockOf } from './busSignals';
 import { clockNear, type Design, designOf } from './design';
-import { type Finding, scopeOf, type Symptom } from './finding';
+import { type Finding, nameOf, scopeOf, type Symptom } from './finding';
 import { isClock, isState, likeness } from './names';
 
 const MOST_EFFECTS = 8;
 const MOST_NEIGHBOURS = 6;
-/** To either side. A phone still has room for a value in each. */
+/** Before the moment. A phone still has room for a value in each. */
 const SHOWN_CYCLES = 6n;
-/** Of the trace, to either side, where no clock gives a measure. */
+/** Of the trace, where no clock gives a measure. */
 const SHOWN_PART = 50n;
 
 interface Look {
-  title: string;
   effectsTitle: string;
   neighboursTitle: string;
   format: BaseFormat;
@@ -42,10 +41,7 @@ export async function tabFor(trace: Trace, finding: Finding, look: Look): Promis
   const rows = [...(clock ? [rowOf(clock)] : []), ...own, ...groups.filter((group) => group.rows.length > 0)];
 
   const reach = await reachOf(trace, finding, clock);
-  const tab = newTab(look.title, {
-    startTime: time - reach > trace.startTime ? time - reach : trace.startTime,
-    endTime: time + reach < trace.endTime ? time + reach : trace.endTime,
-  });
+  const tab = newTab(nameOf(path), extentAround(trace, time, reach));
   const openScopes = scopeOf(path).map((_, depth) => path.slice(0, depth + 1));
   const selectedRows = own.slice(0, 1).map(({ id }) => id);
   return { ...tab, content: { ...tab.content, rows }, view: { ...tab.view, cursorA: time, openScopes, selectedRows } };
@@ -72,7 +68,13 @@ async function neighboursOf({ trace, variablesIn }: Design, finding: Finding): P
   return uniqBy([...others.filter(isState), ...alike], ({ signal }) => signal).slice(0, MOST_NEIGHBOURS);
 }
 
-/** How far the view reaches to either side. On a bus, that takes in the transactions before. */
+/** Off centre, so that the cursor does not cross the labels of steady values. */
+function extentAround({ startTime, endTime }: Trace, time: Time, reach: Time): { startTime: Time; endTime: Time } {
+  const [start, end] = [time - reach, time + reach - reach / 3n];
+  return { startTime: start > startTime ? start : startTime, endTime: end < endTime ? end : endTime };
+}
+
+/** How far the view reaches back. On a bus, that takes in the transactions before. */
 async function reachOf(trace: Trace, finding: Finding, clock: Variable | undefined): Promise<Time> {
   const length =
     finding.kind === 'error' ? finding.end - finding.time : finding.kind === 'unanswered' ? finding.usualLatency : 0n;

@@ -4,7 +4,6 @@ import type { ViewerContext } from '../commands/command';
 import { uncoverCanvas } from '../panes';
 import { perWorkspace } from '../workspace/perWorkspace';
 import { openTab, switchToTab } from '../workspace/tabs';
-import { titleOf } from './explain';
 
 /** The id of the tab that was last built for each finding. */
 export const findingTabsOf = perWorkspace(() => new WeakMap<Finding, string>());
@@ -13,7 +12,6 @@ export const findingTabsOf = perWorkspace(() => new WeakMap<Finding, string>());
 export async function showFinding(context: ViewerContext, finding: Finding): Promise<void> {
   const { app, trace, store } = context;
   const built = await tabFor(trace, finding, {
-    title: titleOf(app.t, finding),
     effectsTitle: app.t('findings.effects'),
     neighboursTitle: app.t('findings.neighbours'),
     format: app.settings.getState().defaultFormat,
