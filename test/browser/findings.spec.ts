@@ -6,7 +6,7 @@ const lines = (page) => page.getByRole('group', { name: 'Findings' }).getByRole(
 
 const openRun = (page, ...faults) => openTrace(page, simulate(test.info().outputPath('run.vcd'), 7, ...faults));
 
-test('three taps lead from opening a failing trace to its cause on a phone', async ({ page }) => {
+test('on a phone, a failing trace is opened and its cause is on screen in three taps', async ({ page }) => {
   const hang = randomFault('hang', 7);
   await openRun(page, hang);
   await button(page, 'Findings').last().tap();

@@ -25,8 +25,8 @@ export async function gatherEvidence(design: Design, { time, scope }: Failure, j
   const query = { scope, until: lastDumped(trace, time), resets: await findResets(design) };
   const scan = await trace.scan(query, job);
   const { lastChange = trace.startTime, changes = 0n } = scan.busiest?.history ?? {};
-  const cycle = changes > 1n ? (2n * (lastChange - trace.startTime)) / (changes - 1n) : 1n;
-  return { ...design, ...query, scan, cycle };
+  const cycle = changes > 1n ? (2n * (lastChange - trace.startTime)) / (changes - 1n) : 0n;
+  return { ...design, ...query, scan, cycle: cycle > 0n ? cycle : 1n };
 }
 
 function lastDumped({ gaps }: TraceInfo, time: Time): Time {

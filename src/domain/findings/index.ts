@@ -10,7 +10,7 @@ import { findStalls } from './stalls';
 import { findSuspects } from './suspects';
 import { findUnknowns } from './unknowns';
 
-export type { Failure, Finding, Symptom } from './finding';
+export type { Failure, Finding } from './finding';
 
 /** How far the progress has come when the scan is done, and when the buses are known. */
 const SCANNED = 0.7;

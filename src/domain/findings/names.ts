@@ -13,7 +13,7 @@ const STROBE = /(valid|vld|sel|stb|cyc|req|ack|enable|trans|(^| )([rw]?en|[cwro]
 const BUS_STROBE = /(sel|stb|cyc|ack|trans)$/;
 const ONE_WAY_DATA = /[rw]data$|(^| )dat( [rw])?$/;
 const PAYLOAD =
-  /dat|addr|adr|strb|resp|prot|size|burst|last|keep|user|mask|write|ready|rdy|slverr|miso|mosi|(^| )(d ?(in|out)?|be|(a?[rwbt])?(id|len))$/;
+  /dat(?!e)|addr|adr|strb|resp|prot|size|burst|last|keep|user|mask|write|ready|rdy|slverr|miso|mosi|(^| )(d ?(in|out)?|be|(a?[rwbt])?(id|len))$/;
 
 /** Its words, without a direction or a number at the end. */
 const spoken = ({ path }: Variable): string =>
