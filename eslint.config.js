@@ -21,6 +21,12 @@ const restrict = (folder, ...patterns) => ({
   rules: { 'no-restricted-imports': ['error', { patterns: [outsideSrc, wrappedByServices, ...patterns] }] },
 });
 
+// The types of the browser and of Node declare them all. React Native has a Blob, but it takes no bytes.
+const missingOnPhones = [
+  ...['crypto', 'document', 'localStorage', 'indexedDB', 'Blob', 'Buffer', 'Worker', 'MessageChannel'],
+  ...['CompressionStream', 'DecompressionStream', 'WebAssembly', 'SharedArrayBuffer', 'FinalizationRegistry'],
+];
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'target', 'ios', 'android', 'test-results', 'playwright-report']),
   globalIgnores(['src/trace/messages.ts'], 'generated'),
@@ -45,7 +51,7 @@ module.exports = defineConfig([
   {
     files: ['src/**', 'phone/**', 'modules/trace-engine/src/**'],
     rules: {
-      'no-restricted-globals': ['error', { name: 'crypto', message: 'Hermes has none.' }],
+      'no-restricted-globals': ['error', ...missingOnPhones.map((name) => ({ name, message: 'Hermes has none.' }))],
       'no-restricted-properties': [
         'error',
         ...['RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Segmenter'].map((property) => ({
@@ -53,6 +59,9 @@ module.exports = defineConfig([
           property,
           message: 'Hermes has none.',
         })),
+        { property: 'throwIfAborted', message: "React Native's AbortSignal has none." },
+        { object: 'signal', property: 'reason', message: "React Native's AbortSignal has none." },
+        { object: 'AbortSignal', property: 'abort', message: "React Native's AbortSignal has none." },
       ],
     },
   },

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { runCommand } from '../../state/commands/command';
 import { panEarlier, panLater } from '../../state/commands/navigation';
 import { formatTime, naturalUnit } from '../../trace/time';
+import { sliderProps } from '../components/slider';
 import { useApp, useTab, useWorkspace } from '../context';
 
 /** The waves as a screen reader meets them: it hears the visible times, and can pan. */
@@ -17,20 +18,15 @@ export function VisibleRange({ left }: { left: number }): ReactNode {
   const unit = naturalUnit(end, timescale);
   return (
     <View
-      accessible
-      role="slider"
-      aria-label={t('canvas.waveform')}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Number((100n * (start - startTime)) / (endTime - startTime || 1n))}
+      {...sliderProps({
+        label: t('canvas.waveform'),
+        now: Number((100n * (start - startTime)) / (endTime - startTime || 1n)),
+        onStep: (step) => runCommand(app, step > 0 ? panLater : panEarlier),
+      })}
       aria-valuetext={t('canvas.range', {
         start: formatTime(start, timescale, unit),
         end: formatTime(end, timescale, unit),
       })}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={({ nativeEvent }) =>
-        runCommand(app, nativeEvent.actionName === 'increment' ? panLater : panEarlier)
-      }
       style={[StyleSheet.absoluteFill, { left }]}
     />
   );

@@ -1,7 +1,7 @@
 import { Canvas, createPicture, Picture, Skia, type SkFont, type SkPath } from '@shopify/react-native-skia';
 import { noop } from 'es-toolkit';
 import { memo, useEffect, useMemo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useAnimatedReaction, useSharedValue, type DerivedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 
@@ -41,6 +41,9 @@ function useScene(font: SkFont): SharedValue<Scene<SkPath> | null> {
   return shown;
 }
 
+/** A phone's garbage collector frees them, and there another thread can still be reading the one before. */
+const disposesPictures = Platform.OS === 'web';
+
 interface Props {
   frame: DerivedValue<Frame>;
   bubbles: DerivedValue<Bubble[]>;
@@ -59,7 +62,7 @@ export const WavePicture = memo(function WavePicture({ frame, bubbles, font }: P
       if (!now.scene) return;
       const replaced = picture.get();
       picture.set(recordFrame(kit, now.scene, now.frame, now.bubbles));
-      replaced.dispose();
+      if (disposesPictures) replaced.dispose();
     },
   );
 

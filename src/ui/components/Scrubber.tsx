@@ -7,6 +7,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { target } from '../theme/metrics';
 import { themedStyles } from '../theme/useTheme';
 import { Icon } from './Icon';
+import { sliderProps } from './slider';
 
 interface Props {
   height: number;
@@ -26,16 +27,11 @@ export function Scrubber({ height, fraction, onMove }: Props): ReactNode {
   return (
     <GestureDetector gesture={Gesture.Pan().runOnJS(true).minDistance(0).onBegin(follow).onUpdate(follow)}>
       <View
-        accessible
-        role="slider"
-        aria-label={t('common.scrubber')}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={Math.round(fraction * 100)}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          moveTo(fraction + (nativeEvent.actionName === 'increment' ? spokenStep : -spokenStep))
-        }
+        {...sliderProps({
+          label: t('common.scrubber'),
+          now: fraction * 100,
+          onStep: (step) => moveTo(fraction + step * spokenStep),
+        })}
         style={styles.rail}
       >
         <View style={styles.track} />

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text as PlainText, type TextProps } from 'react-native';
+import { Platform, StyleSheet, Text as PlainText, type TextProps, type TextStyle } from 'react-native';
 
 import { fonts } from '../theme/fonts';
 import type { Tone } from '../theme/palette';
 import { useTheme } from '../theme/useTheme';
+
+// A phone's text layout does not know this variant, and logs an error for each text that has it.
+const withoutLigatures = Platform.select<TextStyle>({ web: { fontVariant: ['no-contextual'] } });
 
 export const textVariants = StyleSheet.create({
   display: { fontFamily: fonts.strong, fontSize: 26, lineHeight: 32 },
@@ -13,7 +16,7 @@ export const textVariants = StyleSheet.create({
   label: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
   tiny: { fontFamily: fonts.regular, fontSize: 10, lineHeight: 14 },
-  value: { fontFamily: fonts.mono, fontSize: 12, lineHeight: 16, fontVariant: ['no-contextual'] },
+  value: { fontFamily: fonts.mono, fontSize: 12, lineHeight: 16, ...withoutLigatures },
 });
 
 interface Props extends TextProps {

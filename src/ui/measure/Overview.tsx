@@ -79,7 +79,7 @@ function Strip({ camera }: { camera: Camera }): ReactNode {
           {cursorNames.map((name) => (
             <CursorMark key={name} name={name} />
           ))}
-        </View>{' '}
+        </View>
       </View>
     </GestureDetector>
   );

@@ -1,5 +1,6 @@
 import { createNavigationContainerRef, StackActions, type NavigatorScreenParams } from '@react-navigation/native';
 import type { ComponentType, ReactNode } from 'react';
+import { Keyboard, Platform } from 'react-native';
 
 import { newId } from '../../domain/fields';
 import type { Screens, SheetAnswer, SheetName, SheetParams } from '../../state/screens';
@@ -26,6 +27,8 @@ function show<Name extends SheetName>(name: Name, params: SheetParams<Name>): Pr
     };
     const Content = (): ReactNode => sheets[name]({ ...params, close });
     openSheets.set(id, { Content, dismissed: () => resolve(undefined) });
+    // A covered field would keep a phone's keyboard open.
+    if (Platform.OS !== 'web') Keyboard.dismiss();
     navigation.dispatch(StackActions.push('Sheet', { id }));
   });
 }

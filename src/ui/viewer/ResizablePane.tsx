@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
+import { sliderProps } from '../components/slider';
 import { useApp } from '../context';
 import { target } from '../theme/metrics';
 import { themedStyles } from '../theme/useTheme';
@@ -52,16 +53,13 @@ export function ResizablePane({ edge, children }: { edge: keyof typeof edges; ch
       <GestureDetector gesture={drag}>
         <View style={[styles.divider, { [extent]: gutter }]}>
           <View
-            accessible
-            role="slider"
-            aria-label={t(`viewer.resize.${edge}`)}
-            aria-valuemin={least}
-            aria-valuemax={most}
-            aria-valuenow={size}
-            accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-            onAccessibilityAction={({ nativeEvent }) =>
-              resize(size + (nativeEvent.actionName === 'increment' ? target : -target))
-            }
+            {...sliderProps({
+              label: t(`viewer.resize.${edge}`),
+              now: size,
+              least,
+              most,
+              onStep: (step) => resize(size + step * target),
+            })}
             style={styles.handle}
           >
             <View style={[styles.pill, { [extent]: 4 }, grip !== null && styles.held]} />

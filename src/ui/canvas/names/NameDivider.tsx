@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import type { Stage } from '../../../domain/scene/scene';
+import { sliderProps } from '../../components/slider';
 import { target } from '../../theme/metrics';
 import { themedStyles } from '../../theme/useTheme';
 import { mouseReach, narrowestNames, narrowestWaves, type NameResize } from './useNameResize';
@@ -21,16 +22,13 @@ export function NameDivider({ stage: { left, width }, dragged, resize }: NameRes
       <Animated.View style={[styles.guide, guide]} />
       <View style={[styles.edge, { left: left - mouseReach - 1 }]}>
         <View
-          accessible
-          role="slider"
-          aria-label={t('rows.nameWidth')}
-          aria-valuemin={narrowestNames}
-          aria-valuemax={left + width - narrowestWaves}
-          aria-valuenow={left}
-          accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            resize(left + (nativeEvent.actionName === 'increment' ? target : -target))
-          }
+          {...sliderProps({
+            label: t('rows.nameWidth'),
+            now: left,
+            least: narrowestNames,
+            most: left + width - narrowestWaves,
+            onStep: (step) => resize(left + step * target),
+          })}
           style={styles.handle}
         >
           <View style={styles.pill} />
