@@ -1,10 +1,13 @@
 import type {
   ChangePage,
   Changes,
+  CompareQuery,
+  Comparison,
   CopiedFile,
   Direction,
   EnumEntry,
   Fault,
+  FindQuery,
   Page,
   Path,
   SamplePage,
@@ -13,6 +16,7 @@ import type {
   ScanQuery,
   ScopeQuery,
   SearchQuery,
+  ShadingQuery,
   SignalId,
   Slice,
   Time,
@@ -82,6 +86,12 @@ export interface Trace extends TraceInfo {
   getChanges(signalId: SignalId, t0: Time, t1: Time, maxPoints: number, job?: Job): Promise<Changes>;
   /** `getChanges` for many rows in one call. */
   getWindow(query: WindowQuery, job?: Job): Promise<Changes[]>;
+  /** The nearest time at which a condition becomes true. */
+  find(query: FindQuery, job?: Job): Promise<Time | null>;
+  /** Where each signal first differs from its namesake in `before`. Times are in this trace's units. */
+  compare(before: Trace, query: CompareQuery, job?: Job): Promise<Comparison>;
+  /** Ranges, each without its end, that touch exactly the columns in which a signal differs from one in `before`. */
+  differingRanges(before: Trace, query: ShadingQuery, job?: Job): Promise<TimeRange[]>;
   /** Settled values, spelled as `Encoding` says. */
   valuesAt(signals: SignalId[], time: Time, job?: Job): Promise<string[]>;
   /** Goes through every signal of a scope, loading none but the stalled pairs. */
