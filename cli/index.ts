@@ -41,6 +41,15 @@ program
   .action(runVerb(async () => (await import('./verbs/findings')).findings));
 
 program
+  .command('compare')
+  .description("print each signal's first difference between two runs, earliest first, in the later run's units")
+  .argument('<before>', 'a trace file')
+  .argument('<after>', 'another run of the same design, in any format and timescale')
+  .option('--from <time>', 'where to start, such as 200ns')
+  .option('--ignore <glob...>', 'signals to leave out, such as "tb.monitor.*"')
+  .action(runVerb(async () => (await import('./verbs/compare')).compare));
+
+program
   .command('gtkw')
   .description('print the view that a GTKWave session gives, and what it skips')
   .argument('<session>', 'a .gtkw or .sav file, with its translate filters beside it')

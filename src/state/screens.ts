@@ -1,4 +1,5 @@
 // How state asks for a screen without knowing React.
+import type { CompareOptions } from '../domain/compare/options';
 import type { Colour } from '../domain/fields';
 import type { AnalogSettings } from '../domain/formats/analog';
 import type { Skipped } from '../domain/gtkwave/saveFile';
@@ -36,9 +37,11 @@ export interface MenuItem {
 export interface Sheets {
   alert(params: { title: string; message: string }): void;
   analog(params: { initial: AnalogSettings; onlyReals: boolean; whyNoFloat?: string }): Partial<AnalogSettings>;
+  compareOptions(params: { initial: CompareOptions }): CompareOptions;
   confirm(params: { title: string; message: string; action: string; destructive?: boolean }): true;
   decoder(params: { editing?: NamedBus }): NamedBus;
   decoderSummary(params: object): void;
+  find(params: { initial: string }): void;
   goToTime(params: object): void;
   importSummary(params: { message: string; skipped: Skipped[] }): void;
   licences(params: object): void;

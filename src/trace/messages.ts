@@ -24,6 +24,9 @@ export type Answers = {
   pieceWidths: Array<Array<number>>;
   enumTable: Array<EnumEntry>;
   window: Array<Changes>;
+  find: bigint | null;
+  compare: Comparison;
+  differingRanges: Array<TimeRange>;
   valuesAt: Array<string>;
   scan: Scan;
   countRises: bigint;
@@ -76,12 +79,86 @@ export type Changes = {
   max: Float64Array;
 };
 
+export type CompareQuery = {
+  from: bigint;
+  /**
+   * Globs, as a search takes them. One without a star leaves out the other names of its signals too.
+   */
+  ignore: Array<string>;
+  /**
+   * The most entries in each list of the answer.
+   */
+  limit: number;
+};
+
+export type Comparison = {
+  /**
+   * From the first time that was compared to the last, if the runs have any in common.
+   */
+  span: TimeRange | null;
+  /**
+   * Counts signals, however many names each has.
+   */
+  compared: number;
+  differing: number;
+  /**
+   * Earliest first. At one time, what holds state comes before the wires that may only pass it on.
+   */
+  differences: Array<Difference>;
+  onlyBefore: Unmatched;
+  onlyAfter: Unmatched;
+};
+
+/**
+ * A `slot` is a position in the search's list of signals.
+ */
+export type Condition =
+  | { all: Array<Condition> }
+  | { not: Condition }
+  | { equal: [Operand, Operand] }
+  | { less: [Operand, Operand] }
+  | {
+      flagged: {
+        slot: number;
+        /**
+         * Any of these bits of `SpanFlag`. An event is high for the one unit in which it occurs.
+         */
+        flags: number;
+      };
+    }
+  | {
+      like: {
+        slot: number;
+        /**
+         * Full width over `01xz?`, leftmost bit first.
+         */
+        digits: string;
+      };
+    };
+
 export type CopiedFile = {
   sizeBytes: number;
   /**
    * XXH3-128, in hex.
    */
   contentHash: string;
+};
+
+export type Difference = {
+  /**
+   * Rounded down, if only the earlier run can express it.
+   */
+  time: bigint;
+  /**
+   * In the earlier run, then in the later.
+   */
+  variables: [Variable, Variable];
+  values: [string, string];
+  aliasCount: number;
+  /**
+   * The signal's other names. All differences together list at most `limit`.
+   */
+  aliases: Array<Array<string>>;
 };
 
 export type Direction = 'next' | 'previous';
@@ -119,6 +196,16 @@ export type Fault =
   | { code: 'storage'; detail: string }
   | { code: 'internal'; detail: string };
 
+export type FindQuery = {
+  signals: Array<number>;
+  condition: Condition;
+  /**
+   * Where the search starts. This time itself is included.
+   */
+  from: bigint;
+  direction: Direction;
+};
+
 export type Format = 'vcd' | 'fst' | 'ghw' | 'lxt' | 'lxt2';
 
 export type History = {
@@ -145,6 +232,19 @@ export type History = {
 export type Limit =
   'fileSize' | 'unpackedSize' | 'variables' | 'width' | 'nesting' | 'gaps' | 'wrappers' | 'zipMembers';
 
+export type Operand =
+  | { signal: { slot: number; reading: Reading } }
+  | {
+      whole: {
+        /**
+         * Two's complement, lowest first.
+         */
+        words: Array<bigint>;
+      };
+    }
+  | { real: number }
+  | { text: string };
+
 export type Page<Item> = { total: number; items: Array<Item> };
 
 export type Part = 'header' | 'hierarchy' | 'values' | 'packing';
@@ -164,6 +264,9 @@ export type Query =
   | { pieceWidths: { signals: Array<number> } }
   | { enumTable: { id: number } }
   | { window: { query: WindowQuery } }
+  | { find: { query: FindQuery } }
+  | { compare: { query: CompareQuery } }
+  | { differingRanges: { query: ShadingQuery } }
   | { valuesAt: { signals: Array<number>; time: bigint } }
   | { scan: { query: ScanQuery } }
   | { countRises: { clock: number; from: bigint; to: bigint } }
@@ -184,13 +287,13 @@ export type Reading = 'unsigned' | 'signed' | 'float';
 export type Reply<Answer> = { done: Answer } | { working: number } | { fault: Fault } | 'gone';
 
 /**
- * A request that starts a job also runs its first step.
+ * A request that starts a job also runs its first step. `other` is a second trace, for the queries that compare.
  */
 export type Request =
   | { import: { job: number; path: string } }
   | { unzip: { job: number; zip: string; name: string; target: string; mostBytes: bigint } }
   | { open: { job: number; trace: number; path: string; cacheStem: string } }
-  | { ask: { job: number; trace: number; query: Query } }
+  | { ask: { job: number; trace: number; other: number | null; query: Query } }
   | { step: { job: number } }
   | { drop: { job: number } }
   | { close: { trace: number } };
@@ -323,6 +426,22 @@ export type ScopeQuery = {
 
 export type SearchQuery = { text: string; kinds: Array<VariableKind>; start: number; count: number };
 
+export type ShadingQuery = {
+  /**
+   * In the earlier run, then in the later.
+   */
+  signals: [number, number];
+  /**
+   * Both ends are included.
+   */
+  t0: bigint;
+  t1: bigint;
+  /**
+   * The number of columns, as in a window.
+   */
+  maxPoints: number;
+};
+
 /**
  * Some bits of a signal. A list of slices, leftmost first, makes a derived signal.
  */
@@ -364,6 +483,8 @@ export type TraceInfo = {
 export type TreeQuery = { open: Array<Array<string>>; kinds: Array<VariableKind>; start: number; count: number };
 
 export type TreeRow = { scope: Scope; open: boolean } | { variable: Variable };
+
+export type Unmatched = { total: number; paths: Array<Array<string>> };
 
 export type Variable = {
   path: Array<string>;

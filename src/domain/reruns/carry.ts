@@ -20,11 +20,19 @@ function asFraction(decimal: string): [bigint, bigint] {
   return [BigInt(whole + fraction), 10n ** BigInt(fraction.length)];
 }
 
-/** The same moment in another run's units. It rounds down, to the time whose value still holds at that moment. */
-export function convertTime(time: Time, from: Pick<Run, 'timescaleFs'>, to: Pick<Run, 'timescaleFs'>): Time {
+export type Scaled = Pick<Run, 'timescaleFs'>;
+
+/** One unit of a run in another's units, as a fraction. */
+export function unitRatio(from: Scaled, to: Scaled): [above: bigint, below: bigint] {
   const [fromAbove, fromBelow] = asFraction(from.timescaleFs);
   const [toAbove, toBelow] = asFraction(to.timescaleFs);
-  const converted = (time * fromAbove * toBelow) / (fromBelow * toAbove);
+  return [fromAbove * toBelow, fromBelow * toAbove];
+}
+
+/** The same moment in another run's units. It rounds down, to the time whose value still holds at that moment. */
+export function convertTime(time: Time, from: Scaled, to: Scaled): Time {
+  const [above, below] = unitRatio(from, to);
+  const converted = (time * above) / below;
   return converted > latestTime ? latestTime : converted;
 }
 

@@ -70,7 +70,7 @@ export function removeRows(content: Draft<TabContent>, isRemoved: (row: Row) => 
   replaceRows(content, (row) => (isRemoved(row) ? [] : row));
 }
 
-export const isCleared = ({ kind }: Row): boolean => ['signal', 'comment', 'group'].includes(kind);
+export const isCleared = ({ kind }: Row): boolean => ['signal', 'otherRun', 'comment', 'group'].includes(kind);
 
 /** Rows of other kinds stay, also those inside groups. */
 export function removeAllSignals(content: Draft<TabContent>): void {

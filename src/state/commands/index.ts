@@ -1,6 +1,8 @@
 import type { Command } from './command';
+import * as compare from './compare';
 import * as decoders from './decoders';
 import * as editing from './editing';
+import * as find from './find';
 import * as findings from './findings';
 import * as general from './general';
 import * as gtkwave from './gtkwave';
@@ -13,8 +15,10 @@ import * as tabs from './tabs';
 
 /** Every action in the app. Each module here exports commands and nothing else. */
 export const commands: Command[] = [
+  compare,
   decoders,
   editing,
+  find,
   findings,
   general,
   gtkwave,

@@ -1,6 +1,7 @@
 import type { Row } from '../../domain/session/model';
 import { isEnabled, menuItem, viewerContext, type Command, type ViewerContext } from '../commands/command';
 import { editDecoder, showDecoderSignals } from '../commands/decoders';
+import { findInRow } from '../commands/find';
 import { addNote } from '../commands/notes';
 import * as rows from '../commands/rows';
 import type { Anchor, MenuItem } from '../screens';
@@ -14,6 +15,7 @@ const actions: Command[] = [
   rows.colour,
   addNote,
   rows.showRowValue,
+  findInRow,
   rows.expandIntoBits,
   editDecoder,
   showDecoderSignals,

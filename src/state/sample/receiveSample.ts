@@ -1,26 +1,42 @@
 import type { App } from '../app';
+import type { TraceEntry } from '../library/entries';
 import { importTrace } from '../library/importTrace';
 import type { Opener } from '../library/opener';
 import { receiveFiles } from '../library/receiveFiles';
 import { showTrace } from '../workspace/open';
+import { sampleNotes } from './sampleNotes';
 import { sampleSession } from './sampleSession';
 
 /** Both runs go by it, as a simulation and its re-run do. */
 export const sampleFileName = 'sample_soc.fst';
 
 const openAsSample: Opener = async (app, files) => {
-  const { sessions } = app.storage;
+  const { sessions, annotations } = app.storage;
   for (const file of files) {
     const opened = await importTrace(app, { ...file, isSample: true }, {});
     const stored = await sessions.all({ traceId: opened.entry.id });
-    if (stored.length === 0) await sessions.put(sampleSession(app, opened.entry));
+    if (stored.length === 0) {
+      await sessions.put(sampleSession(app, opened.entry));
+      const hasNotes = (await annotations.all({ traceId: opened.entry.id })).length > 0;
+      if (!hasNotes) for (const note of sampleNotes(app.t, opened.entry.id)) await annotations.put(note);
+    }
     await showTrace(app, opened);
   }
   return [];
 };
 
-/** Opens the failing run: on prepared tabs the first time, and after that as the user left it. */
-export async function receiveSample(app: App): Promise<void> {
-  const file = await app.services.sampleFile('failing');
+async function receiveRun(app: App, run: 'failing' | 'fixed'): Promise<void> {
+  const file = await app.services.sampleFile(run);
   await receiveFiles(app, [{ ...file, name: sampleFileName }], [openAsSample]);
+}
+
+/** Opens the failing run: on prepared tabs the first time, and after that as the user left it. */
+export const receiveSample = (app: App): Promise<void> => receiveRun(app, 'failing');
+
+/** It has the failing run's name and signals, so it is linked as any re-run is. */
+export const receiveFixedSample = (app: App): Promise<void> => receiveRun(app, 'fixed');
+
+/** The fixed run is opened from the failing one, so it is the later of the two. */
+export function isFailingSample({ library }: App, { isSample, importedAt }: TraceEntry): boolean {
+  return isSample && !library.getState().traces.some((other) => other.isSample && other.importedAt < importedAt);
 }

@@ -10,7 +10,7 @@ import type { App } from '../app';
 import type { TraceEntry } from '../library/entries';
 
 const tb = ['TOP', 'tb'];
-const pathOf = (name: string): Path => [...tb, ...name.split('.')];
+export const pathOf = (name: string): Path => [...tb, ...name.split('.')];
 
 function signal(name: string, style?: Partial<SignalRow>): Row {
   return { ...newSignalRow(pathOf(name), 'hex'), ...style };

@@ -37,6 +37,11 @@ const migrations: string[][] = [
       sourceId TEXT NOT NULL,
       fingerprint TEXT NOT NULL
     )`,
+    `CREATE TABLE compareOptions (
+      id TEXT PRIMARY KEY REFERENCES traces ON DELETE CASCADE,
+      startTime TEXT NOT NULL,
+      ignored TEXT NOT NULL
+    )`,
     `CREATE TABLE annotations (
       id TEXT PRIMARY KEY,
       originId TEXT NOT NULL,

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { compareOptions, type CompareOptions } from '../../domain/compare/options';
 import { filterName, filterSchema, type FilterName, type TranslateFilter } from '../../domain/filters/filter';
 import { noteSchema, type Note } from '../../domain/notes/model';
 import { sessionSchema, type Session } from '../../domain/session/model';
@@ -33,6 +34,7 @@ export interface Tables {
   designs: Table<DesignRecord>;
   copies: Table<CopyRecord>;
   exchanges: Table<Exchange>;
+  compareOptions: Table<CompareOptions>;
   settings: Table<{ id: string; value: unknown }>;
   /** One row while usage statistics are on, and none otherwise. */
   usageQueue: Table<UsageQueue>;
@@ -59,6 +61,7 @@ const exchangeRow = exchangeRecord.extend({
   cutFrom: jsonColumn(exchangeRecord.shape.cutFrom),
   revisions: jsonColumn(exchangeRecord.shape.revisions),
 });
+const compareOptionsRow = compareOptions.extend({ ignored: jsonColumn(compareOptions.shape.ignored) });
 const settingRow = z.object({ id: z.string(), value: jsonColumn(z.unknown()) });
 const usageQueueRow = queueSchema.extend({ batch: jsonColumn(queueSchema.shape.batch) });
 
@@ -74,6 +77,7 @@ function tablesOn(sql: Database): Tables {
     designs: table(sql, 'designs', designRecord),
     copies: table(sql, 'copies', copyRecord),
     exchanges: table(sql, 'exchanges', exchangeRow),
+    compareOptions: table(sql, 'compareOptions', compareOptionsRow),
     settings: table(sql, 'settings', settingRow),
     usageQueue: table(sql, 'usageQueue', usageQueueRow),
   };

@@ -6,6 +6,7 @@ import type { DecoderRow } from '../../domain/session/model';
 import type { Viewport } from '../../domain/viewport/viewport';
 import type { DataWindow } from '../../domain/viewport/window';
 import type { Changes, Reading, Variable, WindowRow } from '../../trace/messages';
+import type { OtherLoad } from '../compare/otherWave';
 import type { Decoding } from '../decoders/scheduler';
 
 /** What the canvas is looking at. During a gesture this runs ahead of the tab's view. */
@@ -47,6 +48,8 @@ export interface WavesState {
   values: ReadonlyMap<string, string>;
   /** All of the tab's decoders, from top to bottom, since the table lists those out of view too. */
   decodings: ReadonlyMap<DecoderRow, Decoding>;
+  /** Of the rows that show another run, by row id. */
+  otherLoads: ReadonlyMap<string, OtherLoad>;
 }
 
 export type WavesStore = StoreApi<WavesState>;

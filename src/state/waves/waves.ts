@@ -9,6 +9,7 @@ import { windowAround } from '../../domain/viewport/window';
 import { Cancelled } from '../../trace/engine';
 import type { App } from '../app';
 import { viewerContext } from '../commands/command';
+import { followOtherRuns } from '../compare/follow';
 import { followDecoders } from '../decoders/follow';
 import { describeError } from '../errors';
 import { perWorkspace } from '../workspace/perWorkspace';
@@ -50,6 +51,7 @@ function feed(app: App, workspace: Workspace): WavesStore {
     loads: new Map(),
     values: new Map(),
     decodings: new Map(),
+    otherLoads: new Map(),
   }));
   const report = reporter(app);
   const loader = new Loader(trace, waves, report);
@@ -89,6 +91,7 @@ function feed(app: App, workspace: Workspace): WavesStore {
   );
   onClose(() => loader.want(null));
   followDecoders(app, workspace, waves);
+  followOtherRuns(app, workspace, waves);
   return waves;
 }
 

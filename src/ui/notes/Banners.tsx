@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { inTimeOrder } from '../../domain/notes/sceneNotes';
 import { viewerContext } from '../../state/commands/command';
 import { nextNote, previousNote } from '../../state/commands/notes';
+import { compareWith } from '../../state/compare/comparison';
 import { attempt } from '../../state/errors';
 import { describeChange } from '../../state/notes/changes';
 import { currentNoteOf } from '../../state/notes/navigate';
@@ -14,15 +15,16 @@ import { setEarlierRun } from '../../state/reruns/relink';
 import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
 import { CommandIcons } from '../components/CommandButton';
-import { useApp, useWorkspace, useWorkspaceState } from '../context';
+import { useApp, useViewerAction, useWorkspace, useWorkspaceState } from '../context';
 import { useRoomForPanes } from '../theme/useTheme';
 import { useNoteCount, useStaleCount } from './useCounts';
 
-/** Tells of a new link, with Undo, or offers one. */
+/** Tells of a new link, with Compare and Undo, or offers one. */
 export function RerunBanner(): ReactNode {
   const { t } = useTranslation();
   const app = useApp();
   const workspace = useWorkspace();
+  const act = useViewerAction();
   const news = rerunNewsOf(app, workspace);
   const earlier = useStore(news);
   if (!earlier) return null;
@@ -34,6 +36,7 @@ export function RerunBanner(): ReactNode {
       message={t(linked ? 'reruns.linked' : 'reruns.offer', run)}
       onDismiss={() => news.setState(null, true)}
     >
+      {linked && <Button kind="quiet" title={t('compare.title')} onPress={() => act(compareWith, earlier)} />}
       <Button
         kind="quiet"
         title={t(linked ? 'rows.undo' : 'reruns.accept')}

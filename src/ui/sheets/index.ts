@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 
 import type { SheetName } from '../../state/screens';
 import type { SheetProps } from '../components/Sheet';
+import { CompareOptionsSheet } from '../compare/CompareOptionsSheet';
 import { NoteEditor } from '../notes/NoteEditor';
 import { DecoderSheet } from '../decoders/DecoderSheet';
 import { SignalPickerSheet } from '../decoders/SignalPickerSheet';
+import { FindSheet } from '../find/FindSheet';
 import { ImportSummarySheet } from '../gtkwave/ImportSummarySheet';
 import { LocateFileSheet } from '../gtkwave/LocateFileSheet';
 import { SummarySheet } from '../transactions/SummarySheet';
@@ -26,9 +28,11 @@ import { PromptSheet } from './PromptSheet';
 export const sheets: { [Name in SheetName]: (props: SheetProps<Name>) => ReactNode } = {
   alert: AlertSheet,
   analog: AnalogSheet,
+  compareOptions: CompareOptionsSheet,
   confirm: ConfirmSheet,
   decoder: DecoderSheet,
   decoderSummary: SummarySheet,
+  find: FindSheet,
   goToTime: GoToTimeSheet,
   importSummary: ImportSummarySheet,
   licences: LicencesSheet,

@@ -1,7 +1,9 @@
 // Which commands the Viewer shows where. Whatever a window has no room for moves into the overflow menu.
 import type { Command } from '../../state/commands/command';
+import { compareRuns } from '../../state/commands/compare';
 import { addDecoder, transactions } from '../../state/commands/decoders';
 import { clearCanvas, redo, undo } from '../../state/commands/editing';
+import { find } from '../../state/commands/find';
 import { findings } from '../../state/commands/findings';
 import { commandPalette, saveSession, signalTree } from '../../state/commands/general';
 import { exportGtkwave } from '../../state/commands/gtkwave';
@@ -34,6 +36,7 @@ export const toolbarCommands: Command[] = [
   // Moving about
   previousEdge,
   nextEdge,
+  find,
   goToTime,
   fitAll,
   // Marking and listing
@@ -44,7 +47,7 @@ export const toolbarCommands: Command[] = [
 ];
 
 /** At the end of the tab strip, on an upright phone. */
-export const tabStripCommands: Command[] = [findings, goToTime, fitAll];
+export const tabStripCommands: Command[] = [findings, find, goToTime, fitAll];
 
 /** Always in the overflow menu. */
 export const menuCommands: Command[] = [
@@ -53,6 +56,7 @@ export const menuCommands: Command[] = [
   addDecoder,
   showNotes,
   listMarkers,
+  compareRuns,
   shareAnnotated,
   shareAsWebPage,
   shareAsPicture,

@@ -1,6 +1,8 @@
 import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
 
+import { ComparePanel } from '../compare/ComparePanel';
+import { useDifferenceCount } from '../compare/useCompared';
 import { FindingsPanel } from '../findings/FindingsPanel';
 import { useFindingCount } from '../findings/useScans';
 import { NotesPanel } from '../notes/NotesPanel';
@@ -23,6 +25,7 @@ export const panels = {
   markers: markersPanel,
   notes: { title: 'notes.title', useCount: useNoteCount, Content: NotesPanel },
   findings: { title: 'findings.title', useCount: useFindingCount, Content: FindingsPanel },
+  compare: { title: 'compare.title', useCount: useDifferenceCount, Content: ComparePanel },
 } satisfies Record<string, Panel>;
 
 declare global {

@@ -4,6 +4,7 @@ import { comment } from './comment';
 import { decoder } from './decoder';
 import { group } from './group';
 import type { RowKind } from './kind';
+import { otherRun } from './otherRun';
 import { signal } from './signal';
 import { unknown } from './unknown';
 
@@ -12,6 +13,7 @@ const kinds: { [Kind in Row['kind']]: RowKind<Extract<Row, { kind: Kind }>> } = 
   group,
   comment,
   decoder,
+  otherRun,
   unknown,
 };
 

@@ -1,8 +1,10 @@
 export { default as busOptions } from './busOptions.json';
 export { default as canvas } from './canvas.json';
 export { default as common } from './common.json';
+export { default as compare } from './compare.json';
 export { default as faults } from './faults.json';
 export { default as filters } from './filters.json';
+export { default as find } from './find.json';
 export { default as findings } from './findings.json';
 export { default as gtkwave } from './gtkwave.json';
 export { default as library } from './library.json';

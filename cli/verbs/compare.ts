@@ -1,0 +1,49 @@
+import { readTime } from '../../src/domain/time/readTime';
+import type { Trace } from '../../src/trace/engine';
+import type { Time } from '../../src/trace/messages';
+import { joinPath } from '../../src/trace/paths';
+import { formatTime } from '../../src/trace/time';
+import type { Context } from '../verb';
+
+const MOST_LISTED = 50_000;
+
+interface Options {
+  from?: string;
+  ignore?: string[];
+}
+
+async function startTimeOf(text: string, trace: Trace): Promise<Time> {
+  const reading = readTime(text, trace);
+  if ('time' in reading) return reading.time;
+  const { Refusal, t } = await import('../words');
+  const range = {
+    start: formatTime(trace.startTime, trace.timescale),
+    end: formatTime(trace.endTime, trace.timescale),
+  };
+  throw new Refusal(t(`measure.problems.${reading.problem}`, range));
+}
+
+export async function compare(
+  { openTrace }: Context,
+  beforeFile: string,
+  afterFile: string,
+  options: Options,
+): Promise<object> {
+  const [before, after] = [await openTrace(beforeFile), await openTrace(afterFile)];
+  const from = options.from === undefined ? 0n : await startTimeOf(options.from, after);
+  const query = { from, ignore: options.ignore ?? [], limit: MOST_LISTED };
+  const { differences, onlyBefore, onlyAfter, ...totals } = await after.compare(before, query);
+  return {
+    differences: differences.flatMap(({ variables, aliases, time, values }) =>
+      [variables[1].path, ...aliases].map((path) => ({
+        path: joinPath(path),
+        time,
+        before: values[0],
+        after: values[1],
+      })),
+    ),
+    onlyBefore: onlyBefore.paths.map(joinPath),
+    onlyAfter: onlyAfter.paths.map(joinPath),
+    ...totals,
+  };
+}

@@ -1,0 +1,21 @@
+import { uniq } from 'es-toolkit';
+import * as z from 'zod';
+
+import { timeField } from '../fields';
+
+/** Each costs a pass over all names. */
+export const mostPatterns = 200;
+
+/** What a trace's comparisons leave out. */
+export const compareOptions = z.object({
+  /** The trace's. */
+  id: z.string(),
+  startTime: timeField,
+  ignored: z.array(z.string()),
+});
+export type CompareOptions = z.infer<typeof compareOptions>;
+
+/** One to a line. */
+export function readPatterns(text: string): string[] {
+  return uniq(text.split(/[\r\n]/).map((line) => line.trim())).filter(Boolean);
+}
