@@ -6,6 +6,7 @@ import { openName } from '../../domain/find/compose';
 import { BadCondition, type FindProblem } from '../../domain/find/problem';
 import { longestCondition, nameIn } from '../../domain/find/syntax';
 import type { Subject } from '../../domain/find/valueTest';
+import { withoutLeadingZeros } from '../../domain/formats/bases';
 import { formatValue } from '../../domain/formats/value';
 import type { BaseFormat } from '../../domain/session/model';
 import type { Job } from '../../trace/engine';
@@ -38,7 +39,9 @@ export function describeProblem(t: TFunction, problem: FindProblem): string {
   return t(`find.problems.${problem.code}`, { replace: { ...problem, most: longestCondition } });
 }
 
-function asTyped(raw: string, { variable: { encoding, width }, format, number }: Subject): string {
+function asTyped(raw: string, { variable: { encoding, width }, format, number, labels }: Subject): string {
+  const labelled = labels.find(({ value }) => value === `'b${withoutLeadingZeros(raw)}`);
+  if (labelled) return labelled.label;
   if (encoding === 'text') return `"${raw}"`;
   // ASCII shows a dot for many different bytes.
   const text = formatValue(raw, { encoding, format: format === 'ascii' ? 'hex' : format, number });

@@ -21,6 +21,8 @@ export async function shareSession({ app, trace, tab, entry }: ViewerContext): P
     });
   }
   void count(app, { event: 'shared', kind: 'gtkwave' });
-  const isPartial = markers.length > markerLetters.length || allRows(rows).some(({ kind }) => kind === 'decoder' || kind === 'otherRun');
+  const isPartial =
+    markers.length > markerLetters.length ||
+    allRows(rows).some(({ kind }) => kind === 'decoder' || kind === 'otherRun');
   if (isPartial) app.notice.setState({ message: app.t('gtkwave.exportedInPart') }, true);
 }

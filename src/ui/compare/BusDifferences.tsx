@@ -24,7 +24,7 @@ function TransactionLine({ bus, difference }: { bus: NamedBus; difference: Trans
   const { timescale } = useWorkspace().trace;
   const { aspect, kind, number, before, after } = difference;
   function spell(carried: Carried | null): string {
-    if (!carried) return t('compare.nothing');
+    if (!carried) return '';
     return carried.status === 'ok' ? carried.label : `${carried.label} (${t(`transactions.codes.${carried.status}`)})`;
   }
   return (

@@ -19,7 +19,7 @@ interface Props {
   scope?: Path;
   remark?: string;
   time: string;
-  /** In the other run, and in this one. */
+  /** In the other run, and in this one. Without a `scope` there is room for a line each. */
   before: string;
   after: string;
   current?: boolean;
@@ -40,6 +40,7 @@ export function DifferenceLine({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const between = scope ? ' → ' : '\n';
   return (
     <View style={[styles.line, current && styles.current]}>
       <Touchable
@@ -70,7 +71,7 @@ export function DifferenceLine({
           <Text variant="value" style={styles.before}>
             {before}
           </Text>
-          {scope ? ` → ${after}` : `\n${after}`}
+          {(before && after && between) + after}
         </Text>
       </Touchable>
       {onMenu && (

@@ -13,7 +13,7 @@ import { showPanel } from '../../state/panes';
 import { rerunNewsOf } from '../../state/reruns/news';
 import { setEarlierRun } from '../../state/reruns/relink';
 import { Banner } from '../components/Banner';
-import { Button } from '../components/Button';
+import { Button, IconButton } from '../components/Button';
 import { CommandIcons } from '../components/CommandButton';
 import { useApp, useViewerAction, useWorkspace, useWorkspaceState } from '../context';
 import { useRoomForPanes } from '../theme/useTheme';
@@ -30,18 +30,21 @@ export function RerunBanner(): ReactNode {
   if (!earlier) return null;
   const linked = workspace.entry.rerunOf === earlier.id;
   const run = { name: earlier.fileName, when: t('reruns.importedAt', { when: new Date(earlier.importedAt) }) };
+  const toggleLink = (): void => void attempt(app, () => setEarlierRun(app, workspace.entry, linked ? null : earlier));
   return (
     <Banner
       icon="link"
       message={t(linked ? 'reruns.linked' : 'reruns.offer', run)}
       onDismiss={() => news.setState(null, true)}
     >
-      {linked && <Button kind="quiet" title={t('compare.title')} onPress={() => act(compareWith, earlier)} />}
-      <Button
-        kind="quiet"
-        title={t(linked ? 'rows.undo' : 'reruns.accept')}
-        onPress={() => void attempt(app, () => setEarlierRun(app, workspace.entry, linked ? null : earlier))}
-      />
+      {linked ? (
+        <>
+          <Button kind="quiet" title={t('compare.title')} onPress={() => act(compareWith, earlier)} />
+          <IconButton label={t('rows.undo')} icon="undo2" tone="accent" onPress={toggleLink} />
+        </>
+      ) : (
+        <Button kind="quiet" title={t('reruns.accept')} onPress={toggleLink} />
+      )}
     </Banner>
   );
 }
