@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { Cancelled } from '../../src/trace/engine';
