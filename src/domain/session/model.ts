@@ -68,7 +68,7 @@ const decoderRow = openObject({
 export type DecoderRow = z.infer<typeof decoderRow>;
 
 /** A signal as another run has it. `run` is that file's content hash, which is the same in any library. */
-const otherRunRow = z.object({ kind: z.literal('otherRun'), id: rowId, run: z.string(), path: pathField });
+const otherRunRow = openObject({ kind: z.literal('otherRun'), id: rowId, run: z.string(), path: pathField });
 export type OtherRunRow = z.infer<typeof otherRunRow>;
 
 /** Every kind of row that holds no others. */

@@ -2,6 +2,7 @@ import { isEqual } from 'es-toolkit';
 
 import { shaded } from '../../../domain/compare/drawing';
 import { showsPlainly } from '../../../domain/compare/pairs';
+import { styleOf } from '../../../domain/formats/rowStyle';
 import { formatValue } from '../../../domain/formats/value';
 import type { Drawing } from '../../../domain/scene/drawing';
 import { drawWave } from '../../../domain/scene/waves';
@@ -10,7 +11,6 @@ import { newSignalRow, type OtherRunRow, type SignalRow } from '../../../domain/
 import type { Changes } from '../../../trace/messages';
 import { describeError } from '../../errors';
 import type { RowContext, RowKind } from './kind';
-import { styleOf } from './signal';
 
 const drawn = new WeakMap<Changes, { inputs: unknown; drawing: Drawing }>();
 
