@@ -1,4 +1,4 @@
-// Six stages under random back-pressure. +hang=N or +x=N makes stage N fail in cycle +at.
+// Six stages under random back-pressure. +hang=N, +x=N or +wrongN makes stage N fail in cycle +at.
 `timescale 1ns / 1ps
 module stage #(parameter int INDEX = 0) (
   input clk, rst_n,
@@ -23,6 +23,7 @@ module stage #(parameter int INDEX = 0) (
       else if (out_ready) {out_valid, out_data} <= {1'b0, 16'bx};
       if (tb.cycle == at && hang_in == INDEX) hung <= 1;
       if (tb.cycle == at && x_in == INDEX) key <= 'x;
+      if (tb.cycle == at && $test$plusargs($sformatf("wrong%0d", INDEX))) key <= key ^ 1;
     end
 
   always @(sum) if (rst_n && ^sum === 1'bx) $error("sum is %h after 12 words", sum);

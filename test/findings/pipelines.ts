@@ -13,7 +13,7 @@ const X = 'x'.repeat(16);
 
 const isInReset = (cycle) => (cycle >= 2 && cycle < 6) || (cycle >= 200 && cycle < 204);
 
-/** A `hang` stops a stage from taking words, and an `x` spoils its key. */
+/** A `hang` stops a stage from taking words, an `x` spoils its key, and `wrong` flips a bit of that. */
 export function randomFault(kind, seed) {
   const random = seededRandom(seed);
   const [lane, stage, cycle] = [random(LANES), random(STAGES), 300 + random(500)];
@@ -41,7 +41,8 @@ export function simulate(file, seed, ...faults) {
       else step(stages, random);
     }
     for (const { kind, lane, stage } of faults.filter((fault) => fault.cycle === cycle)) {
-      Object.assign(lanes[lane][stage], kind === 'hang' ? { hung: true, in_ready: 0 } : { key: X });
+      const victim = lanes[lane][stage];
+      Object.assign(victim, { hang: { hung: true, in_ready: 0 }, x: { key: X }, wrong: { key: victim.key ^ 1 } }[kind]);
     }
     for (const stage of lanes.flat()) stage.signals.forEach(([name, signal]) => writer.set(signal, stage[name]));
     writer.advanceTo(cycle * PERIOD + PERIOD / 2);
