@@ -1,8 +1,8 @@
 import { readTime } from '../../src/domain/time/readTime';
+import { describeTimeProblem } from '../../src/state/measure/timeProblem';
 import type { Trace } from '../../src/trace/engine';
 import type { Time } from '../../src/trace/messages';
 import { joinPath } from '../../src/trace/paths';
-import { formatTime } from '../../src/trace/time';
 import type { Context } from '../verb';
 
 const MOST_LISTED = 50_000;
@@ -16,11 +16,7 @@ async function startTimeOf(text: string, trace: Trace): Promise<Time> {
   const reading = readTime(text, trace);
   if ('time' in reading) return reading.time;
   const { Refusal, t } = await import('../words');
-  const range = {
-    start: formatTime(trace.startTime, trace.timescale),
-    end: formatTime(trace.endTime, trace.timescale),
-  };
-  throw new Refusal(t(`measure.problems.${reading.problem}`, range));
+  throw new Refusal(describeTimeProblem(t, reading.problem, trace));
 }
 
 export async function compare(

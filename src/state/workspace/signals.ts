@@ -20,7 +20,7 @@ export function addVariables(context: ViewerContext, variables: Variable[]): voi
 
 export function removeVariable(context: ViewerContext, { path }: Variable): void {
   editOfferingUndo(context, context.app.t('tree.removed', { name: path.at(-1) }), (content) =>
-    removeRows(content, (row) => row.kind === 'signal' && pathKey(row.path) === pathKey(path)),
+    removeRows(content, (row) => 'path' in row && pathKey(row.path) === pathKey(path)),
   );
 }
 
@@ -48,7 +48,7 @@ async function addAll(context: ViewerContext, scope: Path, descend: boolean, kin
 
 function removingAll(context: ViewerContext, scope: Path): MenuItem {
   const { t } = context.app;
-  const isRemoved = (row: Row): boolean => row.kind === 'signal' && isInScope(row.path, scope);
+  const isRemoved = (row: Row): boolean => 'path' in row && isInScope(row.path, scope);
   const count = allRows(context.tab.content.rows).filter(isRemoved).length;
   return {
     title: t('tree.removeAll'),

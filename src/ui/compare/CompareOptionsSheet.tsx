@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { mostPatterns, readPatterns } from '../../domain/compare/options';
 import { readTime } from '../../domain/time/readTime';
+import { describeTimeProblem } from '../../state/measure/timeProblem';
 import { formatTime } from '../../trace/time';
 import { Button } from '../components/Button';
 import { Sheet, SheetBody, type SheetProps } from '../components/Sheet';
@@ -19,7 +20,6 @@ export function CompareOptionsSheet({ initial, close }: SheetProps<'compareOptio
   const [patterns, setPatterns] = useState(initial.ignored.join('\n'));
 
   const reading = start.trim() ? readTime(start, trace) : { time: 0n };
-  const range = { start: formatTime(trace.startTime, timescale), end: formatTime(trace.endTime, timescale) };
   const ignored = readPatterns(patterns);
   const areTooMany = ignored.length > mostPatterns;
   const options = 'time' in reading && !areTooMany ? { ...initial, startTime: reading.time, ignored } : undefined;
@@ -38,10 +38,10 @@ export function CompareOptionsSheet({ initial, close }: SheetProps<'compareOptio
         <TextField
           keyboardType="numbers-and-punctuation"
           label={t('compare.startTime')}
-          placeholder={range.start}
+          placeholder={formatTime(trace.startTime, timescale)}
           value={start}
           hint={t('compare.startHint')}
-          error={'problem' in reading ? t(`measure.problems.${reading.problem}`, range) : undefined}
+          error={'problem' in reading ? describeTimeProblem(t, reading.problem, trace) : undefined}
           onChangeText={setStart}
         />
         <TextField
