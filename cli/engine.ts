@@ -6,7 +6,7 @@ import { createEngine } from '../modules/trace-engine/src/client';
 import { nodeTransport } from '../modules/trace-engine/wasm/node';
 import type { IncomingFile, Sandbox, Zip } from '../src/services';
 import type { TraceEngine } from '../src/trace/engine';
-import { type StreamedFiles, streamingZip } from '../web/zip/streamingZip';
+import type { StreamedFiles } from '../web/zip/streamingZip';
 
 export interface NodeEngine {
   /** It also opens absolute paths, and writes nothing beside them. */
@@ -29,13 +29,19 @@ const streamedFiles = (root: string): StreamedFiles => ({
   },
 });
 
+/** Few verbs need the library, which takes longer to load than the rest of the command. */
+function lazyZip(files: StreamedFiles): Zip {
+  const load = async (): Promise<Zip> => (await import('../web/zip/streamingZip')).streamingZip(files);
+  return { pack: async (...args) => (await load()).pack(...args), list: async (path) => (await load()).list(path) };
+}
+
 /** `root` is an existing folder, which becomes the sandbox. */
 export function createNodeEngine(root: string): NodeEngine {
   const engine = createEngine(nodeTransport(root));
   const files = streamedFiles(root);
   return {
     engine,
-    zip: streamingZip(files),
+    zip: lazyZip(files),
     sandbox: {
       list: () => readdir(root),
       read: async (path, limit) => new Uint8Array(await (await files.openBlob(path)).slice(0, limit).arrayBuffer()),
