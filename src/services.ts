@@ -135,6 +135,8 @@ export interface Services {
   keepStorage?(): void;
   /** Has a browser ask before the page is closed or reloaded, whenever `wouldLoseWork`. */
   guardLeaving?(wouldLoseWork: () => boolean): Unsubscribe;
+  /** A browser has to fetch Skia, before any module that uses it is imported. */
+  loadSkia?(): Promise<void>;
   desk?: Desk;
   backButton?: BackButton;
 }

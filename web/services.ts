@@ -10,6 +10,7 @@ import { openDatabase } from './database';
 import { desk, listen } from './desk';
 import { createWebEngine } from './engine';
 import { onDelivery } from './incoming';
+import { loadSkia } from './skia';
 
 function keepAwake(): Unsubscribe {
   // A browser may refuse, as it does to save the battery, and drops the lock whenever the page is hidden.
@@ -51,6 +52,7 @@ export async function createWebServices(): Promise<Services> {
     declareLanguage: (tag) => void (document.documentElement.lang = tag),
     keepStorage: once(() => void navigator.storage.persist()),
     guardLeaving,
+    loadSkia,
     desk,
     backButton: createBackButton(),
   };

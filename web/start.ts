@@ -1,5 +1,3 @@
-import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
-import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
@@ -7,14 +5,6 @@ import type { Services } from '../src/services';
 import { describeError } from '../src/state/errors';
 import { createTranslator } from '../src/ui/languages';
 import './page.css';
-
-async function loadSkia(): Promise<void> {
-  await LoadSkiaWeb({ locateFile: () => canvasKitUrl });
-  // Without WebGL the canvas would stay blank.
-  if (!document.createElement('canvas').getContext('webgl2')) {
-    CanvasKit.MakeWebGLCanvasSurface = (canvas) => CanvasKit.MakeSWCanvasSurface(canvas);
-  }
-}
 
 /** The database and the traces can be open in one tab only. The lock is held until this one closes. */
 async function waitForOtherTabs(onWaiting: () => void): Promise<void> {
@@ -32,8 +22,8 @@ export async function start(createServices: () => Promise<Services>): Promise<vo
   if (!window.isSecureContext) return say(t('common.needsHttps'));
   try {
     const [{ App }, services] = await Promise.all([
-      // Skia reads CanvasKit as it is imported.
-      loadSkia().then(() => import('../src/App')),
+      // The Workers start while the app's code arrives and runs.
+      import('../src/App'),
       waitForOtherTabs(() => say(t('common.otherTab'))).then(createServices),
     ]);
     registerRootComponent(() => createElement(App, { services }));

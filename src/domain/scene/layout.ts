@@ -1,4 +1,4 @@
-import { sortedLastIndex } from 'es-toolkit/compat';
+import sortedLastIndex from 'es-toolkit/compat/sortedLastIndex';
 
 import type { Row } from '../session/model';
 

@@ -1,5 +1,5 @@
 // Where moved rows go, among the rows as they are laid out.
-import { findLast } from 'es-toolkit/compat';
+import findLast from 'es-toolkit/compat/findLast';
 
 import type { Place } from '../session/arrange';
 import type { Layout, PlacedRow } from './layout';

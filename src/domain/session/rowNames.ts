@@ -1,6 +1,6 @@
 // What tells rows apart when the name column is too narrow for their paths.
 import { countBy, memoize, uniqBy } from 'es-toolkit';
-import { sortedIndex } from 'es-toolkit/compat';
+import sortedIndex from 'es-toolkit/compat/sortedIndex';
 
 import type { Path } from '../../trace/messages';
 import { joinPath, pathKey } from '../../trace/paths';

@@ -1,4 +1,4 @@
-import { useFont, type SkFont } from '@shopify/react-native-skia';
+import { loadData, Skia, type SkFont } from '@shopify/react-native-skia';
 import { useImperativeHandle, useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -27,11 +27,12 @@ import { VisibleRange } from './VisibleRange';
 import { WavePicture } from './WavePicture';
 
 interface Props {
+  font: SkFont;
   /** For what moves with the waves, and lies outside the canvas. */
   cameraRef: Ref<Camera>;
 }
 
-function Surface({ stage, font, cameraRef }: Props & { stage: Stage; font: SkFont }): ReactNode {
+function Surface({ stage, font, cameraRef }: Props & { stage: Stage }): ReactNode {
   const view = useRef<View>(null);
   const camera = useStoredCamera(stage);
   useImperativeHandle(cameraRef, () => camera, [camera]);
@@ -69,9 +70,14 @@ function stageIn({ width, height }: LayoutRectangle, nameWidth: number | null): 
   return { left, width: width - left, height };
 }
 
+export async function loadFont(): Promise<SkFont> {
+  const face = await loadData(fontFiles.jetBrainsMono, (data) => Skia.Typeface.MakeFreeTypeFaceFromData(data));
+  if (!face) throw new Error('Skia refused the font');
+  return Skia.Font(face, typeface.size);
+}
+
 /** The active tab's ruler, names and waves. */
-export function WaveCanvas({ cameraRef }: Props): ReactNode {
-  const font = useFont(fontFiles.jetBrainsMono, typeface.size);
+export function WaveCanvas({ font, cameraRef }: Props): ReactNode {
   const tabId = useTab(({ id }) => id);
   const nameWidth = useStore(useApp().settings, (settings) => settings.nameWidth);
   const [size, setSize] = useState<LayoutRectangle>();
@@ -85,7 +91,7 @@ export function WaveCanvas({ cameraRef }: Props): ReactNode {
   return (
     <>
       <View style={styles.fill} onLayout={({ nativeEvent }) => measure(nativeEvent.layout)}>
-        {stage && font && <Surface key={tabId} stage={stage} font={font} cameraRef={cameraRef} />}
+        {stage && <Surface key={tabId} stage={stage} font={font} cameraRef={cameraRef} />}
       </View>
       <SelectionBar />
     </>

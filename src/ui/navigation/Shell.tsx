@@ -8,6 +8,7 @@ import { hasUnsavedWork, receiveAfterDrafts } from '../../state/drafts';
 import { attempt } from '../../state/errors';
 import { askAboutUsage } from '../../state/usage/consent';
 import { saveNow } from '../../state/workspace/autosave';
+import { loadCanvas } from '../canvas/LazyCanvas';
 import { AppContext } from '../context';
 import { themes } from '../theme/themes';
 import { ThemeContext } from '../theme/useTheme';
@@ -39,6 +40,10 @@ export function Shell({ app }: { app: App }): ReactNode {
 
   useEffect(() => {
     if (navigable) return app.services.backButton?.onPress(() => goBack(app));
+  }, [app, navigable]);
+
+  useEffect(() => {
+    if (navigable) void attempt(app, () => loadCanvas(app.services));
   }, [app, navigable]);
 
   useEffect(() => {

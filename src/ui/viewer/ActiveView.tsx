@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { LazyCanvas } from '../canvas/LazyCanvas';
 import type { Camera } from '../canvas/useCamera';
-import { WaveCanvas } from '../canvas/WaveCanvas';
 import { CommandButtons } from '../components/CommandButton';
 import { EmptyState } from '../components/EmptyState';
 import { useTab } from '../context';
@@ -31,7 +31,7 @@ export function ActiveView({ hasOverview }: { hasOverview: boolean }): ReactNode
     <>
       {hasOverview && <Overview camera={camera} />}
       <View style={styles.fill}>
-        <WaveCanvas cameraRef={setCamera} />
+        <LazyCanvas cameraRef={setCamera} />
         {camera && <MarkerFlags camera={camera} />}
       </View>
     </>
