@@ -1,6 +1,7 @@
 import { range } from 'es-toolkit';
 import { expect, test, vi } from 'vitest';
 
+import { wavesOf } from '../../src/state/waves/waves';
 import { Cancelled, EngineError } from '../../src/trace/engine';
 import { variableOf } from '../support/engine';
 import { galleryVcd, manySignalsVcd } from './fixture';
@@ -40,6 +41,21 @@ test('of 5,000 rows, only those near the view are fetched, in one request', asyn
   expect(captions().length).toBeLessThan(25);
   expect(windows.mock.calls.map(([query]) => query.rows.length)).toEqual([captions().length]);
   expect(values.mock.calls.map(([signals]) => signals.length)).toEqual([captions().length]);
+});
+
+test('dense rows arrive a few at a time, from one request', async () => {
+  const names = range(12).map((index) => `s${index}`);
+  const declarations = names.map((name) => `$var wire 1 ! ${name} $end`).join(' ');
+  const changes = range(300).map((time) => `#${time * 10} ${time % 2}!`);
+  const vcd = `$scope module top $end ${declarations} $upscope $end $enddefinitions $end ${changes.join('\n')}\n`;
+  const { app, workspace, trace, look, caughtUp } = await openViewer(vcd, names);
+  const windows = vi.spyOn(trace, 'getWindow');
+  const sizes = new Set();
+  wavesOf(app, workspace).subscribe(({ loads }) => loads.size > 0 && sizes.add(loads.size));
+  look();
+  await caughtUp();
+  expect([...sizes]).toEqual([5, 10, 12]);
+  expect(windows).toHaveBeenCalledOnce();
 });
 
 test('moves made while a request is out lead to one more, for the last of them', async () => {

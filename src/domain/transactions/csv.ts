@@ -4,8 +4,8 @@ import { unparse } from 'papaparse';
 import type { Job } from '../../trace/engine';
 import type { Time, Timescale } from '../../trace/messages';
 import { exactDecimal, unitExponents } from '../../trace/time';
+import { inSlices } from '../inSlices';
 import type { Entry, Merged } from './merged';
-import { inSlices } from './slices';
 import type { Words } from './words';
 
 export const csvColumns = [

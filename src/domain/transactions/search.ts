@@ -2,9 +2,9 @@ import { mapValues } from 'es-toolkit';
 
 import type { Job } from '../../trace/engine';
 import type { Transactions } from '../decoders';
+import { inSlices } from '../inSlices';
 import { asMeant } from '../typing';
 import type { Source } from './merged';
-import { inSlices } from './slices';
 import { only, type Subset } from './subset';
 import type { Words } from './words';
 

@@ -2,7 +2,7 @@ import { mapValues } from 'es-toolkit';
 
 import type { Direction, Time, TimeRange } from '../../trace/messages';
 import type { Kind, Status, Transactions } from '../decoders';
-import { inSlices } from './slices';
+import { inSlices } from '../inSlices';
 import { allBut, countEarlier, only, startAt, type Subset } from './subset';
 
 export type Latency = Record<'least' | 'mean' | 'most', Time>;

@@ -1,6 +1,7 @@
-import { isEqual, memoize, omit, zip } from 'es-toolkit';
+import { isEqual, memoize, omit, sumBy, zip } from 'es-toolkit';
 
 import { enumLabels } from '../../domain/formats/value';
+import { inSlices } from '../../domain/inSlices';
 import type { DataWindow } from '../../domain/viewport/window';
 import { Cancelled, type Job, type Trace } from '../../trace/engine';
 import type { WindowRow } from '../../trace/messages';
@@ -12,6 +13,9 @@ export interface Demand {
   /** Whether the tab still has a row, in view or not. */
   exists(id: string): boolean;
 }
+
+/** About what a phone draws in half a frame. */
+const spansPerBatch = 1500;
 
 const sourceOf = ({ variable, reading }: Wanted): WindowRow => ({ signal: variable.signal, reading });
 
@@ -88,7 +92,7 @@ export class Loader {
       );
     const job = signal && { signal, onProgress: (fraction: number) => recordAll({ status: 'loading', fraction }) };
     try {
-      this.record(rows, await this.fetch(rows, window, job));
+      await this.recordInSlices(rows, await this.fetch(rows, window, job));
     } catch (error) {
       if (error instanceof Cancelled) return;
       if (rows.length > 1) {
@@ -116,6 +120,15 @@ export class Loader {
       changes,
       labels: labels[index],
     }));
+  }
+
+  /** A row is drawn as it is recorded, and a screen of dense ones at once would hold up a gesture. */
+  private recordInSlices(rows: Wanted[], results: Loaded[]): Promise<void> {
+    const spans = sumBy(results, ({ changes }) => changes.offsets.length);
+    const batchSize = Math.ceil((rows.length * spansPerBatch) / spans);
+    return inSlices(0, rows.length, (from, to) => this.record(rows.slice(from, to), results.slice(from, to)), {
+      batchSize,
+    });
   }
 
   /** Also forgets the rows that are no longer wanted, and data that a row no longer shows. */

@@ -19,11 +19,17 @@ type PlacedLabel = Label & Pick<Drawing, 'origin' | 'unitsPerPixel'> & { key: st
 /** One wide character and an ellipsis. */
 const narrowest = 26;
 
+/** The scene changes far more often than its drawings do. */
+const lackingByDrawing = new WeakMap<Drawing, Label[]>();
+
 function labelsWithoutGlyphs({ rows }: Scene, font: SkFont): PlacedLabel[] {
   return rows.flatMap(({ top, height, drawing }) => {
     if (!drawing) return [];
     const { origin, unitsPerPixel, labels } = drawing;
-    const lacking = labels.filter(({ from, to, text }) => to - from >= narrowest && !hasGlyphs(font, text));
+    const lacking =
+      lackingByDrawing.get(drawing) ??
+      labels.filter(({ from, to, text }) => to - from >= narrowest && !hasGlyphs(font, text));
+    lackingByDrawing.set(drawing, lacking);
     // Keyed by text, so that new data moves the labels on screen instead of mounting others.
     return Object.values(groupBy(lacking, ({ text }) => text)).flatMap((alike) =>
       alike.map((label, nth) => ({ ...label, key: [top, nth, label.text].join(), origin, unitsPerPixel, top, height })),

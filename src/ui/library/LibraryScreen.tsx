@@ -14,6 +14,7 @@ import { ListPage } from '../components/Page';
 import { useApp } from '../context';
 import { EntryRow } from './EntryRow';
 import { OpenBar } from './OpenBar';
+import { useRestingLibrary } from './useRestingLibrary';
 import { Welcome } from './Welcome';
 
 function factsOf(t: TFunction, { format, sizeBytes }: TraceEntry, openedAt: number): string {
@@ -56,7 +57,7 @@ function SessionRow({ session }: { session: SessionEntry }): ReactNode {
 
 export function LibraryScreen(): ReactNode {
   const { t } = useTranslation();
-  const { traces, sessions } = useStore(useApp().library);
+  const { traces, sessions } = useRestingLibrary();
   if (traces.length === 0) return <Welcome />;
   return (
     <ListPage<TraceEntry | SessionEntry>

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -46,7 +46,11 @@ function Home(): ReactNode {
 
 function Viewer(): ReactNode {
   const workspace = useStore(useApp().workspace);
-  return <WorkspaceContext value={workspace}>{workspace && <ViewerScreen key={workspace.key} />}</WorkspaceContext>;
+  // React renders a deferred screen in slices. That of a closed trace has to go at once.
+  const isDue = useDeferredValue(workspace, null) === workspace;
+  return (
+    <WorkspaceContext value={workspace}>{workspace && isDue && <ViewerScreen key={workspace.key} />}</WorkspaceContext>
+  );
 }
 
 /** A sheet keeps what it was opened with while it fades, even if that trace has closed. */

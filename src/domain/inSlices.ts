@@ -1,16 +1,15 @@
 import { delay } from 'es-toolkit';
 
-import { Cancelled, type Job } from '../../trace/engine';
+import { Cancelled, type Job } from '../trace/engine';
 
 const sliceMs = 6;
-const batchSize = 128;
 
 /** Visits the indexes from `from` up to `to` a batch at a time, and lets the screen draw between slices. */
 export async function inSlices(
   from: number,
   to: number,
   visit: (from: number, to: number) => void,
-  { signal, onProgress }: Job = {},
+  { signal, onProgress, batchSize = 128 }: Job & { batchSize?: number } = {},
 ): Promise<void> {
   let pauseAt = performance.now() + sliceMs;
   for (let at = from; at < to; at += batchSize) {
