@@ -32,6 +32,8 @@ import type {
 export interface Job {
   signal?: AbortSignal;
   onProgress?: (fraction: number) => void;
+  /** It takes a step only while the engine has no other kind of job. */
+  inBackground?: boolean;
 }
 
 export class Cancelled extends Error {}

@@ -45,6 +45,17 @@ test('other calls are served between the steps of a job', async () => {
   await opening;
 });
 
+test('a background job waits until the others have ended', async () => {
+  const { trace, count } = await opened(long);
+  const clock = (await variableOf(trace, 'top.clk')).signal;
+  const steps = [];
+  const load = (signal, inBackground) =>
+    trace.valuesAt([signal], 1n, { inBackground, onProgress: () => steps.push(inBackground ? 'b' : 'f') });
+  const [background] = await Promise.all([load(count, true), load(clock, false)]);
+  expect(steps.join('')).toMatch(/^bff+b+$/);
+  expect(background).toEqual(['1'.padStart(32, '0')]);
+});
+
 test('a signal whose loading was cancelled loads later', async () => {
   const { trace, count } = await opened(long);
   await expect(trace.valuesAt([count], 5n, cancelledMidway())).rejects.toThrow(Cancelled);

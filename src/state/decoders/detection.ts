@@ -26,7 +26,8 @@ export async function startDetection(app: App, workspace: Workspace): Promise<vo
   if (detection.getState().status !== 'idle') return;
   detection.setState({ status: 'running' });
   try {
-    const buses = await detectBuses(workspace.trace, { onProgress: (fraction) => detection.setState({ fraction }) });
+    const onProgress = (fraction: number): void => detection.setState({ fraction });
+    const buses = await detectBuses(workspace.trace, { onProgress, inBackground: true });
     const byScope = new Map(Object.entries(groupBy(buses, ({ scope }) => pathKey(scope))));
     detection.setState({ status: 'done', buses, byScope });
   } catch (error) {

@@ -20,10 +20,10 @@ export interface DetectedBus extends Bus {
 }
 
 /** Finds buses by their signals' names, and their parameters from their first traffic. Each is ready to decode. */
-export async function detectBuses(trace: Trace, { signal, onProgress }: Job = {}): Promise<DetectedBus[]> {
+export async function detectBuses(trace: Trace, { onProgress, ...job }: Job = {}): Promise<DetectedBus[]> {
   const buses: DetectedBus[][] = [];
   for (const decoder of protocols) {
-    buses.push(await detect(trace, decoder, { signal }));
+    buses.push(await detect(trace, decoder, job));
     onProgress?.(buses.length / protocols.length);
   }
   return buses.flat();
