@@ -1,3 +1,5 @@
+import { range } from 'es-toolkit/math';
+
 import type { Direction, Time } from '../../trace/messages';
 import { type Kind, kinds, type Reason, reasons, type Status, StatusCode, statuses } from './codes';
 import type { Decoder, Params } from './decoder';
@@ -79,12 +81,12 @@ export class Transactions {
 
   /** Spelled as in `Content`. */
   address(row: number): string | undefined {
-    return this.wordsOf(row, this.store.address)[0];
+    return this.addWords([], row, this.store.address)[0];
   }
 
   /** Spelled as in `Content`. */
   data(row: number): string[] {
-    return this.store.data.flatMap((field) => this.wordsOf(row, field));
+    return this.store.data.reduce((words: string[], field) => this.addWords(words, row, field), []);
   }
 
   /** An instruction's disassembly, or a frame's character. */
@@ -128,25 +130,29 @@ export class Transactions {
     return { kind: this.kind(row), address: this.address(row), data: this.data(row) };
   }
 
-  private wordsOf(row: number, { width, offset, lanes }: Field): string[] {
+  private addWords(words: string[], row: number, { width, offset, lanes }: Field): string[] {
     const { fields, bytes } = this.blockOf(row);
     const at = (row & MASK) * this.store.stride + offset;
     switch (fields[at]) {
       case FieldState.known: {
-        let digits = hex(fields[at + lanes]!, Math.ceil(width / 4) - 8 * (lanes - 1));
-        for (let lane = lanes - 1; lane > 0; lane--) digits += hex(fields[at + lane]!, 8);
-        return [digits];
+        let digits = '';
+        for (let lane = lanes; lane > 0; lane--) digits += laneHex(fields[at + lane]!);
+        words.push(width === 32 * lanes ? digits : digits.slice(-Math.ceil(width / 4)));
+        break;
       }
       case FieldState.unknown:
-        return ['x'];
+        words.push('x');
+        break;
       case FieldState.bytes:
-        return bytes.slice(fields[at + 1], fields[at + 2]).map((byte) => (byte < 0 ? 'x' : hex(byte, 2)));
-      default:
-        return [];
+        for (const byte of bytes.slice(fields[at + 1], fields[at + 2])) words.push(byte < 0 ? 'x' : BYTE_HEX[byte]!);
     }
+    return words;
   }
 }
 
-function hex(lane: number, digits: number): string {
-  return (lane >>> 0).toString(16).padStart(digits, '0');
+/** `toString(16)` takes several times as long, and a filter spells every row. */
+const BYTE_HEX = range(256).map((byte) => byte.toString(16).padStart(2, '0'));
+
+function laneHex(lane: number): string {
+  return BYTE_HEX[lane >>> 24]! + BYTE_HEX[(lane >> 16) & 255]! + BYTE_HEX[(lane >> 8) & 255]! + BYTE_HEX[lane & 255]!;
 }

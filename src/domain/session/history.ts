@@ -1,4 +1,5 @@
-import { enablePatches, produceWithPatches, type Draft, type Patch } from 'immer';
+import set from 'es-toolkit/compat/set';
+import { applyPatches, enablePatches, produce, produceWithPatches, type Draft, type Patch } from 'immer';
 
 enablePatches();
 
@@ -32,6 +33,16 @@ export function edit<Value>(
   if (forward.length === 0) return tracked;
   const done = [...tracked.history.done, { label, forward, backward }].slice(-mostEntries);
   return { value, history: { done, undone: [] } };
+}
+
+/** `applyPatches` would copy what it puts back, which can be thousands of rows, and each would be drawn again. */
+export function patched<Value extends object>(value: Value, patches: Patch[]): Value {
+  return produce(value, (draft) => {
+    for (const patch of patches) {
+      if (patch.op === 'replace') set(draft, patch.path, patch.value);
+      else applyPatches(draft, [patch]);
+    }
+  });
 }
 
 /** Applies one direction of an entry. `opposite` is the other. */

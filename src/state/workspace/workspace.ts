@@ -1,4 +1,4 @@
-import { applyPatches, produce, type Draft } from 'immer';
+import { produce, type Draft } from 'immer';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { newId } from '../../domain/fields';
@@ -97,7 +97,7 @@ export function createWorkspace(entry: TraceEntry, trace: Trace, session: Sessio
     const apply: history.Apply<Edited> = (value, patches, opposite) => {
       const safe = safePatches(value.notes, patches, opposite);
       noteConflicts += patches.length - safe.length;
-      return applyPatches(value, safe);
+      return history.patched(value, safe);
     };
     const value = { content: tab.content, notes: state.notes };
     const next = step({ value, history: state.histories[tab.id] ?? history.emptyHistory }, apply);
