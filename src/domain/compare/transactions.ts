@@ -5,7 +5,7 @@ import type { Job } from '../../trace/engine';
 import type { Time } from '../../trace/messages';
 import { kinds, type Kind, type Status, type Transactions } from '../decoders';
 import { withoutLeadingZeros } from '../formats/bases';
-import { inSlices } from '../transactions/slices';
+import { inSlices } from '../inSlices';
 
 /** Of each kind. Once two runs part ways, the rest is mostly consequence. */
 export const mostListed = 20;
