@@ -3,9 +3,9 @@ import { expect, test } from 'vitest';
 
 import { enumLabels, formatValue, paddedText } from '../../src/domain/formats/value';
 import { baseFormats } from '../../src/domain/session/model';
+import { bitsOf } from '../rows/fixture';
 
 const show = (bits, format, labels?) => formatValue(bits, { encoding: 'bits', format, labels });
-const bitsOf = (value, width) => BigInt.asUintN(width, BigInt(value)).toString(2).padStart(width, '0');
 const over = (states) => fc.string({ unit: fc.constantFrom(...states), minLength: 2, maxLength: 300, size: 'max' });
 
 test.each([
@@ -64,4 +64,9 @@ test('reals, text and events ignore the format', () => {
   expect(formatValue('1.50e0', { encoding: 'real', format: 'hex' })).toBe('1.5');
   expect(formatValue('wait-x', { encoding: 'text', format: 'bin' })).toBe('wait-x');
   expect(formatValue('', { encoding: 'event', format: 'udec' })).toBe('');
+});
+
+test('a value too wide for a phone’s BigInt shows in hex, and a narrower one in decimal', () => {
+  expect(show(bitsOf(-2, 64_000), 'sdec')).toBe('-2');
+  expect(show(bitsOf(-2, 65_536), 'sdec')).toBe(`0x${'f'.repeat(16_383)}e`);
 });

@@ -4,6 +4,7 @@ import { range, trimEnd } from 'es-toolkit';
 import type { Reading, Variable } from '../../trace/messages';
 import { mostFracBits, type AnalogMode, type SignalRow } from '../session/model';
 import { asMeant } from '../typing';
+import { inDecimal } from './bases';
 
 export type AnalogSettings = Pick<SignalRow, 'analog' | 'fracBits' | 'unsigned' | 'height'>;
 
@@ -54,9 +55,10 @@ function floatText(pattern: bigint, width: number): string {
 
 /** Takes only 0 and 1. */
 export function numberText(bits: string, { reading, fracBits }: NumberStyle): string {
-  const pattern = BigInt(`0b${bits}`);
-  if (reading === 'float') return floatText(pattern, bits.length);
-  return fixedText(reading === 'signed' ? BigInt.asIntN(bits.length, pattern) : pattern, fracBits);
+  return inDecimal(bits, (pattern) => {
+    if (reading === 'float') return floatText(pattern, bits.length);
+    return fixedText(reading === 'signed' ? BigInt.asIntN(bits.length, pattern) : pattern, fracBits);
+  });
 }
 
 /** An end of a curve's range, short enough to stand beside its name. */

@@ -26,6 +26,14 @@ const digit = (code: number): string => code.toString(16);
 
 const character = (code: number): string => (code >= 0x20 && code < 0x7f ? String.fromCharCode(code) : '.');
 
+/** Hermes refuses a BigInt of more than 65,536 bits, and a fixed point's decimals take some hundreds more. */
+const widestDecimal = 64_000;
+
+/** Hands `print` the bits as a number. If they are too many for one, it gives them in hex. */
+export function inDecimal(bits: string, print: (pattern: bigint) => string): string {
+  return bits.length > widestDecimal ? `0x${spell(bits, 4, digit)}` : print(BigInt(`0b${bits}`));
+}
+
 export function inFours(digits: string): string {
   return parts(digits, 4).join('_');
 }
@@ -36,8 +44,8 @@ export function withoutLeadingZeros(digits: string): string {
 
 export const bases: Record<BaseFormat, Base> = {
   hex: { print: (bits) => spell(bits, 4, digit), tidy: (digits) => inFours(withoutLeadingZeros(digits)) },
-  udec: { print: (bits) => String(BigInt(`0b${bits}`)) },
-  sdec: { print: (bits) => String(BigInt.asIntN(bits.length, BigInt(`0b${bits}`))) },
+  udec: { print: (bits) => inDecimal(bits, String) },
+  sdec: { print: (bits) => inDecimal(bits, (pattern) => String(BigInt.asIntN(bits.length, pattern))) },
   bin: { print: (bits) => bits, tidy: inFours },
   oct: { print: (bits) => spell(bits, 3, digit), tidy: withoutLeadingZeros },
   // Verilog pads a short string with zero bytes on its left.
