@@ -5,6 +5,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '../services';
 import { refreshLibrary, removeStrayFiles, type Library } from './library/library';
+import { notify, type Notice } from './notices';
 import { firstPanes, type Panes } from './panes';
 import type { Screens } from './screens';
 import { loadSettings, type Settings } from './settings';
@@ -13,12 +14,6 @@ import type { Task } from './tasks';
 import { sendCounts } from './usage/send';
 import type { Unsaved } from './workspace/autosave';
 import type { Workspace } from './workspace/workspace';
-
-/** A short message that goes away by itself. */
-export interface Notice {
-  message: string;
-  action?: { title: string; run(): unknown };
-}
 
 /** Everything that is alive while the app runs. Features are plain functions that take it. */
 export interface App {
@@ -41,7 +36,7 @@ export interface App {
 
 export async function startApp(services: Services, screens: Screens, translator: i18n): Promise<App> {
   const notice = createStore<Notice | null>(() => null);
-  const onUnreadable = (): void => notice.setState({ message: translator.t('recovery.unreadable') }, true);
+  const onUnreadable = (): void => notify({ notice }, translator.t('recovery.unreadable'));
   const storage = await openStorage(services.sql, onUnreadable);
   const settings = await loadSettings(storage);
   const app: App = {

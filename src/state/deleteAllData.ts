@@ -1,5 +1,6 @@
 import type { App } from './app';
 import { refreshLibrary } from './library/library';
+import { clearNotice } from './notices';
 import { firstPanes } from './panes';
 import { loadSettings } from './settings';
 import { closeWorkspace } from './workspace/open';
@@ -25,7 +26,7 @@ export async function deleteAllData(app: App): Promise<void> {
     screens.showLibrary();
     app.settings.setState(await loadSettings(storage), true);
     app.panes.setState(firstPanes, true);
-    app.notice.setState(null, true);
+    clearNotice(app);
     await refreshLibrary(app);
     await app.services.clearCaches?.();
     await storage.compact();

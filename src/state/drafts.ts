@@ -2,6 +2,7 @@
 import type { IncomingFile, Unsubscribe } from '../services';
 import type { App } from './app';
 import { receiveFiles } from './library/receiveFiles';
+import { notify } from './notices';
 
 /** Counts a draft until the result is called. */
 export function holdDraft({ drafts }: App): Unsubscribe {
@@ -20,7 +21,7 @@ export function hasUnsavedWork({ drafts, unsaved }: App): boolean {
 
 /** For files that arrive unasked. Opening them closes every sheet, so they wait for the drafts. */
 export async function receiveAfterDrafts(app: App, files: IncomingFile[]): Promise<void> {
-  if (app.drafts.size > 0) app.notice.setState({ message: app.t('recovery.filesWait') }, true);
+  if (app.drafts.size > 0) notify(app, app.t('recovery.filesWait'));
   while (app.drafts.size > 0) await Promise.all(app.drafts);
   await receiveFiles(app, files);
 }

@@ -31,7 +31,7 @@ function reasonFor(t: TFunction, fault: Fault, fileName: string): string {
   }
 }
 
-export function describeFault(t: TFunction, fault: Fault, fileName = ''): string {
+function describeFault(t: TFunction, fault: Fault, fileName = ''): string {
   return t('faults.cannotRead', { reason: reasonFor(t, fault, fileName) });
 }
 

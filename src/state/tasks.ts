@@ -42,11 +42,6 @@ export async function runTask<Result>(
   }
 }
 
-/** One stage of a job, which takes its progress `from` one fraction `to` another. */
-export function partOf({ signal, onProgress }: Job, from: number, to: number): Job {
-  return { signal, onProgress: (fraction) => onProgress?.(from + (to - from) * fraction) };
-}
-
 /** Gives the store's state once that passes the test. */
 export function until<State>(store: StoreApi<State>, test: (state: State) => boolean, { signal }: Job): Promise<State> {
   let stop: (() => void) | undefined;

@@ -7,6 +7,9 @@ export type TimeUnit = keyof typeof unitExponents;
 
 export const timeUnits = Object.keys(unitExponents) as TimeUnit[];
 
+/** The engine counts time in 64 bits. */
+export const latestTime = 2n ** 64n - 1n;
+
 const frequencyUnits = ['Hz', 'kHz', 'MHz', 'GHz', 'THz', 'PHz'];
 
 /** `digits` × 10^`exponent`, in full. */

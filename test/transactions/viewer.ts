@@ -1,11 +1,11 @@
 import { expect, vi } from 'vitest';
 
 import { decoderRows } from '../../src/domain/session/decoderRows';
+import { zoomRange } from '../../src/domain/session/view';
 import { viewportOf } from '../../src/domain/viewport/viewport';
 import { addDecoder } from '../../src/state/decoders/edits';
 import { tableOf } from '../../src/state/decoders/table';
 import { kindOf } from '../../src/state/waves/kinds';
-import { zoomRange } from '../../src/state/waves/view';
 import { rowContext, wavesOf } from '../../src/state/waves/waves';
 import { startTestApp } from '../support/app';
 import { axiBus } from './axi';

@@ -2,6 +2,7 @@ import { uniq } from 'es-toolkit';
 import * as z from 'zod';
 
 import { timeField } from '../fields';
+import { linesOf } from '../lines';
 
 /** Each costs a pass over all names. */
 export const mostPatterns = 200;
@@ -17,5 +18,5 @@ export type CompareOptions = z.infer<typeof compareOptions>;
 
 /** One to a line. */
 export function readPatterns(text: string): string[] {
-  return uniq(text.split(/[\r\n]/).map((line) => line.trim())).filter(Boolean);
+  return uniq(linesOf(text));
 }

@@ -2,6 +2,7 @@ import { noop } from 'es-toolkit/function';
 
 import { Cancelled, type Job, type Trace } from '../../trace/engine';
 import type { SamplePage, Time } from '../../trace/messages';
+import { partOf } from '../progress';
 import type { Bus } from './decoder';
 import { Feeder } from './feeder';
 import { Recorder } from './recorder';
@@ -49,7 +50,7 @@ export async function* decodeInSlices(
     return page;
   }
 
-  let coming = pageFrom(startTime, { signal, onProgress: (loaded) => onProgress?.(LOADING_SHARE * loaded) });
+  let coming = pageFrom(startTime, partOf({ signal, onProgress }, 0, LOADING_SHARE));
   while (coming) {
     const page = await coming;
     if (signal?.aborted) throw new Cancelled();

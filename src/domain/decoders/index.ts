@@ -4,6 +4,6 @@ export type { Bus, Decoder, Params } from './decoder';
 export { detectBuses, type DetectedBus } from './detection';
 export { type ParamField, paramFields } from './paramFields';
 export { decoderFor, protocols } from './protocols';
-export { fitsRole, type Role } from './roles';
+export type { Role } from './roles';
 export type { Transactions } from './transactions';
 export { InvalidBus, type Problem, validateBus } from './validation';

@@ -1,6 +1,7 @@
 import type { Job, Trace } from '../../trace/engine';
 import type { Path } from '../../trace/messages';
 import { detectBuses, type DetectedBus } from '../decoders';
+import { nthPartOf, partOf } from '../progress';
 import { findBusTrouble } from './buses';
 import { designOf } from './design';
 import { gatherEvidence } from './evidence';
@@ -20,13 +21,12 @@ const DETECTED = 0.8;
 export async function findFaults(trace: Trace, failure: Failure | null, job: Job = {}): Promise<Finding[]> {
   const whole = { time: trace.endTime, scope: [] };
   const evidence = await gatherEvidence(designOf(trace, job), failure ?? whole, partOf(job, 0, SCANNED));
-  const detected = await detectBuses(trace, partOf(job, SCANNED, DETECTED - SCANNED));
+  const detected = await detectBuses(trace, partOf(job, SCANNED, DETECTED));
   const buses = detected.filter((bus) => touches(bus, evidence.scope));
 
   const symptoms = [...(await findUnknowns(evidence)), ...(await findStalls(evidence, buses))];
-  const share = (1 - DETECTED) / buses.length;
   for (const [index, bus] of buses.entries()) {
-    const decoding = partOf(job, DETECTED + index * share, share);
+    const decoding = nthPartOf(partOf(job, DETECTED, 1), index, buses.length);
     symptoms.push(...(await findBusTrouble(evidence, bus, failure ? 'last' : 'first', decoding)));
   }
   const findings = rank(symptoms, evidence.cycle);
@@ -36,8 +36,4 @@ export async function findFaults(trace: Trace, failure: Failure | null, job: Job
 /** A bus goes by its outermost names, so one in a scope around this one may well lead into it. */
 function touches(bus: DetectedBus, scope: Path): boolean {
   return bus.scope.slice(0, scope.length).every((name, depth) => name === scope[depth]);
-}
-
-function partOf({ signal, onProgress }: Job, start: number, share: number): Job {
-  return { signal, onProgress: (fraction) => onProgress?.(start + share * fraction) };
 }

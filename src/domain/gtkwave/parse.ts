@@ -2,10 +2,11 @@
 import { clamp, noop } from 'es-toolkit';
 
 import { type Colour, colours } from '../fields';
+import { baseName } from '../fileNames';
 import { firstWord, isGarbled, linesOf } from '../lines';
 import { mostFracBits } from '../session/model';
 import { type Flags, flagsOf, hasAny } from './flags';
-import { baseName, checkLimit, type SaveFile } from './saveFile';
+import { checkLimit, type SaveFile } from './saveFile';
 import { readSignalText } from './signalText';
 import { defaultView } from './view';
 

@@ -87,8 +87,3 @@ export function signalLines({ lines }: SaveFile): SignalLine[] {
 export function filterNames(file: SaveFile): string[] {
   return [...new Set(signalLines(file).flatMap(({ filter }) => filter ?? []))];
 }
-
-/** Paths are those of the author's machine, which may have run Windows. */
-export function baseName(path: string): string {
-  return path.slice(Math.max(path.lastIndexOf('/'), path.lastIndexOf('\\')) + 1);
-}

@@ -3,6 +3,7 @@ import type { Time, TimeRange, Timescale, TraceInfo } from '../../trace/messages
 import { formatTime } from '../../trace/time';
 import { newId } from '../fields';
 import type { Marker, TabView, ViewTab } from '../session/model';
+import { within } from '../viewport/viewport';
 import type { SavedView, Skipped } from './saveFile';
 
 export const markerLetters = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
@@ -28,15 +29,13 @@ function toTicks(units: bigint, timescale: Timescale): Time {
   return (units + perTick / 2n) / perTick;
 }
 
-const within = (time: Time, least: Time, most: Time): Time => (time < least ? least : time > most ? most : time);
-
 function visibleRange(view: SavedView, { startTime, endTime, timescale }: TraceInfo): TimeRange {
   if (view.zoom === null) return { start: startTime, end: endTime };
   const pixels = Math.max(1, view.windowWidth - view.treeWidth - view.namesWidth - borders);
   const perFrame = Math.max(1, Math.floor(2 ** Math.min(-view.zoom, 80)));
   const ticks = toTicks(BigInt(Math.round((pixels * perFrame) / framePixels)), timescale);
-  const span = within(ticks || 1n, 0n, endTime - startTime);
-  const start = within(toTicks(view.start, timescale), startTime, endTime - span);
+  const span = within(ticks || 1n, { start: 0n, end: endTime - startTime });
+  const start = within(toTicks(view.start, timescale), { start: startTime, end: endTime - span });
   return { start, end: start + span };
 }
 

@@ -2,6 +2,7 @@
 import { cloneDeepWith } from 'es-toolkit';
 
 import type { Time, TimeRange } from '../../trace/messages';
+import { latestTime } from '../../trace/time';
 import { newId } from '../fields';
 import { copyOfNote, type Note } from '../notes/model';
 import type { Session, TabView } from '../session/model';
@@ -12,8 +13,6 @@ export interface Run {
   /** A decimal, which can have a fraction. */
   timescaleFs: string;
 }
-
-const latestTime = 2n ** 64n - 1n;
 
 function asFraction(decimal: string): [bigint, bigint] {
   const [whole = '', fraction = ''] = decimal.split('.');

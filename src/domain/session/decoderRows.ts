@@ -41,8 +41,3 @@ export function newDecoderRow({ protocol, roles, params }: Bus, name: string): D
 export function signalRowsForBus({ roles }: Bus, format: BaseFormat): SignalRow[] {
   return uniqBy(Object.values(roles), pathKey).map((path) => newSignalRow(path, format));
 }
-
-/** A bus's decoder, and under it the signals that it reads. */
-export function rowsForBus(bus: Bus, format: BaseFormat, name = busTitle(bus)): [DecoderRow, ...SignalRow[]] {
-  return [newDecoderRow(bus, name), ...signalRowsForBus(bus, format)];
-}

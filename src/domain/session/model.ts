@@ -24,7 +24,7 @@ const part = openObject({
 });
 export type RowPart = z.infer<typeof part>;
 
-export const rowId = z.string().default(newId);
+const rowId = z.string().default(newId);
 
 const signalRow = openObject({
   kind: z.literal('signal'),

@@ -4,7 +4,7 @@ import { current, type Draft } from 'immer';
 
 import type { Path, Variable } from '../../trace/messages';
 import { pathKey } from '../../trace/paths';
-import { newSignalRow, type BaseFormat, type Row, type SignalRow, type TabContent } from './model';
+import { newSignalRow, type BaseFormat, type Row, type Session, type SignalRow, type TabContent } from './model';
 
 /** From top to bottom, each group before its members. */
 export function allRows(rows: Row[]): Row[] {
@@ -77,3 +77,5 @@ export function removeAllSignals(content: Draft<TabContent>): void {
   replaceRows(content, (row) => (row.kind === 'group' ? row.rows : row));
   removeRows(content, isCleared);
 }
+
+export const rowsOfSession = ({ tabs }: Pick<Session, 'tabs'>): Row[] => tabs.flatMap(({ content }) => content.rows);

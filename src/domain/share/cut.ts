@@ -7,11 +7,9 @@ import type { Transactions } from '../decoders';
 import type { Note } from '../notes/model';
 import { rowOfNote } from '../notes/rows';
 import { busOf, decoderRows } from '../session/decoderRows';
-import type { Row, Session } from '../session/model';
-import { signalRows, sourcePaths } from '../session/rows';
+import type { Session } from '../session/model';
+import { rowsOfSession, signalRows, sourcePaths } from '../session/rows';
 import { within } from '../viewport/viewport';
-
-export const rowsOfSession = ({ tabs }: Pick<Session, 'tabs'>): Row[] => tabs.flatMap(({ content }) => content.rows);
 
 export function pathsToKeep(session: Session, notes: Note[]): Path[] {
   const rows = [...rowsOfSession(session), ...notes.map((note) => rowOfNote(note, 'bin'))];

@@ -4,7 +4,7 @@ import * as z from 'zod';
 
 import { usageEvent, type UsageEvent } from './events';
 
-export const batchLimit = 500;
+const batchLimit = 500;
 
 export const newInstallId = customAlphabet('0123456789abcdef', 32);
 

@@ -1,4 +1,5 @@
 import type { WindowQuery } from '../../trace/messages';
+import { latestTime } from '../../trace/time';
 import type { Viewport } from './viewport';
 
 /** A stretch of time to fetch, and the scale at which to draw it. */
@@ -10,7 +11,6 @@ export interface DataWindow extends Omit<WindowQuery, 'rows'> {
 export const narrowestLabelled = 12;
 
 const tileColumns = 128;
-const lastTime = 0xffff_ffff_ffff_ffffn;
 
 /**
  * The view, padded on both sides. Columns last a power of two and are one to two pixels wide, and the ends lie on a
@@ -26,7 +26,7 @@ export function windowAround({ start, fraction, span }: Viewport, width: number)
   const lastTile = (start + BigInt(Math.ceil(fraction + span))) / tile;
   const t0 = firstTile > 0n ? (firstTile - 1n) * tile : 0n;
   const end = (lastTile + 2n) * tile - 1n;
-  const t1 = end < lastTime ? end : lastTime;
+  const t1 = end < latestTime ? end : latestTime;
   return {
     t0,
     t1,

@@ -38,6 +38,8 @@ export function viewerContext(app: App, workspace: Workspace): ViewerContext {
   return { ...workspace, ...workspace.writerOf(tab.id), ...state, app, tab };
 }
 
+export const hasRows = ({ tab }: ViewerContext): boolean => tab.content.rows.length > 0;
+
 /** A command that needs an open trace. */
 export function viewerCommand({ enabled = () => true, run, ...command }: Command<ViewerContext>): Command {
   const contextOf = (app: App): ViewerContext | null => {

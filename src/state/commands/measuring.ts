@@ -1,8 +1,9 @@
+import { betweenCursors } from '../../domain/session/view';
 import { chooseClock } from '../measure/cycles';
 import { markHere, stepToMarker } from '../measure/markers';
-import { cursorSpan, zoomToSpan } from '../measure/span';
+import { zoomToSpan } from '../measure/span';
 import { togglePanel } from '../panes';
-import { viewerCommand, type ViewerContext } from './command';
+import { hasRows, viewerCommand, type ViewerContext } from './command';
 
 const hasMarkers = ({ tab }: ViewerContext): boolean => tab.content.markers.length > 0;
 
@@ -17,7 +18,7 @@ export const zoomToCursors = viewerCommand({
   title: 'measure.zoomToCursors',
   icon: 'unfoldHorizontal',
   shortcuts: ['z'],
-  enabled: ({ tab: { view } }) => cursorSpan(view) !== null && view.cursorA !== view.cursorB,
+  enabled: ({ tab }) => betweenCursors(tab.view) !== null,
   run: zoomToSpan,
 });
 
@@ -28,7 +29,7 @@ export const addMarker = viewerCommand({
   shortTitle: 'markers.short',
   icon: 'flag',
   shortcuts: ['m'],
-  enabled: ({ tab }) => tab.content.rows.length > 0,
+  enabled: hasRows,
   run: markHere,
 });
 

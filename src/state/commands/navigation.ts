@@ -1,11 +1,10 @@
+import { extentOf } from '../../trace/time';
 import { stepToEdge } from '../waves/cursors';
 import { panBy, selectNeighbour, zoomBy, zoomTo } from '../waves/view';
-import { viewerCommand, type ViewerContext } from './command';
+import { hasRows, viewerCommand } from './command';
 
 const zoomStep = 2;
 const panStep = 0.25;
-
-const hasRows = ({ tab }: ViewerContext): boolean => tab.content.rows.length > 0;
 
 export const zoomIn = viewerCommand({
   title: 'canvas.zoomIn',
@@ -28,7 +27,7 @@ export const fitAll = viewerCommand({
   icon: 'maximize',
   shortcuts: ['f'],
   enabled: hasRows,
-  run: (context) => zoomTo(context, { start: context.trace.startTime, end: context.trace.endTime }),
+  run: (context) => zoomTo(context, extentOf(context.trace)),
 });
 
 export const panEarlier = viewerCommand({

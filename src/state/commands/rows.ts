@@ -12,7 +12,7 @@ import {
 import { chooseAnalog, chooseColour, chooseFormat, selectedNumbers } from '../rows/style';
 import { kindOf, layoutOf } from '../waves/kinds';
 import { showValue } from '../waves/pressRow';
-import { viewerCommand, type ViewerContext } from './command';
+import { hasRows, viewerCommand, type ViewerContext } from './command';
 
 const hasSignals = (context: ViewerContext): boolean => selectedSignals(context).length > 0;
 const selectedGroups = (context: ViewerContext): Row[] => selection(context).filter(({ kind }) => kind === 'group');
@@ -99,7 +99,7 @@ export const selectAll = viewerCommand({
   title: 'rows.selectAll',
   icon: 'checkCheck',
   shortcuts: ['Mod+a'],
-  enabled: ({ tab }) => tab.content.rows.length > 0,
+  enabled: hasRows,
   run: ({ tab, setView }) => setView({ selectedRows: [...layoutOf(tab).byId.keys()] }),
 });
 

@@ -1,5 +1,5 @@
 import { sharePicture, shareWaveform } from '../share/send';
-import { viewerCommand } from './command';
+import { hasRows, viewerCommand } from './command';
 
 export const shareAnnotated = viewerCommand({
   title: 'share.titles.waveform',
@@ -16,6 +16,6 @@ export const shareAsWebPage = viewerCommand({
 export const shareAsPicture = viewerCommand({
   title: 'share.titles.picture',
   icon: 'image',
-  enabled: ({ tab }) => tab.content.rows.length > 0,
+  enabled: hasRows,
   run: sharePicture,
 });

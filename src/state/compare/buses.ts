@@ -3,8 +3,10 @@ import { createStore } from 'zustand/vanilla';
 
 import { compareTransactions, type TransactionComparison } from '../../domain/compare/transactions';
 import { decodeBus, detectBuses, InvalidBus } from '../../domain/decoders';
+import { partOf } from '../../domain/progress';
 import { convertTime } from '../../domain/reruns/carry';
 import { busOf, busTitle, decoderRows } from '../../domain/session/decoderRows';
+import { rowsOfSession } from '../../domain/session/rows';
 import type { Job } from '../../trace/engine';
 import type { Time } from '../../trace/messages';
 import type { ViewerContext } from '../commands/command';
@@ -40,7 +42,7 @@ async function busesToCompare(context: ViewerContext, job: Job): Promise<NamedBu
   const { app, trace, session } = context;
   const detection = detectionOf(app, context).getState();
   const detected = detection.status === 'done' ? detection.buses : await detectBuses(trace, job);
-  const rows = session.tabs.flatMap(({ content }) => decoderRows(content.rows));
+  const rows = decoderRows(rowsOfSession(session));
   const buses = [
     ...rows.map((row) => ({ ...busOf(row), name: row.name })),
     ...detected.map((bus) => ({ ...bus, name: busTitle(bus) })),
@@ -57,14 +59,13 @@ async function compareBus(
   other: OpenedTrace,
   bus: NamedBus,
   from: Time,
-  { signal, onProgress }: Job,
+  job: Job,
 ): Promise<TransactionComparison | null> {
-  const half = (done: number): Job => ({ signal, onProgress: (fraction) => onProgress?.((done + fraction) / 2) });
   try {
-    const own = await transactionsOf(context.app, context, bus, half(0));
-    const transactions = await decodeBus(other.trace, bus, half(1));
+    const own = await transactionsOf(context.app, context, bus, partOf(job, 0, 0.5));
+    const transactions = await decodeBus(other.trace, bus, partOf(job, 0.5, 1));
     const earlier = { transactions, from: convertTime(from, context.entry, other.entry) };
-    return await compareTransactions(earlier, { transactions: own, from }, { signal });
+    return await compareTransactions(earlier, { transactions: own, from }, job);
   } catch (error) {
     if (error instanceof InvalidBus) return null;
     throw error;

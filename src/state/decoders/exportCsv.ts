@@ -1,3 +1,4 @@
+import { withoutExtension } from '../../domain/fileNames';
 import { csvColumns, toCsv } from '../../domain/transactions/csv';
 import { Merged } from '../../domain/transactions/merged';
 import type { ViewerContext } from '../commands/command';
@@ -16,6 +17,6 @@ export async function exportCsv(viewer: ViewerContext): Promise<void> {
     const { answered, unanswered } = await until(tableOf(app, viewer), ({ isBusy }) => !isBusy, job);
     return toCsv(new Merged([...answered.parts, ...unanswered.parts]), style, job);
   });
-  await shareContent(app, `${entry.fileName.replace(/\.\w+$/, '')}.csv`, 'text/csv', csv);
+  await shareContent(app, `${withoutExtension(entry.fileName)}.csv`, 'text/csv', csv);
   void count(app, { event: 'shared', kind: 'transactions' });
 }

@@ -1,6 +1,7 @@
 // Between the table and the canvas.
 import { isSameEntry, Merged, type Entry } from '../../domain/transactions/merged';
 import type { ViewerContext } from '../commands/command';
+import { notify } from '../notices';
 import { showPanel } from '../panes';
 import { layoutOf } from '../waves/kinds';
 import { revealRow, zoomTo } from '../waves/view';
@@ -53,7 +54,7 @@ export function pickOnCanvas(viewer: ViewerContext, y: number): void {
   const { bottom, panel } = app.panes.getState();
   if (app.screens.hasRoomForPanes() && bottom && panel === 'transactions') return;
   const action = { title: app.t('transactions.showInTable'), run: () => showPanel(app, 'transactions') };
-  app.notice.setState({ message: timeline.transactions.label(row), action }, true);
+  notify(app, timeline.transactions.label(row), action);
 }
 
 /** Goes to the next error or unanswered request of any decoder after cursor A, and after the last to the first. */
@@ -72,5 +73,5 @@ export function showNextError(viewer: ViewerContext): void {
   const seen = troubles.slice(first, afterCursor).findIndex((entry) => isSameEntry(entry, picked));
   const next = troubles.at(first + seen + 1) ?? troubles.at(0);
   if (next) showOnCanvas(viewer, next);
-  else app.notice.setState({ message: app.t('transactions.noErrors') }, true);
+  else notify(app, app.t('transactions.noErrors'));
 }

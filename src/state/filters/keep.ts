@@ -4,6 +4,7 @@ import { attempt } from '../errors';
 import type { StagedFile } from '../library/importTrace';
 import type { Opener } from '../library/opener';
 import { partitionByHead } from '../library/text';
+import { notify } from '../notices';
 import { readFilter } from './read';
 import { loadNewFilters } from './used';
 
@@ -16,7 +17,7 @@ export async function keepFilters(app: App, files: StagedFile[]): Promise<Transl
     kept.push(filter);
     const workspace = app.workspace.getState();
     if (workspace) await loadNewFilters(app, workspace);
-    app.notice.setState({ message: app.t('filters.kept', { name: filter.name }) }, true);
+    notify(app, app.t('filters.kept', { name: filter.name }));
   };
   for (const file of files) await attempt(app, () => keep(file), file.name);
   return kept;

@@ -7,6 +7,7 @@ import type { ViewerContext } from '../commands/command';
 import { confirmDeletion } from '../library/changes';
 import type { Opener } from '../library/opener';
 import { receiveFiles } from '../library/receiveFiles';
+import { notify } from '../notices';
 import { setFormat } from '../rows/format';
 import { selectedVariables } from '../rows/selection';
 import type { Anchor, MenuItem } from '../screens';
@@ -42,7 +43,7 @@ export async function showDeleteMenu(app: App, anchor?: Anchor): Promise<void> {
     icon: 'trash2',
     run: () => deleteFilter(app, filter),
   }));
-  if (items.length === 0) app.notice.setState({ message: app.t('filters.noneKept') }, true);
+  if (items.length === 0) notify(app, app.t('filters.noneKept'));
   else await app.screens.show('menu', { title: app.t('filters.delete'), items, anchor });
 }
 
@@ -63,7 +64,7 @@ export function filterItems(context: ViewerContext, anchor?: Anchor): MenuItem[]
     const format = fittingFormat(filter.entries, first.variable.width, first.row.format);
     setFormat(context, rows, { enumerated: true, enumFilterId: filter.id, ...(format && { format }) });
     const message = format ? t('filters.applied', { format: t(`settings.formats.${format}`) }) : t('filters.noKeyFits');
-    if (first.variable.encoding === 'bits') app.notice.setState({ message }, true);
+    if (first.variable.encoding === 'bits') notify(app, message);
   };
   const choice = ({ id, name }: FilterName): MenuItem => ({
     title: name,

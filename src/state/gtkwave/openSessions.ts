@@ -1,3 +1,4 @@
+import { withoutExtension } from '../../domain/fileNames';
 import { isListOfRows, looksLikeSaveFile } from '../../domain/gtkwave/recognise';
 import type { Skipped } from '../../domain/gtkwave/saveFile';
 import { newSession } from '../../domain/session/model';
@@ -11,6 +12,7 @@ import type { TraceEntry } from '../library/entries';
 import { closingOnFailure, importTrace, openEntry, type StagedFile } from '../library/importTrace';
 import type { Opener } from '../library/opener';
 import { cannotRead, partitionByHead } from '../library/text';
+import { notify } from '../notices';
 import { runTask } from '../tasks';
 import { count } from '../usage/count';
 import { showTrace } from '../workspace/open';
@@ -51,10 +53,10 @@ async function showAsNewSession(
   });
 }
 
-function report({ t, notice, screens }: App, signals: number, skipped: Skipped[]): void {
-  const message = t('gtkwave.imported', { count: signals });
-  if (skipped.length > 0) void screens.show('importSummary', { message, skipped });
-  else notice.setState({ message }, true);
+function report(app: App, signals: number, skipped: Skipped[]): void {
+  const message = app.t('gtkwave.imported', { count: signals });
+  if (skipped.length > 0) void app.screens.show('importSummary', { message, skipped });
+  else notify(app, message);
 }
 
 async function importSession(app: App, file: StagedFile, companions: Companions): Promise<void> {
@@ -65,7 +67,7 @@ async function importSession(app: App, file: StagedFile, companions: Companions)
     const work: Import = {
       sourceGtkw: file.name,
       async tabFor(trace) {
-        const imported = await importTab(trace, saveFile, filters, file.name.replace(/(.)\.\w+$/, '$1'));
+        const imported = await importTab(trace, saveFile, filters, withoutExtension(file.name));
         if (job.signal?.aborted) throw new Cancelled();
         for (const filter of filters.values()) await app.storage.filters.put(filter);
         return imported;

@@ -2,6 +2,7 @@ import { markerLetters } from '../../domain/gtkwave/view';
 import { allRows } from '../../domain/session/rows';
 import type { ViewerContext } from '../commands/command';
 import { filtersOf } from '../filters/used';
+import { notify } from '../notices';
 import { shareContent, withScratch } from '../outgoing';
 import { count } from '../usage/count';
 import { exportTab } from './exportTab';
@@ -24,5 +25,5 @@ export async function shareSession({ app, trace, tab, entry }: ViewerContext): P
   const isPartial =
     markers.length > markerLetters.length ||
     allRows(rows).some(({ kind }) => kind === 'decoder' || kind === 'otherRun');
-  if (isPartial) app.notice.setState({ message: app.t('gtkwave.exportedInPart') }, true);
+  if (isPartial) notify(app, app.t('gtkwave.exportedInPart'));
 }

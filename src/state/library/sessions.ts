@@ -3,6 +3,7 @@ import { nameForCopy } from '../../domain/session/names';
 import type { App } from '../app';
 import { askName } from '../askName';
 import type { ViewerContext } from '../commands/command';
+import { notify } from '../notices';
 import { changeLibrary, confirmDeletion } from './changes';
 import type { SessionEntry } from './entries';
 import { refreshLibrary } from './library';
@@ -20,7 +21,7 @@ export async function saveNamedCopy({ app, store, session: { name: original } }:
     await sessions.put({ ...session, id: newId(), name, updatedAt: now - 1 });
   });
   await refreshLibrary(app);
-  app.notice.setState({ message: app.t('library.sessionSaved', { name }) }, true);
+  notify(app, app.t('library.sessionSaved', { name }));
 }
 
 export async function renameSession(app: App, entry: SessionEntry): Promise<void> {

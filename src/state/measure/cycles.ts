@@ -5,6 +5,7 @@ import type { Job, Trace } from '../../trace/engine';
 import type { Path, TimeRange, Variable } from '../../trace/messages';
 import { joinPath } from '../../trace/paths';
 import type { ViewerContext } from '../commands/command';
+import { notify } from '../notices';
 import type { Anchor, MenuItem } from '../screens';
 
 const clockWords = ['clk', 'clock'];
@@ -40,7 +41,7 @@ async function likelyClocks({ trace: { hierarchy }, tab }: ViewerContext): Promi
 export async function chooseClock(context: ViewerContext, anchor?: Anchor): Promise<void> {
   const { app, tab, setView } = context;
   const clocks = await likelyClocks(context);
-  if (clocks.length === 0) return app.notice.setState({ message: app.t('measure.noClocks') }, true);
+  if (clocks.length === 0) return notify(app, app.t('measure.noClocks'));
 
   const choice = (clock: Path | null): MenuItem => ({
     title: clock?.at(-1) ?? app.t('measure.noClock'),

@@ -2,10 +2,12 @@ import { newId } from '../../domain/fields';
 import { changeMarker, markerBeyond, removeMarker } from '../../domain/session/markers';
 import type { Marker } from '../../domain/session/model';
 import { unusedName } from '../../domain/session/names';
+import { timeInFocus } from '../../domain/session/view';
 import type { Direction, Time } from '../../trace/messages';
 import { formatTime } from '../../trace/time';
 import { askName } from '../askName';
 import type { ViewerContext } from '../commands/command';
+import { notify } from '../notices';
 import type { Anchor, MenuItem } from '../screens';
 import { snapped, type Aim } from '../waves/cursors';
 import { revealTime } from '../waves/view';
@@ -17,7 +19,7 @@ import { goTo } from './span';
 export async function markHere(context: ViewerContext, anchor?: Anchor): Promise<void> {
   const { app, edit } = context;
   const { view, content } = context.tab;
-  const time = view.cursorA ?? (view.zoomStart + view.zoomEnd) / 2n;
+  const time = timeInFocus(view);
   revealTime(context, time);
   const standing = content.markers.find((marker) => marker.time === time);
   if (standing) return showMarkerMenu(context, standing, anchor);
@@ -33,7 +35,7 @@ export function stepToMarker(context: ViewerContext, direction: Direction): void
   const from = cursorA ?? (direction === 'next' ? zoomStart - 1n : zoomEnd + 1n);
   const marker = markerBeyond(tab.content.markers, from, direction);
   if (marker) goTo(context, marker.time);
-  else app.notice.setState({ message: app.t(`markers.none.${direction}`) }, true);
+  else notify(app, app.t(`markers.none.${direction}`));
 }
 
 function move({ app, edit }: ViewerContext, { id, label }: Marker, time: Time): void {

@@ -1,13 +1,7 @@
-import type { Cursors } from '../../domain/scene/scene';
-import type { Time, TimeRange } from '../../trace/messages';
+import { cursorSpan } from '../../domain/session/view';
+import type { Time } from '../../trace/messages';
 import type { ViewerContext } from '../commands/command';
 import { centreOn, zoomTo } from '../waves/view';
-
-/** From the earlier cursor to the later, once both are placed. */
-export function cursorSpan({ cursorA, cursorB }: Cursors): TimeRange | null {
-  if (cursorA === null || cursorB === null) return null;
-  return cursorA < cursorB ? { start: cursorA, end: cursorB } : { start: cursorB, end: cursorA };
-}
 
 /** A margin keeps both flags in view, and in reach. */
 export function zoomToSpan(context: ViewerContext): void {

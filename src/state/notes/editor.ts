@@ -3,6 +3,7 @@ import { signalOfRow } from '../../domain/notes/rows';
 import { labelOf } from '../../domain/notes/sceneNotes';
 import { changeOf } from '../../domain/notes/staleness';
 import { signalRows } from '../../domain/session/rows';
+import { timeInFocus } from '../../domain/session/view';
 import type { Path, Time } from '../../trace/messages';
 import { formatTime } from '../../trace/time';
 import type { App } from '../app';
@@ -25,7 +26,7 @@ export async function writeNote({ app, tab: { content, view } }: ViewerContext):
   const selected = rows.find(({ id }) => view.selectedRows.includes(id));
   const signal = selected ? signalOfRow(selected) : await pickSignal(app, rows[0]?.path);
   if (!signal) return;
-  const t0 = view.cursorA ?? (view.zoomStart + view.zoomEnd) / 2n;
+  const t0 = timeInFocus(view);
   await app.screens.show('note', { initial: { ...signal, kind: 'callout', t0, t1: null, text: '', colour: 'orange' } });
 }
 

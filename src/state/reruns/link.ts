@@ -4,6 +4,7 @@ import * as z from 'zod';
 import type { Note } from '../../domain/notes/model';
 import { carryNote, carrySession } from '../../domain/reruns/carry';
 import { sessionSchema, type Session } from '../../domain/session/model';
+import { extentOf } from '../../trace/time';
 import type { TraceEntry } from '../library/entries';
 import type { OpenedTrace } from '../library/importTrace';
 import type { Tables } from '../storage/storage';
@@ -32,7 +33,7 @@ export async function link(tables: Tables, { entry, trace }: OpenedTrace, earlie
     await copies.put({ ...ours, id: copy.id, sourceId: source.id, fingerprint: fingerprintOf(copy) });
   }
 
-  const extent = { start: trace.startTime, end: trace.endTime };
+  const extent = extentOf(trace);
   for (const session of await sessions.all(ours)) if (isBlank(session, entry)) await sessions.remove(session.id);
   for (const session of await sessions.all(theirs)) {
     await keep(sessions, session, carrySession(session, earlier, entry, extent));

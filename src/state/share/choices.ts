@@ -3,15 +3,16 @@ import { uniqBy } from 'es-toolkit';
 
 import { InvalidBus, type Transactions } from '../../domain/decoders';
 import { inTimeOrder } from '../../domain/notes/sceneNotes';
+import { partOf } from '../../domain/progress';
 import { busKey, busOf, decoderRows } from '../../domain/session/decoderRows';
-import { rowsOfSession, spanning, widenedRange } from '../../domain/share/cut';
+import { rowsOfSession } from '../../domain/session/rows';
+import { betweenCursors, zoomRange } from '../../domain/session/view';
+import { widenedRange } from '../../domain/share/cut';
 import type { Job } from '../../trace/engine';
-import type { TimeRange } from '../../trace/messages';
 import { extentOf } from '../../trace/time';
 import type { ViewerContext } from '../commands/command';
 import { transactionsOf } from '../decoders/scheduler';
 import { filtersOf } from '../filters/used';
-import { partOf } from '../tasks';
 import { exchangeOf } from './exchanges';
 import { canCut, packCut, packWhole, type Packed, type Packer, type Shareable } from './pack';
 
@@ -38,14 +39,9 @@ export async function shareableOf({ app, entry, trace, session, notes }: ViewerC
   return { entry, trace, session, notes: inTimeOrder(notes), filters, cutFrom };
 }
 
-export function betweenCursors({ tab }: ViewerContext): TimeRange | null {
-  const { cursorA, cursorB } = tab.view;
-  return cursorA === null || cursorB === null || cursorA === cursorB ? null : spanning(cursorA, [cursorB]);
-}
-
 export async function possibleChoices({ viewer, shared }: Sharing): Promise<ShareChoice[]> {
   if (!(await canCut(shared))) return ['whole'];
-  return shareChoices.filter((choice) => choice !== 'cursors' || betweenCursors(viewer));
+  return shareChoices.filter((choice) => choice !== 'cursors' || betweenCursors(viewer.tab.view));
 }
 
 /** Every tab's buses, but for those that cannot be decoded. */
@@ -65,8 +61,8 @@ export async function packChoice({ viewer, packer, shared }: Sharing, choice: Sh
   const extent = extentOf(viewer.trace);
   if (choice === 'whole') return packWhole(packer, shared, job);
   if (choice === 'signals') return packCut(packer, shared, extent, job);
-  const { zoomStart: start, zoomEnd: end } = viewer.tab.view;
-  const wanted = (choice === 'cursors' && betweenCursors(viewer)) || { start, end };
+  const { view } = viewer.tab;
+  const wanted = (choice === 'cursors' && betweenCursors(view)) || zoomRange(view);
   const buses = (await decodeAll(viewer, partOf(job, 0, decodingShare))).map(({ transactions }) => transactions);
   return packCut(packer, shared, widenedRange(wanted, extent, shared.notes, buses), partOf(job, decodingShare, 1));
 }

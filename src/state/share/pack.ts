@@ -1,6 +1,7 @@
 // From a trace and what was made of it to a share file, with no questions asked. The `trace` command uses this too.
 import type { TranslateFilter } from '../../domain/filters/filter';
 import type { Note } from '../../domain/notes/model';
+import { partOf } from '../../domain/progress';
 import { carryNote, carrySession } from '../../domain/reruns/carry';
 import { activeTab, type Session } from '../../domain/session/model';
 import { pathsToKeep } from '../../domain/share/cut';
@@ -17,7 +18,6 @@ import { exportTab } from '../gtkwave/exportTab';
 import type { TraceEntry } from '../library/entries';
 import { hasSideFile } from '../library/sideFiles';
 import { safeFileName, type Scratch } from '../outgoing';
-import { partOf } from '../tasks';
 
 export type Packer = Pick<App, 't'> & { services: Pick<Services, 'engine' | 'zip'>; scratch: Scratch };
 

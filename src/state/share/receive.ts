@@ -1,4 +1,5 @@
 import { copyOfNote } from '../../domain/notes/model';
+import { partOf } from '../../domain/progress';
 import { carryNote, carrySession, type Run } from '../../domain/reruns/carry';
 import { newSession } from '../../domain/session/model';
 import { nameForCopy } from '../../domain/session/names';
@@ -17,9 +18,10 @@ import {
   type StagedFile,
 } from '../library/importTrace';
 import type { Opener } from '../library/opener';
+import { notify } from '../notices';
 import { addRun, sketchOf } from '../reruns/recognise';
 import type { Tables } from '../storage/storage';
-import { partOf, runTask } from '../tasks';
+import { runTask } from '../tasks';
 import { saveNow } from '../workspace/autosave';
 import { showTrace } from '../workspace/open';
 import { addToExchange, exchangeOf } from './exchanges';
@@ -98,7 +100,7 @@ async function openShare(app: App, share: ShareFile, job: Job): Promise<void> {
   await showTrace(app, opened, sessionId);
   if (home.isNew) return;
   const message = newNotes > 0 ? app.t('share.newNotes', { count: newNotes }) : app.t('share.noNewNotes');
-  app.notice.setState({ message }, true);
+  notify(app, message);
 }
 
 export const openShares: Opener = async (app, files) => {

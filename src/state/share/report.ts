@@ -6,7 +6,9 @@ import type { Note } from '../../domain/notes/model';
 import { homesIn, rowOfNote, rowShowing } from '../../domain/notes/rows';
 import { timeText } from '../../domain/notes/timeText';
 import { activeTab } from '../../domain/session/model';
-import { rowsOfSession, spanning } from '../../domain/share/cut';
+import { rowsOfSession } from '../../domain/session/rows';
+import { betweenCursors, timeInFocus, zoomRange } from '../../domain/session/view';
+import { spanning } from '../../domain/share/cut';
 import { shareLimits } from '../../domain/share/limits';
 import { stemOf } from '../../domain/share/names';
 import { writeReport, type ReportSection } from '../../domain/share/report';
@@ -20,7 +22,7 @@ import { findSource } from '../notes/observe';
 import { layoutOf } from '../waves/kinds';
 import { followVariables } from '../workspace/variables';
 import { createWorkspace } from '../workspace/workspace';
-import { betweenCursors, decodeAll, type Sharing } from './choices';
+import { decodeAll, type Sharing } from './choices';
 import { nearbyTransactions } from './nearby';
 import { checkSize, type Packed } from './pack';
 import { takePicture, type Shot } from './stills';
@@ -78,15 +80,16 @@ async function closeUpOf(viewer: ViewerContext, note: Note): Promise<Shot> {
 
 async function overviewOf(viewer: ViewerContext, job: Job): Promise<ReportSection> {
   const { app, tab, trace } = viewer;
-  const { zoomStart: start, zoomEnd: end, cursorA, cursorB } = tab.view;
+  const { cursorA, cursorB } = tab.view;
+  const range = zoomRange(tab.view);
   const { rows } = layoutOf(tab);
-  const measured = betweenCursors(viewer);
+  const measured = betweenCursors(tab.view);
   const facts = [
-    formatRange({ start, end }, trace.timescale),
+    formatRange(range, trace.timescale),
     measured && `Δ ${formatTime(measured.end - measured.start, trace.timescale)}`,
     rows.length > mostOverviewRows && app.t('share.report.someRows', { shown: mostOverviewRows, all: rows.length }),
   ];
-  const shot = { rows: rows.slice(0, mostOverviewRows), range: { start, end }, cursors: { cursorA, cursorB } };
+  const shot = { rows: rows.slice(0, mostOverviewRows), range, cursors: { cursorA, cursorB } };
   return {
     heading: app.t('share.report.overview'),
     facts: [tab.title, ...facts].filter(Boolean).join(' · '),
@@ -100,8 +103,7 @@ async function sectionsOf(
 ): Promise<ReportSection[]> {
   const { app, tab, trace } = viewer;
   const buses = await decodeAll(viewer, { signal });
-  const { cursorA, zoomStart, zoomEnd } = tab.view;
-  const table = notes.length > 0 ? undefined : nearbyTransactions(viewer, buses, cursorA ?? (zoomStart + zoomEnd) / 2n);
+  const table = notes.length > 0 ? undefined : nearbyTransactions(viewer, buses, timeInFocus(tab.view));
   const sections: ReportSection[] = [{ ...(await overviewOf(viewer, { signal })), table }];
   const unfolded = await withRowsForNotes(viewer, notes);
   for (const [index, note] of notes.entries()) {

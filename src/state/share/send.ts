@@ -1,5 +1,6 @@
 import { toUint8Array } from 'js-base64';
 
+import { partOf } from '../../domain/progress';
 import { shareLimits } from '../../domain/share/limits';
 import { revisionOf } from '../../domain/share/merge';
 import { shareType, stemOf } from '../../domain/share/names';
@@ -7,7 +8,7 @@ import type { Job } from '../../trace/engine';
 import type { Timescale } from '../../trace/messages';
 import type { ViewerContext } from '../commands/command';
 import { shareContent, withScratch } from '../outgoing';
-import { partOf, runTask } from '../tasks';
+import { runTask } from '../tasks';
 import { count } from '../usage/count';
 import { packChoice, possibleChoices, shareableOf, type ShareChoice, type Sharing } from './choices';
 import { startDraft, type Prepared, type ShareDraft } from './draft';

@@ -5,6 +5,7 @@ import { createStore } from 'zustand/vanilla';
 import type { PlacedRow } from '../../domain/scene/layout';
 import { rulerHeight, type Cursors } from '../../domain/scene/scene';
 import { busOf } from '../../domain/session/decoderRows';
+import { zoomRange } from '../../domain/session/view';
 import { pictureOf, type Picture, type StillCaption } from '../../domain/share/picture';
 import { viewportOf } from '../../domain/viewport/viewport';
 import { windowAround } from '../../domain/viewport/window';
@@ -90,8 +91,8 @@ export async function takePicture(viewer: ViewerContext, shot: Shot, job: Job): 
 
 /** The rows and the stretch of time that are on screen. */
 export function pictureOfView(viewer: ViewerContext, job: Job): Promise<Picture> {
-  const { scrollY, zoomStart: start, zoomEnd: end, cursorA, cursorB } = viewer.tab.view;
+  const { scrollY, cursorA, cursorB } = viewer.tab.view;
   const height = Math.max(wavesOf(viewer.app, viewer).getState().sight?.height ?? 0, leastViewHeight);
   const rows = layoutOf(viewer.tab).between(scrollY, scrollY + height - 1);
-  return takePicture(viewer, { rows, range: { start, end }, cursors: { cursorA, cursorB } }, job);
+  return takePicture(viewer, { rows, range: zoomRange(viewer.tab.view), cursors: { cursorA, cursorB } }, job);
 }

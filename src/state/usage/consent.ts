@@ -1,9 +1,10 @@
-import type { StoreApi } from 'zustand/vanilla';
+import { isNull } from 'es-toolkit';
 
 import { emptyQueue, newInstallId } from '../../domain/usage/batch';
 import { startsSwitchedOn } from '../../domain/usage/optIn';
 import type { App } from '../app';
 import { changeSettings } from '../settings';
+import { until } from '../tasks';
 
 /** Each opt-in starts afresh, under a new ID. Switching off leaves no ID and no count. */
 export async function setUsageStats(app: App, usageStats: boolean): Promise<void> {
@@ -16,7 +17,7 @@ export async function setUsageStats(app: App, usageStats: boolean): Promise<void
 
 /** The first-launch prompt. Dismissing it is a no. A file that pushes it aside goes first, and then it returns. */
 export async function askAboutUsage(app: App): Promise<void> {
-  while (isBusy(app)) await nextChange(app.task.getState() ? app.task : app.workspace);
+  while (isBusy(app)) await (app.task.getState() ? until(app.task, isNull, {}) : until(app.workspace, isNull, {}));
   if (app.settings.getState().promptShown) return;
   const answer = await app.screens.show('usagePrompt', { preset: startsSwitchedOn(app.services.locale) });
   if (answer === undefined && isBusy(app)) await askAboutUsage(app);
@@ -25,13 +26,4 @@ export async function askAboutUsage(app: App): Promise<void> {
 
 function isBusy({ workspace, task }: App): boolean {
   return workspace.getState() !== null || task.getState() !== null;
-}
-
-function nextChange(store: Pick<StoreApi<unknown>, 'subscribe'>): Promise<void> {
-  return new Promise((resolve) => {
-    const unsubscribe = store.subscribe(() => {
-      unsubscribe();
-      resolve();
-    });
-  });
 }

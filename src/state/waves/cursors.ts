@@ -8,6 +8,7 @@ import type { Job, Trace } from '../../trace/engine';
 import type { Direction, SignalId, Time } from '../../trace/messages';
 import type { ViewerContext } from '../commands/command';
 import { sourcesOf } from '../decoders/table';
+import { notify } from '../notices';
 import { pickingOf, selection } from '../rows/selection';
 import { runTask } from '../tasks';
 import { layoutOf } from './kinds';
@@ -89,7 +90,7 @@ export function stepToEdge(context: ViewerContext, direction: Direction): Promis
   const { app, setView } = context;
   return inTurn(async () => {
     const edge = await findEdge(rowContext(app, context), direction);
-    if (edge === null) return app.notice.setState({ message: app.t(`canvas.noEdge.${direction}`) }, true);
+    if (edge === null) return notify(app, app.t(`canvas.noEdge.${direction}`));
     setView({ cursorA: edge });
     revealTime(context, edge);
   });

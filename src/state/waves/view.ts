@@ -1,8 +1,8 @@
 // Ways to move the view. They write the tab's view, and the canvas glides there.
 import { clamp, difference } from 'es-toolkit';
 
-import type { TabView } from '../../domain/session/model';
 import { groupsAround } from '../../domain/session/rows';
+import { zoomRange } from '../../domain/session/view';
 import {
   panned,
   placeOf,
@@ -14,18 +14,15 @@ import {
   type Viewport,
 } from '../../domain/viewport/viewport';
 import type { Time, TimeRange } from '../../trace/messages';
+import { extentOf } from '../../trace/time';
 import type { ViewerContext } from '../commands/command';
 import { layoutOf } from './kinds';
 import { rowContext } from './waves';
 
-export function zoomRange({ zoomStart, zoomEnd }: TabView): TimeRange {
-  return { start: zoomStart, end: zoomEnd };
-}
-
 /** It reads the state afresh, so that a caller can edit the tab and then move about in it. */
 function move(context: ViewerContext, step: (viewport: Viewport, bounds: Bounds) => Viewport): void {
   const { trace, tab, sight, setView } = rowContext(context.app, context);
-  const bounds = { start: trace.startTime, end: trace.endTime, width: sight?.width ?? 1 };
+  const bounds = { ...extentOf(trace), width: sight?.width ?? 1 };
   const { start, end } = rangeOf(step(viewportOf(zoomRange(tab.view), bounds), bounds), bounds);
   setView({ zoomStart: start, zoomEnd: end });
 }

@@ -12,6 +12,7 @@ import { viewerContext } from '../commands/command';
 import { followOtherRuns } from '../compare/follow';
 import { followDecoders } from '../decoders/follow';
 import { describeError } from '../errors';
+import { notify } from '../notices';
 import { perWorkspace } from '../workspace/perWorkspace';
 import { variableOf } from '../workspace/variables';
 import type { Workspace, WorkspaceState } from '../workspace/workspace';
@@ -33,13 +34,13 @@ export function withVariables(rows: Row[], state: WorkspaceState): Wanted[] {
 }
 
 /** One damaged block fails many rows, again at each scroll. The user hears of it once. */
-function reporter({ t, notice }: App): (error: unknown) => void {
+function reporter(app: App): (error: unknown) => void {
   const reported = new Set<string>();
   return (error) => {
-    const message = describeError(t, error);
+    const message = describeError(app.t, error);
     if (error instanceof Cancelled || reported.has(message)) return;
     reported.add(message);
-    notice.setState({ message }, true);
+    notify(app, message);
   };
 }
 

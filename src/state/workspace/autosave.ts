@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 
 import type { App } from '../app';
 import { describeError, Refusal } from '../errors';
+import { notify } from '../notices';
 import type { Tables } from '../storage/storage';
 import type { Workspace, WorkspaceState } from './workspace';
 
@@ -27,12 +28,12 @@ async function write(tables: Tables, { session, notes }: WorkspaceState, saved: 
 
 /** Stores all that is unsaved. What fails is told in a notice, and kept for the next time. */
 export async function saveNow(app: App): Promise<void> {
-  const { unsaved, notice, t } = app;
+  const { unsaved, t } = app;
   const outcomes = await Promise.allSettled([...unsaved].map(({ save }) => save()));
   const failure = outcomes.find((outcome) => outcome.status === 'rejected');
   if (!failure) return;
   const action = { title: t('common.retry'), run: () => saveNow(app) };
-  notice.setState({ message: describeError(t, failure.reason), action }, true);
+  notify(app, describeError(t, failure.reason), action);
 }
 
 /** Rejects unless storage holds the trace's latest sessions and notes. */

@@ -1,5 +1,6 @@
 import type { UndoEntry } from '../../domain/session/history';
 import type { ViewerContext } from '../commands/command';
+import { clearNotice, notify } from '../notices';
 import { activeHistory, type Workspace } from './workspace';
 
 /** Edits, and says so in a notice with Undo. The notice goes as soon as Undo would mean another edit. */
@@ -14,9 +15,9 @@ export function editOfferingUndo(
   if (entry === before) return;
 
   const action = { title: app.t('rows.undo'), run: () => latest() === entry && undo() };
-  app.notice.setState({ message: label, action }, true);
+  notify(app, label, action);
   const stops = [
-    store.subscribe(() => latest() !== entry && app.notice.setState(null, true)),
+    store.subscribe(() => latest() !== entry && clearNotice(app)),
     app.notice.subscribe((): void => stops.forEach((stop) => stop())),
   ];
 }

@@ -9,6 +9,7 @@ import type { TraceEntry } from '../library/entries';
 import { openEntry, type OpenedTrace } from '../library/importTrace';
 import { refreshLibrary } from '../library/library';
 import { followNotes } from '../notes/follow';
+import { clearNotice } from '../notices';
 import { runTask } from '../tasks';
 import { count } from '../usage/count';
 import { ensureSaved, saveContinuously } from './autosave';
@@ -64,7 +65,7 @@ export async function closeWorkspace(app: App): Promise<void> {
   const workspace = app.workspace.getState();
   if (!workspace) return;
   app.workspace.setState(null, true);
-  app.notice.setState(null, true);
+  clearNotice(app);
   await workspace.close();
   await refreshLibrary(app);
 }

@@ -7,6 +7,7 @@ import { nameForCopy, unusedName } from '../../domain/session/names';
 import { indexOfTab, insertTab, removeTab, retitleTab } from '../../domain/session/tabs';
 import { askName } from '../askName';
 import type { ViewerContext } from '../commands/command';
+import { clearNotice, notify } from '../notices';
 import { perWorkspace } from './perWorkspace';
 
 /** With where each stood, the latest last. */
@@ -60,11 +61,11 @@ export function closeActiveTab(context: ViewerContext): void {
   changeSession(context, (draft) => removeTab(draft, tab.id));
   store.setState(({ histories }) => ({ histories: omit(histories, [tab.id]) }));
   const action = { title: app.t('rows.undo'), run: () => reopenLastTab(context) };
-  app.notice.setState({ message: app.t('tabs.closed', { title: tab.title }), action }, true);
+  notify(app, app.t('tabs.closed', { title: tab.title }), action);
 }
 
 export function reopenLastTab(context: ViewerContext): void {
   const closed = closedTabs(context.app, context).pop();
-  context.app.notice.setState(null, true);
+  clearNotice(context.app);
   if (closed) openTab(context, closed.tab, closed.index);
 }

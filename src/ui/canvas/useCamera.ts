@@ -16,9 +16,10 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { cursorNames, rulerHeight, type Cursors, type Frame, type Stage } from '../../domain/scene/scene';
 import { activeTab } from '../../domain/session/model';
+import { zoomRange } from '../../domain/session/view';
 import { between, panned, placeOf, viewportOf, type Bounds, type Viewport } from '../../domain/viewport/viewport';
 import { layoutOf } from '../../state/waves/kinds';
-import { zoomRange } from '../../state/waves/view';
+import { extentOf } from '../../trace/time';
 import { useTab, useWorkspace } from '../context';
 
 /** The view as it is on screen, frame by frame. Its functions are worklets, for the UI thread. */
@@ -54,7 +55,7 @@ const deceleration = 0.996;
 
 export function useCamera(stage: Stage, onSettle: (viewport: Viewport, scrollY: number) => void): Camera {
   const { trace, store } = useWorkspace();
-  const bounds = useMemo(() => ({ start: trace.startTime, end: trace.endTime, width: stage.width }), [trace, stage]);
+  const bounds = useMemo(() => ({ ...extentOf(trace), width: stage.width }), [trace, stage]);
   const lastScroll = Math.max(0, useTab((tab) => layoutOf(tab).height) + rulerHeight - stage.height);
 
   const { view: opening } = activeTab(store.getState().session);

@@ -5,10 +5,11 @@ import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { cursorNames, rulerHeight, type Stage } from '../../domain/scene/scene';
 import { activeTab, type TabView } from '../../domain/session/model';
+import { zoomRange } from '../../domain/session/view';
 import { rangeOf, viewportOf, type Viewport } from '../../domain/viewport/viewport';
 import { windowAround } from '../../domain/viewport/window';
-import { zoomRange } from '../../state/waves/view';
 import { scrollStride, wavesOf } from '../../state/waves/waves';
+import { extentOf } from '../../trace/time';
 import { useApp, useWorkspace } from '../context';
 import { useCamera, type Camera } from './useCamera';
 
@@ -27,7 +28,7 @@ export function useStoredCamera(stage: Stage): Camera {
 
   const write = useCallback(
     (viewport: Viewport, scrollY: number) => {
-      const { start, end } = rangeOf(viewport, { start: trace.startTime, end: trace.endTime });
+      const { start, end } = rangeOf(viewport, extentOf(trace));
       look(viewport, scrollY);
       writing.current = true;
       setView({ zoomStart: start, zoomEnd: end, scrollY });

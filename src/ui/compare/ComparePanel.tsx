@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { compareRuns, compareWithAnother, openFixedSample } from '../../state/commands/compare';
 import { editOptions, type Compared } from '../../state/compare/comparison';
-import { formatTime } from '../../trace/time';
+import { formatRange } from '../../trace/time';
 import { IconButton } from '../components/Button';
 import { Chip } from '../components/Chip';
 import { CommandButtons, CommandIcon } from '../components/CommandButton';
@@ -29,7 +29,7 @@ function Summary({ compared }: { compared: Compared }): ReactNode {
   const { span } = signals;
   const facts = [
     t('compare.tally', { replace: signals }),
-    span && `${formatTime(span.start, timescale)} – ${formatTime(span.end, timescale)}`,
+    span && formatRange(span, timescale),
     options.ignored.length > 0 && t('compare.ignoring', { count: options.ignored.length }),
   ];
   return (

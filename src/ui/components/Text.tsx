@@ -6,7 +6,7 @@ import type { Tone } from '../theme/palette';
 import { useTheme } from '../theme/useTheme';
 
 // A phone's text layout does not know this variant, and logs an error for each text that has it.
-const withoutLigatures = Platform.select<TextStyle>({ web: { fontVariant: ['no-contextual'] } });
+export const withoutLigatures = Platform.select<TextStyle>({ web: { fontVariant: ['no-contextual'] } });
 
 export const textVariants = StyleSheet.create({
   display: { fontFamily: fonts.strong, fontSize: 26, lineHeight: 32 },

@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { Notice } from '../../state/app';
 import { attempt } from '../../state/errors';
+import { clearNotice, type Notice } from '../../state/notices';
 import { useApp } from '../context';
 import { radius, target } from '../theme/metrics';
 import { themedStyles } from '../theme/useTheme';
@@ -21,7 +21,7 @@ function Toast({ message, action }: Notice): ReactNode {
   const app = useApp();
   const styles = useStyles();
   function act(): void {
-    app.notice.setState(null, true);
+    clearNotice(app);
     void attempt(app, () => action?.run());
   }
   return (

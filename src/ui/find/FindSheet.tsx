@@ -9,6 +9,7 @@ import { startFinding } from '../../state/find/finder';
 import type { Direction } from '../../trace/messages';
 import { Button } from '../components/Button';
 import { Sheet, SheetBody, type SheetProps } from '../components/Sheet';
+import { withoutLigatures } from '../components/Text';
 import { TextField } from '../components/TextField';
 import { useViewerAction } from '../context';
 import { fonts } from '../theme/fonts';
@@ -68,5 +69,5 @@ export function FindSheet({ initial, close }: SheetProps<'find'>): ReactNode {
 const styles = StyleSheet.create({
   // With room for a remark of two lines, so that the keys stay where they are.
   field: { minHeight: 112, paddingHorizontal: 16 },
-  input: { fontFamily: fonts.mono, fontVariant: ['no-contextual'] },
+  input: { fontFamily: fonts.mono, ...withoutLigatures },
 });

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { cursorLetters, cursorNames, type Cursors } from '../../domain/scene/scene';
+import { cursorSpan } from '../../domain/session/view';
 import { countCycles, zoomToCursors } from '../../state/commands/measuring';
 import { clearCursors } from '../../state/commands/navigation';
-import { cursorSpan } from '../../state/measure/span';
 import type { Timescale } from '../../trace/messages';
 import { formatFrequency, formatTime, naturalUnit, timeUnits, type TimeUnit } from '../../trace/time';
 import { CommandIcons, CommandMenu } from '../components/CommandButton';

@@ -2,9 +2,9 @@ import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Cursors } from '../../domain/scene/scene';
+import { cursorSpan } from '../../domain/session/view';
 import { attempt } from '../../state/errors';
 import { cyclesIn } from '../../state/measure/cycles';
-import { cursorSpan } from '../../state/measure/span';
 import { useApp, useTab, useWorkspace } from '../context';
 
 /** The delta in cycles of the tab's clock, as text. It never shows the count for where the cursors were before. */
