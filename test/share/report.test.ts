@@ -1,6 +1,8 @@
 import { toHtml } from 'hast-util-to-html';
 import { expect, test } from 'vitest';
 
+import { shareType } from '../../src/domain/share/names';
+import { writeReport } from '../../src/domain/share/report';
 import { pictureOfView } from '../../src/state/share/stills';
 import { runVcd } from '../notes/fixture';
 import { addNote, appWith, send } from './support';
@@ -30,4 +32,13 @@ test('a picture says why a row is empty', async () => {
   await addSignals('top.valid');
   viewer().edit('', ({ rows }) => void rows.push({ kind: 'decoder', id: 'can', name: 'CAN', protocol: 'can' }));
   expect(toHtml((await pictureOfView(viewer(), {})).content)).toContain('Decoder not available');
+});
+
+test.each([0, 1, 50_000, 50_001, 50_002])('the link holds all %i bytes, whatever the title', async (length) => {
+  const bytes = Uint8Array.from({ length }, (_, index) => index % 251);
+  const title = `<a href="data:${shareType.mimeType};base64,`;
+  const attachment = { name: 'run', bytes, label: '', hint: '' };
+  const page = await writeReport({ language: 'en', title, inks: {}, sections: [], attachment }, {});
+  const links = new TextDecoder().decode(page).matchAll(/<a href="[^,]*,([^"]*)" download="run">.*<\/html>$/gs);
+  expect([...links].map(([, base64]) => base64)).toEqual([Buffer.from(bytes).toString('base64')]);
 });

@@ -4,6 +4,8 @@ import { toHtml } from 'hast-util-to-html';
 import { h, s } from 'hastscript';
 import { fromUint8Array } from 'js-base64';
 
+import type { Job } from '../../trace/engine';
+import { inSlices } from '../inSlices';
 import { shareType } from './names';
 import { fonts, type Picture } from './picture';
 import type { Inks } from './svgPainter';
@@ -27,6 +29,8 @@ export interface Report {
 }
 
 const policy = "default-src 'none'; style-src 'unsafe-inline'; base-uri 'none'; form-action 'none'";
+
+const emptyDataUrl = `data:${shareType.mimeType};base64,`;
 
 const styleSheet = (inks: Inks): string => `
 body{margin:0 auto;max-width:1000px;padding:24px 16px 48px;font:15px/1.5 system-ui,${fonts.words};
@@ -62,8 +66,7 @@ function sectionOf({ heading, text, facts, warning, picture, table }: ReportSect
   ]);
 }
 
-export function writeReport({ language, title, inks, sections, attachment }: Report): string {
-  const href = `data:${shareType.mimeType};base64,${fromUint8Array(attachment.bytes)}`;
+function htmlOf({ language, title, inks, sections, attachment }: Report): string {
   const head = h('head', [
     h('meta', { charSet: 'utf-8' }),
     h('meta', { httpEquiv: 'Content-Security-Policy', content: policy }),
@@ -73,9 +76,29 @@ export function writeReport({ language, title, inks, sections, attachment }: Rep
   ]);
   const main = h('main', [
     h('h1', title),
-    h('a', { download: attachment.name, href }, attachment.label),
+    h('a', { href: emptyDataUrl, download: attachment.name }, attachment.label),
     h('p.facts', attachment.hint),
     ...sections.map(sectionOf),
   ]);
   return toHtml([{ type: 'doctype' }, h('html', { lang: language }, [head, h('body', [main])])]);
+}
+
+/** The page as UTF-8. Its attachment can be megabytes, so that goes into the link a slice at a time. */
+export async function writeReport(report: Report, { signal }: Job): Promise<Uint8Array> {
+  const html = htmlOf(report);
+  // Nothing before the link can look like it, since a `<` in text is escaped.
+  const link = `<a href="${emptyDataUrl}`;
+  const cut = html.indexOf(link) + link.length;
+  const utf8 = new TextEncoder();
+  const [before, after] = [utf8.encode(html.slice(0, cut)), utf8.encode(html.slice(cut))];
+
+  const { bytes } = report.attachment;
+  const triples = Math.ceil(bytes.length / 3);
+  const page = new Uint8Array(before.length + 4 * triples + after.length);
+  page.set(before);
+  page.set(after, page.length - after.length);
+  const encode = (from: number, to: number): void =>
+    page.set(utf8.encode(fromUint8Array(bytes.subarray(3 * from, 3 * to))), before.length + 4 * from);
+  await inSlices(0, triples, encode, { signal, batchSize: 4096 });
+  return page;
 }

@@ -130,7 +130,7 @@ export async function packReport(sharing: Sharing, zip: Packed, job: Job): Promi
   // The page is put together in memory.
   checkSize(app, zip.bytes, shareLimits.mail);
   const { name, path } = zip.file;
-  const html = writeReport({
+  const report = {
     language: t('share.report.language'),
     title: entry.fileName,
     inks: screens.inks(settings.getState().theme),
@@ -141,8 +141,8 @@ export async function packReport(sharing: Sharing, zip: Packed, job: Job): Promi
       label: t('share.report.download', { name, bytes: zip.bytes }),
       hint: t('share.opensWith.waveform'),
     },
-  });
-  const bytes = new TextEncoder().encode(html);
+  };
+  const bytes = await writeReport(report, job);
   const file = await sharing.packer.scratch.write(`${stemOf(entry.fileName)}.html`, bytes);
   return { ...zip, file, bytes: bytes.length };
 }
