@@ -1,8 +1,10 @@
+import type { Job } from '../../trace/engine';
 import type { App } from '../app';
 import type { TraceEntry } from '../library/entries';
-import { importTrace } from '../library/importTrace';
+import { importTrace, type StagedFile } from '../library/importTrace';
 import type { Opener } from '../library/opener';
 import { receiveFiles } from '../library/receiveFiles';
+import { runTask } from '../tasks';
 import { showTrace } from '../workspace/open';
 import { sampleNotes } from './sampleNotes';
 import { sampleSession } from './sampleSession';
@@ -10,18 +12,21 @@ import { sampleSession } from './sampleSession';
 /** Both runs go by it, as a simulation and its re-run do. */
 export const sampleFileName = 'sample_soc.fst';
 
-const openAsSample: Opener = async (app, files) => {
+async function showSample(app: App, file: StagedFile, job: Job): Promise<void> {
   const { sessions, annotations } = app.storage;
-  for (const file of files) {
-    const opened = await importTrace(app, { ...file, isSample: true }, {});
-    const stored = await sessions.all({ traceId: opened.entry.id });
-    if (stored.length === 0) {
-      await sessions.put(sampleSession(app, opened.entry));
-      const hasNotes = (await annotations.all({ traceId: opened.entry.id })).length > 0;
-      if (!hasNotes) for (const note of sampleNotes(app.t, opened.entry.id)) await annotations.put(note);
-    }
-    await showTrace(app, opened);
+  const opened = await importTrace(app, { ...file, isSample: true }, job);
+  const stored = await sessions.all({ traceId: opened.entry.id });
+  if (stored.length === 0) {
+    await sessions.put(sampleSession(app, opened.entry));
+    const hasNotes = (await annotations.all({ traceId: opened.entry.id })).length > 0;
+    if (!hasNotes) for (const note of sampleNotes(app.t, opened.entry.id)) await annotations.put(note);
   }
+  await showTrace(app, opened);
+}
+
+const openAsSample: Opener = async (app, files) => {
+  const title = app.t('library.reading', { name: sampleFileName });
+  for (const file of files) await runTask(app, title, (job) => showSample(app, file, job));
   return [];
 };
 

@@ -1,5 +1,5 @@
 import { loadData, Skia, type SkFont } from '@shopify/react-native-skia';
-import { useImperativeHandle, useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
+import { startTransition, useImperativeHandle, useMemo, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -85,7 +85,7 @@ export function WaveCanvas({ font, cameraRef }: Props): ReactNode {
 
   function measure(layout: LayoutRectangle): void {
     // A screen that lies under another has no size.
-    if (layout.width > 0) setSize(layout);
+    if (layout.width > 0) startTransition(() => setSize(layout));
   }
 
   return (
