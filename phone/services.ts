@@ -22,7 +22,7 @@ import { createSandbox } from './sandbox';
 import { createPhoneZip } from './zip';
 
 // Beside the database, since the app removes what it does not know from its sandbox.
-const SANDBOX_FOLDER = 'traces';
+const sandboxFolder = 'traces';
 
 let wakeLocks = 0;
 
@@ -49,8 +49,8 @@ function incomingQueues(accept: Accept): IncomingQueue[] {
 export function createPhoneServices(): Services {
   const storageRoot = nativeEngine.storageRoot();
   const database = open({ name: 'library.db', location: storageRoot });
-  const sandbox = createSandbox(fileSystem, storageRoot, SANDBOX_FOLDER);
-  const sandboxPath = `${storageRoot}/${SANDBOX_FOLDER}`;
+  const sandbox = createSandbox(fileSystem, storageRoot, sandboxFolder);
+  const sandboxPath = `${storageRoot}/${sandboxFolder}`;
   const engine = createEngine<string>({
     root: sandboxPath,
     call: (request) => nativeEngine.call(request),

@@ -17,7 +17,7 @@ export interface WebEngine {
 }
 
 /** SQLite keeps its files in the same file system. */
-const ROOT = 'sandbox';
+const root = 'sandbox';
 
 type Ask = <Answer>(call: (worker: Remote<EngineWorker>) => Promise<Answer>) => Promise<Answer>;
 
@@ -29,7 +29,7 @@ export function createWebEngine(): WebEngine {
   worker();
 
   const engine = createEngine<File>({
-    root: ROOT,
+    root: root,
     call: (request) => ask((remote) => remote.answer(request)),
     callWithFile: (file, request) => ask((remote) => remote.answer(request, file)),
     async reserve(files) {
@@ -41,14 +41,14 @@ export function createWebEngine(): WebEngine {
   return {
     engine,
     sandbox: {
-      list: () => ask((remote) => remote.listFolder(ROOT)),
-      read: (path, limit) => ask((remote) => remote.readFile(`${ROOT}/${path}`, limit)),
-      write: (path, bytes) => ask((remote) => remote.writeFile(`${ROOT}/${path}`, bytes)),
-      remove: (path) => ask((remote) => remote.remove(`${ROOT}/${path}`)),
+      list: () => ask((remote) => remote.listFolder(root)),
+      read: (path, limit) => ask((remote) => remote.readFile(`${root}/${path}`, limit)),
+      write: (path, bytes) => ask((remote) => remote.writeFile(`${root}/${path}`, bytes)),
+      remove: (path) => ask((remote) => remote.remove(`${root}/${path}`)),
     },
-    zip: createWebZip(ROOT),
+    zip: createWebZip(root),
     shareFile: async ({ path, name, mimeType }) =>
-      download(await ask((remote) => remote.copyToBlob(`${ROOT}/${path}`, mimeType)), name),
+      download(await ask((remote) => remote.copyToBlob(`${root}/${path}`, mimeType)), name),
     incomingFile: (file) => ({ name: file.name, copyTo: (path, job) => engine.importFile(file, path, job) }),
   };
 }

@@ -5,7 +5,7 @@ import type { Time } from '../../src/trace/messages';
 import { joinPath } from '../../src/trace/paths';
 import type { Context } from '../verb';
 
-const MOST_LISTED = 50_000;
+const mostListed = 50_000;
 
 interface Options {
   from?: string;
@@ -27,7 +27,7 @@ export async function compare(
 ): Promise<object> {
   const [before, after] = [await openTrace(beforeFile), await openTrace(afterFile)];
   const from = options.from === undefined ? 0n : await startTimeOf(options.from, after);
-  const query = { from, ignore: options.ignore ?? [], limit: MOST_LISTED };
+  const query = { from, ignore: options.ignore ?? [], limit: mostListed };
   const { differences, onlyBefore, onlyAfter, ...totals } = await after.compare(before, query);
   return {
     differences: differences.flatMap(({ variables, aliases, time, values }) =>

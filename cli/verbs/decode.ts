@@ -1,11 +1,12 @@
 import { range } from 'es-toolkit/math';
 
 import { decodeBus, type Transactions } from '../../src/domain/decoders';
+import { prefixed } from '../../src/domain/transactions/words';
 import { type BusOptions, readBus } from '../busOptions';
 import { StreamedArray } from '../json';
 import type { Context } from '../verb';
 
-const RUN_ROWS = 4096;
+const runRows = 4096;
 
 export async function decode(
   { openTrace }: Context,
@@ -18,11 +19,9 @@ export async function decode(
   return { transactions: new StreamedArray(rowsJson(transactions)) };
 }
 
-const prefixed = (word: string): string => (word === 'x' ? word : `0x${word}`);
-
 async function* rowsJson(rows: Transactions): AsyncGenerator<string> {
-  for (let first = 0; first < rows.count; first += RUN_ROWS) {
-    const run = range(first, Math.min(first + RUN_ROWS, rows.count)).map((row) => {
+  for (let first = 0; first < rows.count; first += runRows) {
+    const run = range(first, Math.min(first + runRows, rows.count)).map((row) => {
       const address = rows.address(row);
       return {
         start: String(rows.start(row)),

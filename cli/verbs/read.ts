@@ -6,7 +6,7 @@ import { timescaleFs } from '../../src/trace/time';
 import { StreamedArray } from '../json';
 import type { Context } from '../verb';
 
-const PAGE_CHANGES = 8192;
+const pageChanges = 8192;
 
 const valueJson: Record<Encoding, (value: string) => string> = {
   bits: (bits) => `"${bits}"`,
@@ -54,7 +54,7 @@ async function warningsOf({ warnings, timescale }: Trace, unknownPaths: string[]
 async function* changesJson(trace: Trace, { signal, encoding }: Variable): AsyncGenerator<string> {
   const json = valueJson[encoding];
   for (let from: Time | null = 0n; from !== null;) {
-    const { changes, next }: ChangePage = await trace.listChanges(signal, from, PAGE_CHANGES);
+    const { changes, next }: ChangePage = await trace.listChanges(signal, from, pageChanges);
     const items = Array.from(changes.times, (time, span) => `["${time}",${json(spanValue(changes, span))}]`);
     if (items.length > 0) yield items.join();
     from = next;

@@ -7,7 +7,7 @@ export interface ClosedFormat {
   product: string;
 }
 
-const CLOSED_FORMATS: ClosedFormat[] = [
+const closedFormats: ClosedFormat[] = [
   { format: 'FSDB', converter: 'fsdb2vcd', product: 'Verdi' },
   { format: 'WLF', converter: 'wlf2vcd', product: 'Questa/ModelSim' },
   { format: 'VPD', converter: 'vpd2vcd', product: 'VCS' },
@@ -16,5 +16,5 @@ const CLOSED_FORMATS: ClosedFormat[] = [
 /** Looks at every extension, since the last can be a wrapper's. */
 export function closedFormatOf(fileName: string): ClosedFormat | undefined {
   const extensions = fileName.toUpperCase().split('.').slice(1);
-  return CLOSED_FORMATS.find(({ format }) => extensions.includes(format));
+  return closedFormats.find(({ format }) => extensions.includes(format));
 }

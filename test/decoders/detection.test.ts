@@ -32,10 +32,10 @@ async function detected(...args: Parameters<typeof design>) {
 
 const each = (names: string, spell: (name: string) => string) => names.replace(/(?<![/=\w])[a-z]\w*/g, spell);
 
-const AXI =
+const axi =
   'awaddr/32 awvalid awready wdata/32 wvalid wready bvalid bready araddr/32 arvalid arready rdata/32 rvalid rready';
-const APB = 'penable pwrite paddr/32 pwdata/32 prdata/32';
-const AHB = 'haddr/32 hwrite htrans/2 hwdata/32 hrdata/32 hready';
+const apb = 'penable pwrite paddr/32 pwdata/32 prdata/32';
+const ahb = 'haddr/32 hwrite htrans/2 hwdata/32 hrdata/32 hready';
 
 const frames = (text: string) =>
   [...text].map((letter) => `0${[...letter.charCodeAt(0).toString(2).padStart(8, '0')].reverse().join('')}1`).join('');
@@ -50,27 +50,27 @@ describe('names', () => {
     ['bus_if', (name) => `tb.dut.bus_if.${name}`],
   ])('finds the AXI4-Lite bus %s', async (name, spell) => {
     const roles = { aclk: 'tb.clk', awaddr: spell('awaddr'), rready: spell('rready') };
-    expect(await detected(`tb.clk_en tb.clk ${each(AXI, spell)}`)).toMatchObject([
+    expect(await detected(`tb.clk_en tb.clk ${each(axi, spell)}`)).toMatchObject([
       { protocol: 'axi4lite', name, roles },
     ]);
   });
 
   test('joins the two records of a bus', async () => {
     const spell = (name: string) => `tb.axi_${/^(a?w|ar)ready|^[br]valid|^rdata/.test(name) ? 's2m' : 'm2s'}.${name}`;
-    expect(await detected(`tb.clk ${each(AXI, spell)}`)).toMatchObject([
+    expect(await detected(`tb.clk ${each(axi, spell)}`)).toMatchObject([
       { name: 'axi', scope: ['tb'], roles: { arvalid: 'tb.axi_m2s.arvalid', arready: 'tb.axi_s2m.arready' } },
     ]);
   });
 
   test('passes over full AXI4, and a bus with no clock', async () => {
-    const bus = each(AXI, (name) => `tb.m_${name}`);
+    const bus = each(axi, (name) => `tb.m_${name}`);
     expect(await detected(`tb.clk tb.m_arlen/8 ${bus}`)).toEqual([]);
     expect(await detected(bus)).toEqual([]);
   });
 
   test("prefers the bus's own clock, and reads a reset by its polarity", async () => {
     const resetsOf = async (variables: string, level: number) => {
-      const all = `tb.clk tb.m_aclk tb.s_aclk ${variables} ${each(AXI, (name) => `tb.s_${name}`)}`;
+      const all = `tb.clk tb.m_aclk tb.s_aclk ${variables} ${each(axi, (name) => `tb.s_${name}`)}`;
       const { aclk, aresetn, rst } = (await detected(all, [[0, { r: level }]]))[0]!.roles;
       expect(aclk).toBe('tb.s_aclk');
       return { aresetn, rst };
@@ -82,7 +82,7 @@ describe('names', () => {
   });
 
   test('proposes APB once per select line, and AHB also with none', async () => {
-    const all = `clk ${APB} psel_uart psel2 psel2_q ${AHB} hsel_rom`;
+    const all = `clk ${apb} psel_uart psel2 psel2_q ${ahb} hsel_rom`;
     const buses = await detected(each(all, (name) => `tb.${name}`));
     expect(buses.map(({ name, roles }) => [name, roles.psel ?? roles.hsel])).toEqual([
       ['uart', 'tb.psel_uart'],

@@ -4,9 +4,9 @@ import { range } from 'es-toolkit';
 import { seededRandom } from '../support/writers/random';
 import { VcdWriter } from '../support/writers/vcd';
 
-const LANES = 4;
-const STAGES = 6;
-const CYCLES = 1200;
+const laneCount = 4;
+const stageCount = 6;
+const cycles = 1200;
 /** In picoseconds. */
 export const PERIOD = 10_000;
 const X = 'x'.repeat(16);
@@ -16,7 +16,7 @@ const isInReset = (cycle) => (cycle >= 2 && cycle < 6) || (cycle >= 200 && cycle
 /** A `hang` stops a stage from taking words, an `x` spoils its key, and `wrong` flips a bit of that. */
 export function randomFault(kind, seed) {
   const random = seededRandom(seed);
-  const [lane, stage, cycle] = [random(LANES), random(STAGES), 300 + random(500)];
+  const [lane, stage, cycle] = [random(laneCount), random(stageCount), 300 + random(500)];
   return { kind, lane, stage, cycle, scope: `tb.lane${lane}.stage${stage}` };
 }
 
@@ -25,14 +25,14 @@ export function simulate(file, seed, ...faults) {
   const writer = new VcdWriter(file);
   const declare = (widths) => Object.entries(widths).map(([name, width]) => [name, writer.variable(name, width)]);
   const newStage = () => ({ signals: declare({ in_valid: 1, in_ready: 1, in_data: 16, key: 16, sum: 16, spare: 16 }) });
-  const newLane = () => range(STAGES).map((stage) => writer.scope(`stage${stage}`, newStage));
+  const newLane = () => range(stageCount).map((stage) => writer.scope(`stage${stage}`, newStage));
   const [clock, notReset, lanes] = writer.scope('tb', () => [
     writer.variable('clk', 1),
     writer.variable('rst_n', 1),
-    range(LANES).map((lane) => writer.scope(`lane${lane}`, newLane)),
+    range(laneCount).map((lane) => writer.scope(`lane${lane}`, newLane)),
   ]);
 
-  for (const cycle of range(CYCLES)) {
+  for (const cycle of range(cycles)) {
     writer.advanceTo(cycle * PERIOD);
     writer.set(clock, 1);
     writer.set(notReset, Number(!isInReset(cycle)));

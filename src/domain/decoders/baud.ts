@@ -4,20 +4,20 @@ import { sum, sumBy } from 'es-toolkit/math';
 import type { Timescale } from '../../trace/messages';
 import type { Sample } from './decoder';
 
-const STANDARD_BAUDS = [
+const standardBauds = [
   300, 600, 1200, 2400, 4800, 9600, 14400, 19200, 28800, 31250, 38400, 57600, 74880, 115200, 230400, 250000, 460800,
   500000, 921600, 1e6, 1.5e6, 2e6, 3e6, 4e6,
 ];
 
 /** A clock divider misses a standard baud by about this much. */
-const BAUD_TOLERANCE = 0.02;
+const baudTolerance = 0.02;
 
 /** In bits. */
-const PULSE_TOLERANCE = 0.25;
-const LONGEST_SPACE = 11;
+const pulseTolerance = 0.25;
+const longestSpace = 11;
 
 /** The rest may be glitches and breaks. */
-const FITTING_SHARE = 0.85;
+const fittingShare = 0.85;
 
 /** In timescale units, with its fraction. */
 export function bitTimeOf(baud: number, { factor, exponent }: Timescale): number {
@@ -26,9 +26,7 @@ export function bitTimeOf(baud: number, { factor, exponent }: Timescale): number
 
 export function baudOf(bitTime: number, timescale: Timescale): number {
   const measured = bitTimeOf(1, timescale) / bitTime;
-  return (
-    STANDARD_BAUDS.find((baud) => Math.abs(measured / baud - 1) < BAUD_TOLERANCE) ?? Number(measured.toPrecision(4))
-  );
+  return standardBauds.find((baud) => Math.abs(measured / baud - 1) < baudTolerance) ?? Number(measured.toPrecision(4));
 }
 
 /**
@@ -42,11 +40,11 @@ export function inferBitTime(samples: Sample[], lines: number[], inverted: boole
   if (spaces.length < 2) return null;
 
   for (const guess of [0.3, 0.1, 0].map((share) => sorted[Math.floor(share * sorted.length)]!)) {
-    const bitsIn = (pulse: number): number => Math.min(Math.max(Math.round(pulse / guess), 1), LONGEST_SPACE);
-    const isWhole = (pulse: number): boolean => Math.abs(pulse / guess - bitsIn(pulse)) <= PULSE_TOLERANCE;
+    const bitsIn = (pulse: number): number => Math.min(Math.max(Math.round(pulse / guess), 1), longestSpace);
+    const isWhole = (pulse: number): boolean => Math.abs(pulse / guess - bitsIn(pulse)) <= pulseTolerance;
     const whole = spaces.filter(isWhole);
-    const longEnough = marks.filter((mark) => mark / guess >= 1 - PULSE_TOLERANCE);
-    const fits = whole.length >= FITTING_SHARE * spaces.length && longEnough.length >= FITTING_SHARE * marks.length;
+    const longEnough = marks.filter((mark) => mark / guess >= 1 - pulseTolerance);
+    const fits = whole.length >= fittingShare * spaces.length && longEnough.length >= fittingShare * marks.length;
     // Lone pulses, as of a strobe, have no marks between the bits of a frame.
     if (fits && marks.some(isWhole)) return sum(whole) / sumBy(whole, bitsIn);
   }

@@ -12,13 +12,13 @@ import { Transactions } from './transactions';
 import { InvalidBus, resolveBus } from './validation';
 
 /** The slowest decoder takes a few milliseconds for this many, without a JIT. */
-const SLICE_RUNS = 3072;
+const usualSliceRuns = 3072;
 
 /** A run can take any number of steps. A slice whose runs average more than this ends early. */
-const STEPS_PER_RUN = 2;
+const stepsPerRun = 2;
 
 /** Of the progress. */
-const LOADING_SHARE = 0.3;
+const loadingShare = 0.3;
 
 /**
  * Decodes a bus in short slices, and yields the same growing `Transactions` after each. Every slice waits for the
@@ -28,7 +28,7 @@ export async function* decodeInSlices(
   trace: Trace,
   bus: Bus,
   { signal, onProgress }: Job = {},
-  sliceRuns = SLICE_RUNS,
+  sliceRuns = usualSliceRuns,
 ): AsyncGenerator<Transactions, Transactions> {
   const valid = await resolveBus(trace.hierarchy, bus);
   if (Array.isArray(valid)) throw new InvalidBus(valid);
@@ -50,18 +50,18 @@ export async function* decodeInSlices(
     return page;
   }
 
-  let coming = pageFrom(startTime, partOf({ signal, onProgress }, 0, LOADING_SHARE));
+  let coming = pageFrom(startTime, partOf({ signal, onProgress }, 0, loadingShare));
   while (coming) {
     const page = await coming;
     if (signal?.aborted) throw new Cancelled();
     // The engine has its own thread, so it samples the next page while this one is decoded.
     coming = pageFrom(page.next);
-    const reached = feeder.feed(page, STEPS_PER_RUN * sliceRuns);
+    const reached = feeder.feed(page, stepsPerRun * sliceRuns);
     if (reached !== page.next) coming = pageFrom(reached);
     if (reached === null) feeder.finish(endTime);
     rows.settle();
     const left = reached === null ? 0 : Number(endTime - reached) / Number(endTime - startTime);
-    onProgress?.(1 - (1 - LOADING_SHARE) * left);
+    onProgress?.(1 - (1 - loadingShare) * left);
     yield transactions;
   }
   return transactions;

@@ -2,12 +2,12 @@
 import type { Time } from '../../trace/messages';
 
 /** As in the engine's `SamplePage`. */
-const ERA_BITS = 48n;
+const eraBits = 48n;
 
-export const ERA_LENGTH = Number(1n << ERA_BITS);
+export const eraLength = Number(1n << eraBits);
 
-export const eraOf = (time: Time): number => Number(time >> ERA_BITS);
+export const eraOf = (time: Time): number => Number(time >> eraBits);
 
-export const offsetOf = (time: Time): number => Number(time & ((1n << ERA_BITS) - 1n));
+export const offsetOf = (time: Time): number => Number(time & ((1n << eraBits) - 1n));
 
-export const timeOf = (era: number, offset: number): Time => (BigInt(era) << ERA_BITS) + BigInt(offset);
+export const timeOf = (era: number, offset: number): Time => (BigInt(era) << eraBits) + BigInt(offset);

@@ -1,7 +1,7 @@
 import { inFours, withoutLeadingZeros } from '../formats/bases';
 import type { Content } from './transactions';
 
-const MOST_WORDS = 8;
+const mostWords = 8;
 
 /** Whole bytes stay whole, since serial protocols are read byte by byte. */
 export function shortHex(digits: string): string {
@@ -11,7 +11,7 @@ export function shortHex(digits: string): string {
 export function transferLabel({ kind, address, data }: Content): string {
   const parts = [kind === 'read' ? 'R' : 'W'];
   if (address !== undefined) parts.push(shortHex(address));
-  if (data.length > 0) parts.push(kind === 'read' ? '→' : '←', ...data.slice(0, MOST_WORDS).map(shortHex));
-  if (data.length > MOST_WORDS) parts.push('…');
+  if (data.length > 0) parts.push(kind === 'read' ? '→' : '←', ...data.slice(0, mostWords).map(shortHex));
+  if (data.length > mostWords) parts.push('…');
   return parts.join(' ');
 }

@@ -1,13 +1,13 @@
 import { StatusCode } from './codes';
-import { ERA_LENGTH } from './eras';
-import { Block, BLOCK_BITS, BLOCK_ROWS, type Field, FieldState, type RowStore } from './rowStore';
+import { eraLength } from './eras';
+import { Block, blockBits, blockRows, type Field, FieldState, type RowStore } from './rowStore';
 
 // Bundlers turn each use of an import into a getter call, which an interpreter does not remove.
-const SHIFT = BLOCK_BITS;
-const MASK = BLOCK_ROWS - 1;
-const { ok: OK, error: ERROR, unanswered: UNANSWERED } = StatusCode;
-const { known: KNOWN, unknown: UNKNOWN, bytes: BYTES } = FieldState;
-const OPEN = 0;
+const blockShift = blockBits;
+const rowMask = blockRows - 1;
+const { ok: okCode, error: errorCode, unanswered: unansweredCode } = StatusCode;
+const { known: knownCode, unknown: unknownCode, bytes: bytesCode } = FieldState;
+const openCode = 0;
 
 /** How a state machine writes rows. They open and close at the current sample, so they are in order of start. */
 export class Recorder {
@@ -36,7 +36,7 @@ export class Recorder {
   }
 
   isKnown(word: number): boolean {
-    return this.words[this.wordsAt + word] === KNOWN;
+    return this.words[this.wordsAt + word] === knownCode;
   }
 
   lowestLane(word: number): number {
@@ -44,14 +44,14 @@ export class Recorder {
   }
 
   timeSince(era: number, offset: number): number {
-    return this.offset - offset + (era === this.era ? 0 : (this.era - era) * ERA_LENGTH);
+    return this.offset - offset + (era === this.era ? 0 : (this.era - era) * eraLength);
   }
 
   open(kind: number): number {
     const row = this.count++;
-    const at = row & MASK;
+    const at = row & rowMask;
     if (at === 0) this.blocks.push(new Block(this.stride));
-    const block = this.blocks[row >> SHIFT]!;
+    const block = this.blocks[row >> blockShift]!;
     block.startEras[at] = this.era;
     block.startOffsets[at] = this.offset;
     block.kinds[at] = kind;
@@ -60,21 +60,21 @@ export class Recorder {
 
   /** For a row that is recognised only some time after its start. No row may have started since. */
   backdate(row: number, era: number, offset: number): void {
-    const block = this.blocks[row >> SHIFT]!;
-    block.startEras[row & MASK] = era;
-    block.startOffsets[row & MASK] = offset;
+    const block = this.blocks[row >> blockShift]!;
+    block.startEras[row & rowMask] = era;
+    block.startOffsets[row & rowMask] = offset;
   }
 
   /** With a reason, the row is an error. */
   close(row: number, reason: number): void {
-    const at = row & MASK;
-    const block = this.blocks[row >> SHIFT]!;
+    const at = row & rowMask;
+    const block = this.blocks[row >> blockShift]!;
     block.endEras[at] = this.era;
     block.endOffsets[at] = this.offset;
     if (reason === 0) {
-      block.statuses[at] = OK;
+      block.statuses[at] = okCode;
     } else {
-      block.statuses[at] = ERROR;
+      block.statuses[at] = errorCode;
       block.reasons[at] = reason;
       this.store.errors++;
     }
@@ -83,49 +83,49 @@ export class Recorder {
   /** For a row that ends between two samples. */
   closeAfter(row: number, duration: number, reason: number): void {
     this.close(row, reason);
-    const at = row & MASK;
-    const block = this.blocks[row >> SHIFT]!;
+    const at = row & rowMask;
+    const block = this.blocks[row >> blockShift]!;
     block.endEras[at] = block.startEras[at]!;
     block.endOffsets[at] = block.startOffsets[at]! + duration;
   }
 
   kindOf(row: number): number {
-    return this.blocks[row >> SHIFT]!.kinds[row & MASK]!;
+    return this.blocks[row >> blockShift]!.kinds[row & rowMask]!;
   }
 
   setKind(row: number, kind: number): void {
-    this.blocks[row >> SHIFT]!.kinds[row & MASK] = kind;
+    this.blocks[row >> blockShift]!.kinds[row & rowMask] = kind;
   }
 
   /** Says why a row is still open. */
   explain(row: number, reason: number): void {
-    this.blocks[row >> SHIFT]!.reasons[row & MASK] = reason;
+    this.blocks[row >> blockShift]!.reasons[row & rowMask] = reason;
   }
 
   /** Fills a field from one of the current sample's words. */
   copy(row: number, field: Field, word: number): void {
-    const { fields } = this.blocks[row >> SHIFT]!;
+    const { fields } = this.blocks[row >> blockShift]!;
     const { words } = this;
     const from = this.wordsAt + word;
-    const to = (row & MASK) * this.stride + field.offset;
+    const to = (row & rowMask) * this.stride + field.offset;
     fields[to] = words[from]!;
     for (let lane = field.lanes; lane > 0; lane--) fields[to + lane] = words[from + lane]!;
   }
 
   /** Fills 32 bits of a field. One unknown lane makes the field unknown. */
   setLane(row: number, field: Field, lane: number, bits: number, known: boolean): void {
-    const { fields } = this.blocks[row >> SHIFT]!;
-    const to = (row & MASK) * this.stride + field.offset;
-    if (fields[to] !== UNKNOWN) fields[to] = known ? KNOWN : UNKNOWN;
+    const { fields } = this.blocks[row >> blockShift]!;
+    const to = (row & rowMask) * this.stride + field.offset;
+    if (fields[to] !== unknownCode) fields[to] = known ? knownCode : unknownCode;
     fields[to + 1 + lane] = bits;
   }
 
   /** Adds to the data of the newest row, which must be 64 bits wide. */
   appendByte(row: number, byte: number, known: boolean): void {
-    const { fields, bytes } = this.blocks[row >> SHIFT]!;
-    const to = (row & MASK) * this.stride + this.data.offset;
-    if (fields[to] !== BYTES) fields[to + 1] = bytes.length;
-    fields[to] = BYTES;
+    const { fields, bytes } = this.blocks[row >> blockShift]!;
+    const to = (row & rowMask) * this.stride + this.data.offset;
+    if (fields[to] !== bytesCode) fields[to + 1] = bytes.length;
+    fields[to] = bytesCode;
     fields[to + 2] = bytes.push(known ? byte : -1);
   }
 
@@ -137,7 +137,7 @@ export class Recorder {
   finish(): void {
     for (let row = this.settle(); row < this.count; row = this.settle()) {
       this.close(row, 0);
-      this.blocks[row >> SHIFT]!.statuses[row & MASK] = UNANSWERED;
+      this.blocks[row >> blockShift]!.statuses[row & rowMask] = unansweredCode;
       this.store.unanswered.push(row);
     }
   }
@@ -146,7 +146,7 @@ export class Recorder {
   settle(): number {
     const { store } = this;
     // The unused rows of the last block look open too.
-    const open = store.indexOf(OPEN, store.settled);
+    const open = store.indexOf(openCode, store.settled);
     return (store.settled = open < 0 ? this.count : open);
   }
 }

@@ -25,11 +25,11 @@ export interface ResetRole extends Common {
 
 export type Role = LineRole | ResetRole | (Common & { use: 'clock' | 'address' | 'data' | 'unread' });
 
-const WIDEST_BUS = 1024;
+const widestBus = 1024;
 
 const oneBit = (names: string[]): Common => ({ required: true, minWidth: 1, maxWidth: 1, names });
 
-const anyWidth = (names: string[]): Common => ({ ...oneBit(names), maxWidth: WIDEST_BUS });
+const anyWidth = (names: string[]): Common => ({ ...oneBit(names), maxWidth: widestBus });
 
 export const clock = (...names: string[]): Role => ({ use: 'clock', ...oneBit([...names, 'clk', 'clock']) });
 

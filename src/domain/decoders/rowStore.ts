@@ -1,7 +1,7 @@
 // Rows lie in columns, a block at a time, so that growing never copies and a million rows are not a million objects.
 
-export const BLOCK_BITS = 12;
-export const BLOCK_ROWS = 1 << BLOCK_BITS;
+export const blockBits = 12;
+export const blockRows = 1 << blockBits;
 
 /** The bits of a row's address, and of each of its data words. */
 export interface Widths {
@@ -20,20 +20,20 @@ export interface Field {
 }
 
 export class Block {
-  readonly startEras = new Uint16Array(BLOCK_ROWS);
-  readonly startOffsets = new Float64Array(BLOCK_ROWS);
-  readonly endEras = new Uint16Array(BLOCK_ROWS);
-  readonly endOffsets = new Float64Array(BLOCK_ROWS);
-  readonly kinds = new Uint8Array(BLOCK_ROWS);
-  readonly statuses = new Uint8Array(BLOCK_ROWS);
-  readonly reasons = new Uint8Array(BLOCK_ROWS);
+  readonly startEras = new Uint16Array(blockRows);
+  readonly startOffsets = new Float64Array(blockRows);
+  readonly endEras = new Uint16Array(blockRows);
+  readonly endOffsets = new Float64Array(blockRows);
+  readonly kinds = new Uint8Array(blockRows);
+  readonly statuses = new Uint8Array(blockRows);
+  readonly reasons = new Uint8Array(blockRows);
   /** Each row's fields in turn. Signed, since V8 allocates for a number past 2^31. */
   readonly fields: Int32Array;
   /** A byte with unknown bits is negative. */
   readonly bytes: number[] = [];
 
   constructor(stride: number) {
-    this.fields = new Int32Array(BLOCK_ROWS * stride);
+    this.fields = new Int32Array(blockRows * stride);
   }
 }
 
@@ -55,8 +55,8 @@ export class RowStore {
 
   /** The first row from `from` on with this status, or -1. */
   indexOf(status: number, from: number): number {
-    for (let index = from >> BLOCK_BITS; index < this.blocks.length; index++) {
-      const first = index << BLOCK_BITS;
+    for (let index = from >> blockBits; index < this.blocks.length; index++) {
+      const first = index << blockBits;
       const at = this.blocks[index]!.statuses.indexOf(status, Math.max(from - first, 0));
       if (at >= 0) return first + at;
     }
@@ -65,8 +65,8 @@ export class RowStore {
 
   /** The last row up to `from` with this status, or -1. */
   lastIndexOf(status: number, from: number): number {
-    for (let index = from >> BLOCK_BITS; index >= 0; index--) {
-      const first = index << BLOCK_BITS;
+    for (let index = from >> blockBits; index >= 0; index--) {
+      const first = index << blockBits;
       const at = this.blocks[index]!.statuses.lastIndexOf(status, from - first);
       if (at >= 0) return first + at;
     }

@@ -3,12 +3,12 @@ import { range } from 'es-toolkit/math';
 import type { Direction, Time } from '../../trace/messages';
 import { type Kind, kinds, type Reason, reasons, type Status, StatusCode, statuses } from './codes';
 import type { Decoder, Params } from './decoder';
-import { ERA_LENGTH, eraOf, offsetOf, timeOf } from './eras';
+import { eraLength, eraOf, offsetOf, timeOf } from './eras';
 import { transferLabel } from './labels';
-import { type Block, BLOCK_BITS, BLOCK_ROWS, type Field, FieldState, type RowStore } from './rowStore';
+import { type Block, blockBits, blockRows, type Field, FieldState, type RowStore } from './rowStore';
 
-const SHIFT = BLOCK_BITS;
-const MASK = BLOCK_ROWS - 1;
+const blockShift = blockBits;
+const rowMask = blockRows - 1;
 
 /** What a row carries. Each word is hex digits at its full width, or `x` if some of its bits are unknown. */
 export interface Content {
@@ -43,39 +43,39 @@ export class Transactions {
 
   start(row: number): Time {
     const block = this.blockOf(row);
-    return timeOf(block.startEras[row & MASK]!, block.startOffsets[row & MASK]!);
+    return timeOf(block.startEras[row & rowMask]!, block.startOffsets[row & rowMask]!);
   }
 
   /** An unanswered row ends with the trace. Rows can overlap, so ends are not in order. */
   end(row: number): Time {
     const block = this.blockOf(row);
-    return timeOf(block.endEras[row & MASK]!, block.endOffsets[row & MASK]!);
+    return timeOf(block.endEras[row & rowMask]!, block.endOffsets[row & rowMask]!);
   }
 
   /** `start` for loops over many rows: it needs no BigInt, and is rounded past 2^53. */
   roughStart(row: number): number {
     const block = this.blockOf(row);
-    return block.startEras[row & MASK]! * ERA_LENGTH + block.startOffsets[row & MASK]!;
+    return block.startEras[row & rowMask]! * eraLength + block.startOffsets[row & rowMask]!;
   }
 
   /** From start to end, in timescale units. It needs no BigInt either. */
   latency(row: number): number {
     const { startEras, startOffsets, endEras, endOffsets } = this.blockOf(row);
-    const at = row & MASK;
-    return (endEras[at]! - startEras[at]!) * ERA_LENGTH + (endOffsets[at]! - startOffsets[at]!);
+    const at = row & rowMask;
+    return (endEras[at]! - startEras[at]!) * eraLength + (endOffsets[at]! - startOffsets[at]!);
   }
 
   kind(row: number): Kind {
-    return kinds[this.blockOf(row).kinds[row & MASK]!]!;
+    return kinds[this.blockOf(row).kinds[row & rowMask]!]!;
   }
 
   status(row: number): Status {
-    return statuses[this.blockOf(row).statuses[row & MASK]! - 1]!;
+    return statuses[this.blockOf(row).statuses[row & rowMask]! - 1]!;
   }
 
   /** Every error has one, and so has a request that was never accepted. */
   reason(row: number): Reason | undefined {
-    const code = this.blockOf(row).reasons[row & MASK]!;
+    const code = this.blockOf(row).reasons[row & rowMask]!;
     return code === 0 ? undefined : reasons[code - 1];
   }
 
@@ -106,7 +106,7 @@ export class Transactions {
     while (low < high) {
       const middle = (low + high) >>> 1;
       const block = this.blockOf(middle);
-      const order = block.startEras[middle & MASK]! - era || block.startOffsets[middle & MASK]! - offset;
+      const order = block.startEras[middle & rowMask]! - era || block.startOffsets[middle & rowMask]! - offset;
       if (order < 0) low = middle + 1;
       else high = middle;
     }
@@ -123,7 +123,7 @@ export class Transactions {
   }
 
   private blockOf(row: number): Block {
-    return this.store.blocks[row >> SHIFT]!;
+    return this.store.blocks[row >> blockShift]!;
   }
 
   private contentOf(row: number): Content {
@@ -132,7 +132,7 @@ export class Transactions {
 
   private addWords(words: string[], row: number, { width, offset, lanes }: Field): string[] {
     const { fields, bytes } = this.blockOf(row);
-    const at = (row & MASK) * this.store.stride + offset;
+    const at = (row & rowMask) * this.store.stride + offset;
     switch (fields[at]) {
       case FieldState.known: {
         let digits = '';
@@ -144,15 +144,15 @@ export class Transactions {
         words.push('x');
         break;
       case FieldState.bytes:
-        for (const byte of bytes.slice(fields[at + 1], fields[at + 2])) words.push(byte < 0 ? 'x' : BYTE_HEX[byte]!);
+        for (const byte of bytes.slice(fields[at + 1], fields[at + 2])) words.push(byte < 0 ? 'x' : byteHex[byte]!);
     }
     return words;
   }
 }
 
 /** `toString(16)` takes several times as long, and a filter spells every row. */
-const BYTE_HEX = range(256).map((byte) => byte.toString(16).padStart(2, '0'));
+const byteHex = range(256).map((byte) => byte.toString(16).padStart(2, '0'));
 
 function laneHex(lane: number): string {
-  return BYTE_HEX[lane >>> 24]! + BYTE_HEX[(lane >> 16) & 255]! + BYTE_HEX[(lane >> 8) & 255]! + BYTE_HEX[lane & 255]!;
+  return byteHex[lane >>> 24]! + byteHex[(lane >> 16) & 255]! + byteHex[(lane >> 8) & 255]! + byteHex[lane & 255]!;
 }

@@ -6,12 +6,12 @@ import { type Bus, decoderFor, type Kind, type Role } from '../decoders';
 import type { Design } from './design';
 
 /** Control lines first. The other uses change nothing from one transaction to the next. */
-const TELLING_USES: (Role['use'] | undefined)[] = ['line', 'address', 'data'];
+const tellingUses: (Role['use'] | undefined)[] = ['line', 'address', 'data'];
 
-const HANDSHAKE = /valid|ready|sel|enable|trans|cyc|stb|ack/;
+const handshake = /valid|ready|sel|enable|trans|cyc|stb|ack/;
 
 /** The roles that have no part in a kind of transaction. */
-const IDLE_ROLES: Partial<Record<Kind, RegExp>> = {
+const idleRoles: Partial<Record<Kind, RegExp>> = {
   read: /^(aw|w|b)(valid|ready|addr|resp)$|wdata$/,
   write: /^(ar|r)(valid|ready|addr|resp)$|rdata$/,
   rx: /^tx$/,
@@ -25,8 +25,8 @@ function rolesOf({ protocol, roles }: Bus): { name: string; path: Path; use?: Ro
 }
 
 export function signalsOf(bus: Bus, kind: Kind): Path[] {
-  const telling = rolesOf(bus).filter(({ name, use }) => TELLING_USES.includes(use) && !IDLE_ROLES[kind]?.test(name));
-  return sortBy(telling, [({ use }) => TELLING_USES.indexOf(use), ({ name }) => !HANDSHAKE.test(name)]).map(
+  const telling = rolesOf(bus).filter(({ name, use }) => tellingUses.includes(use) && !idleRoles[kind]?.test(name));
+  return sortBy(telling, [({ use }) => tellingUses.indexOf(use), ({ name }) => !handshake.test(name)]).map(
     ({ path }) => path,
   );
 }

@@ -5,16 +5,16 @@ import type { Job } from '../../trace/engine';
 import type { Time } from '../../trace/messages';
 import { decodeBus, type DetectedBus, type Reason, type Transactions } from '../decoders';
 import { clockOf, signalsOf } from './busSignals';
-import { type Evidence, FAR_LONGER, isHang } from './evidence';
+import { type Evidence, farLonger, isHang } from './evidence';
 import type { OnBus, Symptom } from './finding';
 
 /** These end a transaction early, by nobody's fault. */
-const HARMLESS: (Reason | undefined)[] = ['reset', 'dumpOff', 'retry', 'break'];
+const harmless: (Reason | undefined)[] = ['reset', 'dumpOff', 'retry', 'break'];
 
-const RETIRING = /rvfi|retir|commit/i;
+const retiring = /rvfi|retir|commit/i;
 
 /** Enough for a median. */
-const LATENCY_SAMPLES = 1000;
+const latencySamples = 1000;
 
 /** Of several errors with one reason, `pick` says which stands for them all. */
 export async function findBusTrouble(
@@ -42,9 +42,9 @@ function placeOf(bus: DetectedBus, rows: Transactions, row: number): OnBus {
 
 function isHarmless({ roles }: DetectedBus, reason: Reason, row: number): boolean {
   // A core fetches data and padding along with its code, and never runs them.
-  if (reason === 'illegal') return !RETIRING.test(Object.values(roles).join());
+  if (reason === 'illegal') return !retiring.test(Object.values(roles).join());
   const isCutByStart = reason === 'partialWord' && row === 0;
-  return isCutByStart || HARMLESS.includes(reason);
+  return isCutByStart || harmless.includes(reason);
 }
 
 function errorsIn(bus: DetectedBus, rows: Transactions, count: number, pick: 'first' | 'last'): Symptom[] {
@@ -76,7 +76,7 @@ async function hangIn(evidence: Evidence, bus: DetectedBus, rows: Transactions, 
   const place = placeOf(bus, rows, row);
   // A serial transfer can be of any length, and hangs only once its lines stand still.
   const since = clock ? place.time : await lastChangeOf(evidence, place);
-  const patience = FAR_LONGER * usual + longest;
+  const patience = farLonger * usual + longest;
   if (!(await isHang(evidence, { since, patience, clock }))) return [];
   const accepted = rows.reason(row) !== 'neverAccepted';
   return [{ ...place, kind: 'unanswered', end: evidence.until, accepted, usualLatency: usual }];
@@ -88,11 +88,11 @@ async function lastChangeOf({ trace, until, job }: Evidence, { signals, time }: 
 }
 
 function latenciesOf(rows: Transactions): { usual: Time; longest: Time } {
-  const stride = Math.ceil(rows.count / LATENCY_SAMPLES);
+  const stride = Math.ceil(rows.count / latencySamples);
   const samples: number[] = [];
   let longest = 0;
   for (let row = 0; row < rows.count; row++) {
-    if (rows.status(row) === 'unanswered' || HARMLESS.includes(rows.reason(row))) continue;
+    if (rows.status(row) === 'unanswered' || harmless.includes(rows.reason(row))) continue;
     longest = Math.max(longest, rows.latency(row));
     if (row % stride === 0) samples.push(rows.latency(row));
   }

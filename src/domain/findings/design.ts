@@ -7,7 +7,7 @@ import { scopeOf } from './finding';
 import { isClock } from './names';
 
 /** A flat netlist can have a million in one scope. */
-const MOST_NEIGHBOURS = 4096;
+const mostNeighbours = 4096;
 
 /** An open trace, for work that looks around its signals. */
 export interface Design {
@@ -24,7 +24,7 @@ export function designOf(trace: Trace, { signal }: Job = {}): Design {
       descend: false,
       kinds: ['wire', 'reg', 'integer', 'other'],
       start: 0,
-      count: MOST_NEIGHBOURS,
+      count: mostNeighbours,
     });
     return page.items;
   }

@@ -5,10 +5,10 @@ import type { Failure } from './finding';
 import { findResets } from './resets';
 
 /** A shorter wait is a run that ends in mid-transfer. */
-const HUNG_CYCLES = 32n;
+const hungCycles = 32n;
 
 /** What "far longer" means. */
-export const FAR_LONGER = 4n;
+export const farLonger = 4n;
 
 /** What the engine saw in a scope up to some time. */
 export interface Evidence extends Design {
@@ -49,5 +49,5 @@ export async function isHang(
   const start = trace.gaps.filter(({ end }) => since < end && end <= until).at(-1)?.end ?? since;
   if (until - start <= patience) return false;
   const cycles = clock ? await trace.countRises(clock.signal, start, until, job) : (until - start) / cycle;
-  return cycles >= HUNG_CYCLES;
+  return cycles >= hungCycles;
 }

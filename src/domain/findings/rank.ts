@@ -4,15 +4,15 @@ import type { Time } from '../../trace/messages';
 import type { Finding, Symptom } from './finding';
 
 /** X moves on by a register each cycle, whereas a stall first has to fill the queues on its way. */
-const SPREADING_CYCLES = { unknown: 8n, hang: 64n };
+const spreadingCycles = { unknown: 8n, hang: 64n };
 
 /** What the design never got over, earliest first, and then the errors that it went on from. */
 export function rank(symptoms: Symptom[], cycle: Time): Finding[] {
   const [errors, lasting] = partition(symptoms, ({ kind }) => kind === 'error');
   const [unknowns, hangs] = partition(lasting, ({ kind }) => kind === 'unknown');
   const faults = [
-    ...fold(unknowns, ({ time }) => time + SPREADING_CYCLES.unknown * cycle),
-    ...fold(hangs, ({ time }) => time + SPREADING_CYCLES.hang * cycle),
+    ...fold(unknowns, ({ time }) => time + spreadingCycles.unknown * cycle),
+    ...fold(hangs, ({ time }) => time + spreadingCycles.hang * cycle),
   ];
   return [...sortBy(faults, ['time']), ...fold(errors, ({ end }) => end)];
 }

@@ -5,19 +5,19 @@ import type { TimeRange, Variable } from '../../trace/messages';
 import type { Design } from './design';
 import { isActiveLow, isReset } from './names';
 
-const MOST_NAMES = 500;
-const MOST_RESETS = 8;
-const MOST_EDGES = 256;
+const mostNames = 500;
+const mostResets = 8;
+const mostEdges = 256;
 
 /** When the design is in reset, or has yet to be. Only its outermost resets count, since an inner one holds a part. */
 export async function findResets(design: Design): Promise<TimeRange[]> {
   const { hierarchy, startTime, endTime } = design.trace;
   const pages = await Promise.all(
-    ['rst', 'reset'].map((text) => hierarchy.search({ text, kinds: [], start: 0, count: MOST_NAMES })),
+    ['rst', 'reset'].map((text) => hierarchy.search({ text, kinds: [], start: 0, count: mostNames })),
   );
   const named = sortBy(pages.flatMap(({ items }) => items).filter(isReset), [({ path }) => path.length]);
   const outermost = named.filter(({ path }) => path.length === named[0]?.path.length);
-  const resets = uniqBy(outermost, ({ signal }) => signal).slice(0, MOST_RESETS);
+  const resets = uniqBy(outermost, ({ signal }) => signal).slice(0, mostResets);
   const spans = await Promise.all(resets.map((reset) => spansOf(design, reset)));
 
   const [first, ...later] = sortBy(spans.flat(), ['start']);
@@ -28,7 +28,7 @@ export async function findResets(design: Design): Promise<TimeRange[]> {
 
 async function spansOf({ trace, job }: Design, reset: Variable): Promise<TimeRange[]> {
   const { startTime, endTime } = trace;
-  const { changes, next } = await trace.listChanges(reset.signal, startTime, MOST_EDGES, job);
+  const { changes, next } = await trace.listChanges(reset.signal, startTime, mostEdges, job);
   const times = [...changes.times];
   const active = isActiveLow(reset) ? /[0l]/ : /[1h]/;
   const spans = times.flatMap((start, at) =>

@@ -4,7 +4,7 @@ import { differenceBy } from 'es-toolkit/array';
 import type { Stall } from '../../trace/messages';
 import type { Bus } from '../decoders';
 import { clockNear } from './design';
-import { type Evidence, FAR_LONGER, isHang } from './evidence';
+import { type Evidence, farLonger, isHang } from './evidence';
 import type { Symptom } from './finding';
 
 export async function findStalls(evidence: Evidence, buses: Bus[]): Promise<Symptom[]> {
@@ -13,7 +13,7 @@ export async function findStalls(evidence: Evidence, buses: Bus[]): Promise<Symp
   for (const { valid, ready, since, earlier } of stalls.filter((each) => !isFromReset(evidence, each))) {
     const { longest } = earlier;
     const clock = await clockNear(evidence, valid.path);
-    if (!(await isHang(evidence, { since, patience: FAR_LONGER * longest, clock }))) continue;
+    if (!(await isHang(evidence, { since, patience: farLonger * longest, clock }))) continue;
     const { path } = valid;
     symptoms.push({ kind: 'stall', time: since, end: evidence.until, path, ready: ready.path, longestWait: longest });
   }

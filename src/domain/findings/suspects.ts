@@ -8,7 +8,7 @@ import type { Finding, Symptom } from './finding';
 import { isClock } from './names';
 import { turnedUnknown } from './unknowns';
 
-const MOST_OF_A_KIND = 12;
+const mostOfAKind = 12;
 
 /** Signals that went X, stopped or changed, latest first, without those that `findings` name already. */
 export function findSuspects(evidence: Evidence, findings: Finding[]): Finding[] {
@@ -24,8 +24,6 @@ export function findSuspects(evidence: Evidence, findings: Finding[]): Finding[]
   ];
 
   const named = new Set(findings.flatMap((each) => [each, ...each.effects]).map(({ path }) => pathKey(path)));
-  const suspects = lists.flatMap((list) =>
-    list.filter(({ path }) => !named.has(pathKey(path))).slice(0, MOST_OF_A_KIND),
-  );
+  const suspects = lists.flatMap((list) => list.filter(({ path }) => !named.has(pathKey(path))).slice(0, mostOfAKind));
   return uniqBy(suspects, ({ path }) => pathKey(path)).map((symptom) => ({ ...symptom, effects: [] }));
 }

@@ -11,12 +11,12 @@ import { clockNear, type Design, designOf } from './design';
 import { type Finding, nameOf, scopeOf, type Symptom } from './finding';
 import { isClock, isState, likeness } from './names';
 
-const MOST_EFFECTS = 8;
-const MOST_NEIGHBOURS = 6;
+const mostEffects = 8;
+const mostNeighbours = 6;
 /** Before the moment. A phone still has room for a value in each. */
-const SHOWN_CYCLES = 6n;
+const shownCycles = 6n;
 /** Of the trace, where no clock gives a measure. */
-const SHOWN_PART = 50n;
+const shownPart = 50n;
 
 interface Look {
   effectsTitle: string;
@@ -33,7 +33,7 @@ export async function tabFor(trace: Trace, finding: Finding, look: Look): Promis
     enumerated: enumTable !== null,
   });
   const own = rowsOf(finding, look.format);
-  const effects = finding.effects.slice(0, MOST_EFFECTS).flatMap((effect) => rowsOf(effect, look.format));
+  const effects = finding.effects.slice(0, mostEffects).flatMap((effect) => rowsOf(effect, look.format));
   const groups = [
     newGroupRow(look.neighboursTitle, (await neighboursOf(design, finding)).map(rowOf)),
     newGroupRow(look.effectsTitle, effects),
@@ -65,7 +65,7 @@ async function neighboursOf({ trace, variablesIn }: Design, finding: Finding): P
     (variable) => !isClock(variable) && !shown.has(pathKey(variable.path)),
   );
   const alike = orderBy(others, [({ path }) => likeness(path, finding.path)], ['desc']);
-  return uniqBy([...others.filter(isState), ...alike], ({ signal }) => signal).slice(0, MOST_NEIGHBOURS);
+  return uniqBy([...others.filter(isState), ...alike], ({ signal }) => signal).slice(0, mostNeighbours);
 }
 
 /** Off centre, so that the cursor does not cross the labels of steady values. */
@@ -79,7 +79,7 @@ async function reachOf(trace: Trace, finding: Finding, clock: Variable | undefin
   const length =
     finding.kind === 'error' ? finding.end - finding.time : finding.kind === 'unanswered' ? finding.usualLatency : 0n;
   const cycle = clock ? await cycleBefore(trace, clock, finding.time) : 0n;
-  return 2n * length + SHOWN_CYCLES * cycle || (trace.endTime - trace.startTime) / SHOWN_PART + 1n;
+  return 2n * length + shownCycles * cycle || (trace.endTime - trace.startTime) / shownPart + 1n;
 }
 
 async function cycleBefore(trace: Trace, { signal }: Variable, time: Time): Promise<Time> {

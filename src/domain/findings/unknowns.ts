@@ -2,13 +2,13 @@
 import { sortBy } from 'es-toolkit/array';
 
 import type { Scanned, Time, Variable } from '../../trace/messages';
-import { type Evidence, FAR_LONGER } from './evidence';
+import { type Evidence, farLonger } from './evidence';
 import { scopeOf, type Symptom } from './finding';
 import { isActiveLow, isPayload, isStrobe, likeness, servesBothWays, vouchesFor } from './names';
 
 /** A signal that has come back from X this often goes there by design. */
-const HABITUAL_RECOVERIES = 3;
-const MOST_STROBES = 8;
+const habitualRecoveries = 3;
+const mostStrobes = 8;
 
 export function turnedUnknown({ until }: Evidence, { variable, history }: Scanned): Symptom {
   return { kind: 'unknown', time: history.unknownSince ?? until, end: until, path: variable.path };
@@ -27,11 +27,11 @@ export async function findUnknowns(evidence: Evidence): Promise<Symptom[]> {
 
 /** When an X starts to matter, if ever. */
 async function harmfulFrom(evidence: Evidence, { variable, history }: Scanned, since: Time): Promise<Time | null> {
-  if (evidence.until - since <= FAR_LONGER * history.longestUnknown) return null;
+  if (evidence.until - since <= farLonger * history.longestUnknown) return null;
   const strobes = isPayload(variable) ? await strobesOf(evidence, variable) : [];
   const valid = strobes.find((strobe) => vouchesFor(strobe, variable));
   if (valid) return firstActive(evidence, valid, since);
-  if (history.recoveries >= HABITUAL_RECOVERIES || strobes.some((strobe) => servesBothWays(strobe, variable)))
+  if (history.recoveries >= habitualRecoveries || strobes.some((strobe) => servesBothWays(strobe, variable)))
     return null;
   const actives = await Promise.all(strobes.map((strobe) => firstActive(evidence, strobe, since)));
   return actives.includes(null) ? null : since;
@@ -41,7 +41,7 @@ async function harmfulFrom(evidence: Evidence, { variable, history }: Scanned, s
 async function strobesOf({ variablesIn }: Evidence, payload: Variable): Promise<Variable[]> {
   const strobes = (await variablesIn(scopeOf(payload.path))).filter(isStrobe);
   const best = Math.max(...strobes.map(({ path }) => likeness(path, payload.path)));
-  return strobes.filter(({ path }) => likeness(path, payload.path) === best).slice(0, MOST_STROBES);
+  return strobes.filter(({ path }) => likeness(path, payload.path) === best).slice(0, mostStrobes);
 }
 
 async function firstActive(

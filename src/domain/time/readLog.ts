@@ -14,35 +14,35 @@ interface Stamp {
 }
 
 /** Some screenfuls. What lies beyond is not read. */
-const LONGEST_LOG = 20_000;
-const MOST_PATHS = 16;
-const DEEPEST_PATH = 64;
+const longestLog = 20_000;
+const mostPaths = 16;
+const deepestPath = 64;
 
-const NUMBER = String.raw`\d[\d,_]{0,40}(?:\.\d{1,20})?(?:e[+-]?\d{1,3})?`;
-const WITH_UNIT = String.raw`${NUMBER} ?(?:[fpnuμm]s|sec)\b`;
-const TIME = String.raw`${WITH_UNIT}|${NUMBER}(?: ?s)?(?![\w']|[.:-]\d)`;
+const numberPattern = String.raw`\d[\d,_]{0,40}(?:\.\d{1,20})?(?:e[+-]?\d{1,3})?`;
+const withUnit = String.raw`${numberPattern} ?(?:[fpnuμm]s|sec)\b`;
+const timePattern = String.raw`${withUnit}|${numberPattern}(?: ?s)?(?![\w']|[.:-]\d)`;
 
 /** Surest first. A number counts only where one of these frames it, so line numbers and data never do. */
-const STAMPS = [
+const stampPatterns = [
   [
-    String.raw`@ ?(${TIME}) ?:`, // UVM, GHDL
-    String.raw`(?<!(?:cpu|elapsed|wall|real|run) )\btime: ?(${TIME})`, // Icarus, Questa
+    String.raw`@ ?(${timePattern}) ?:`, // UVM, GHDL
+    String.raw`(?<!(?:cpu|elapsed|wall|real|run) )\btime: ?(${timePattern})`, // Icarus, Questa
     String.raw`called at (\d+) \(`, // Icarus
-    String.raw`\[ ?(${TIME}) ?\] [%-](?=[a-z])`, // Verilator
-    String.raw`(?<![\w.])(${WITH_UNIT}) (?=debug|info|warning|error|critical)`, // cocotb
+    String.raw`\[ ?(${timePattern}) ?\] [%-](?=[a-z])`, // Verilator
+    String.raw`(?<![\w.])(${withUnit}) (?=debug|info|warning|error|critical)`, // cocotb
   ],
-  [String.raw`(?:@|\bat) ?(${WITH_UNIT})`, String.raw`\b(?:time ?=?|t ?=) ?(${TIME})`],
-  [String.raw`(?<!\S)\[ ?(${TIME}) ?\]`, String.raw`^@ ?(${TIME}) \S+ `],
-  [String.raw`(?<![\w.,-])(${WITH_UNIT})`],
+  [String.raw`(?:@|\bat) ?(${withUnit})`, String.raw`\b(?:time ?=?|t ?=) ?(${timePattern})`],
+  [String.raw`(?<!\S)\[ ?(${timePattern}) ?\]`, String.raw`^@ ?(${timePattern}) \S+ `],
+  [String.raw`(?<![\w.,-])(${withUnit})`],
 ].map((patterns) => new RegExp(patterns.join('|'), 'gi'));
 
-const SEVERITY = /(?:\((?:assertion|report) |\b(?:uvm_)?)(?:error|fatal|critical|fail(?:ed|ure)?)\b/i;
-const FILE = /\.(?:s?vh?|svp|vhdl?|py|cc?|cpp|log)(?:$|[:(])/i;
+const severityPattern = /(?:\((?:assertion|report) |\b(?:uvm_)?)(?:error|fatal|critical|fail(?:ed|ure)?)\b/i;
+const filePattern = /\.(?:s?vh?|svp|vhdl?|py|cc?|cpp|log)(?:$|[:(])/i;
 
 /** Without colours, whose escape character a clipboard may drop, and what mail and transcripts put before a line. */
 function plain(text: string): string {
   return text
-    .slice(0, LONGEST_LOG)
+    .slice(0, longestLog)
     .normalize('NFKC')
     .replace(/(?:\^\[)?\[[\d;]*[mK](?!s?\])/g, '')
     .replace(/(?!\s)[\p{Cc}\p{Cf}]/gu, '')
@@ -52,7 +52,7 @@ function plain(text: string): string {
 }
 
 function stampsIn(text: string): Stamp[] {
-  const matches = STAMPS.map((pattern) => [...text.matchAll(pattern)]).find(({ length }) => length > 0) ?? [];
+  const matches = stampPatterns.map((pattern) => [...text.matchAll(pattern)]).find(({ length }) => length > 0) ?? [];
   return matches.map((match) => ({
     text: match.slice(1).join(''),
     start: match.index,
@@ -63,7 +63,7 @@ function stampsIn(text: string): Stamp[] {
 /** Of several messages, the first failure. Its time stands right before the severity, or somewhere after it. */
 function failureIn(text: string): { stamp: string; message: string } | null {
   const stamps = stampsIn(text);
-  const severity = Math.max(text.search(SEVERITY), 0);
+  const severity = Math.max(text.search(severityPattern), 0);
   const stamp = stamps.find(({ end }) => end + 1 >= severity) ?? stamps.at(-1);
   if (!stamp) return null;
   const next = stamps[stamps.indexOf(stamp) + 1];
@@ -75,12 +75,12 @@ function failureIn(text: string): { stamp: string; message: string } | null {
 function pathsIn(message: string): Path[] {
   const words = message.split(/[ ,;'"=]+/);
   const isPath = (word: string, at: number): boolean =>
-    !FILE.test(word) && (/[./:][a-z_]/i.test(word) || /^(scope:|in)$/i.test(words[at - 1] ?? ''));
+    !filePattern.test(word) && (/[./:][a-z_]/i.test(word) || /^(scope:|in)$/i.test(words[at - 1] ?? ''));
   return words
     .filter(isPath)
-    .slice(0, MOST_PATHS)
+    .slice(0, mostPaths)
     .map((word) => word.replace(/^cocotb\.|@\w+|\([a-z]\w*\)/gi, ''))
-    .map((word) => word.match(/[\w$]+(?:[[(]\d+[\])])*/g)?.slice(0, DEEPEST_PATH) ?? []);
+    .map((word) => word.match(/[\w$]+(?:[[(]\d+[\])])*/g)?.slice(0, deepestPath) ?? []);
 }
 
 /** Reads a typed time or a pasted message. A log's bare number counts steps of the timescale, as simulators print it. */

@@ -6,7 +6,7 @@ import type { Time, Timescale } from '../../trace/messages';
 import { exactDecimal, unitExponents } from '../../trace/time';
 import { inSlices } from '../inSlices';
 import type { Entry, Merged } from './merged';
-import type { Words } from './words';
+import { prefixed, type Words } from './words';
 
 export const csvColumns = [
   'startNs',
@@ -31,9 +31,6 @@ export interface CsvStyle {
 const byteOrderMark = '\ufeff';
 
 const formulaStart = /^[=+\-@\t\r]/;
-
-/** A spreadsheet would read a bare `0010` as ten, and `1e05` as a hundred thousand. */
-const prefixed = (hex: string): string => (hex === 'x' ? hex : `0x${hex}`);
 
 function cellsOf({ source, row }: Entry, { words, timescale }: CsvStyle): (string | undefined)[] {
   const { transactions } = source.timeline;

@@ -15,7 +15,7 @@ import type { Opener } from './opener';
 import { pairSideFiles, withSideFile } from './sideFiles';
 
 /** In order. What none of them takes is opened as a trace. */
-const OPENERS: Opener[] = [openShares, unzipSessions, pairSideFiles, openSessions, openFilters];
+const openers: Opener[] = [openShares, unzipSessions, pairSideFiles, openSessions, openFilters];
 
 /**
  * The one way in for files, whether picked, dropped or shared. One bad file does not stop the others.
@@ -25,7 +25,7 @@ export function receiveFiles(app: App, files: IncomingFile[], expected: Opener[]
   return app.inTurn(async () => {
     try {
       let rest = await stageFiles(app, files);
-      for (const open of [...expected, ...OPENERS]) rest = await open(app, rest);
+      for (const open of [...expected, ...openers]) rest = await open(app, rest);
       for (const file of rest) await attempt(app, () => openAsTrace(app, file), file.name);
     } finally {
       // What cannot be removed now goes the next time.

@@ -7,18 +7,18 @@ import { attempt } from '../errors';
 import { stageFiles, type StagedFile } from './importTrace';
 import type { Opener } from './opener';
 
-const SIDE_FILE_ENDING = /\.hier$/i;
-const HASH_JOINT = '+';
+const sideFileEnding = /\.hier$/i;
+const hashJoint = '+';
 
-export const hasSideFile = ({ contentHash }: { contentHash: string }): boolean => contentHash.includes(HASH_JOINT);
+export const hasSideFile = ({ contentHash }: { contentHash: string }): boolean => contentHash.includes(hashJoint);
 
 /** Gives back each side file and its trace as one. */
 export const pairSideFiles: Opener = async (app, files) => {
-  const [sides, others] = partition(files, ({ name }) => SIDE_FILE_ENDING.test(name));
+  const [sides, others] = partition(files, ({ name }) => sideFileEnding.test(name));
   const pairs: StagedFile[] = [];
   let rest = others;
   for (const side of sides) {
-    const traceName = side.name.replace(SIDE_FILE_ENDING, '');
+    const traceName = side.name.replace(sideFileEnding, '');
     const pairUp = async (): Promise<void> => {
       const trace =
         findTrace(rest, traceName) ?? (await askFor(app, side, app.t('sideFile.alone', { name: traceName })));
@@ -66,6 +66,6 @@ export async function pair({ services: { sandbox } }: App, trace: StagedFile, si
   return {
     ...trace,
     sizeBytes: trace.sizeBytes + side.sizeBytes,
-    contentHash: `${trace.contentHash}${HASH_JOINT}${side.contentHash}`,
+    contentHash: `${trace.contentHash}${hashJoint}${side.contentHash}`,
   };
 }

@@ -5,14 +5,14 @@ import { Bytes } from './bytes';
 import { FstValues } from './fstValues';
 import { kindOf, withRange, type Signal, type TraceWriter, type Value, type Width } from './writer';
 
-const BLOCK = { header: 0, geometry: 3, hierarchy: 4, values: 8 };
-const RECORD = { real: 3, reg: 5, wire: 16, openScope: 254, closeScope: 255 };
-const MODULE = 0;
-const NO_PORT = 0;
-const NEW_HANDLE = 0;
-const PICOSECONDS = -12;
-const HEADER_BYTES = 321;
-const RECORD_BYTES_PER_BLOCK = 16 << 20;
+const blockTypes = { header: 0, geometry: 3, hierarchy: 4, values: 8 };
+const recordTypes = { real: 3, reg: 5, wire: 16, openScope: 254, closeScope: 255 };
+const moduleScope = 0;
+const noPort = 0;
+const newHandle = 0;
+const picoseconds = -12;
+const headerBytes = 321;
+const recordBytesPerBlock = 16 << 20;
 
 export class FstWriter implements TraceWriter {
   private readonly file: number;
@@ -30,23 +30,23 @@ export class FstWriter implements TraceWriter {
 
   scope<Result>(name: string, declare: () => Result) {
     this.counts.scopes += 1;
-    this.hierarchy.byte(RECORD.openScope).byte(MODULE).text(`${name}\0\0`);
+    this.hierarchy.byte(recordTypes.openScope).byte(moduleScope).text(`${name}\0\0`);
     const result = declare();
-    this.hierarchy.byte(RECORD.closeScope);
+    this.hierarchy.byte(recordTypes.closeScope);
     return result;
   }
 
   variable(name: string, width: Width) {
     this.counts.variables += 1;
-    this.hierarchy.byte(RECORD[kindOf(width)]).byte(NO_PORT);
+    this.hierarchy.byte(recordTypes[kindOf(width)]).byte(noPort);
     this.hierarchy.text(`${withRange(name, width)}\0`);
-    this.hierarchy.varint(width === 'real' ? 8 : width).varint(NEW_HANDLE);
+    this.hierarchy.varint(width === 'real' ? 8 : width).varint(newHandle);
     this.geometry.varint(width === 'real' ? 0 : width);
     return this.values.addSignal(width);
   }
 
   advanceTo(time: number) {
-    if (this.values.recordBytes >= RECORD_BYTES_PER_BLOCK) this.writeValues();
+    if (this.values.recordBytes >= recordBytesPerBlock) this.writeValues();
     this.firstTime ??= time;
     this.time = time;
     this.values.advanceTo(time);
@@ -60,8 +60,8 @@ export class FstWriter implements TraceWriter {
     const { file, geometry, hierarchy } = this;
     this.writeValues();
     const widths = new Bytes().u64(geometry.length).u64(this.counts.variables).bytes(geometry.content);
-    block(BLOCK.geometry, widths).drainInto(file);
-    block(BLOCK.hierarchy, new Bytes().u64(hierarchy.length).bytes(gzipSync(hierarchy.content))).drainInto(file);
+    block(blockTypes.geometry, widths).drainInto(file);
+    block(blockTypes.hierarchy, new Bytes().u64(hierarchy.length).bytes(gzipSync(hierarchy.content))).drainInto(file);
     const header = this.header();
     writeSync(file, header.content, 0, header.length, 0);
     closeSync(file);
@@ -69,15 +69,15 @@ export class FstWriter implements TraceWriter {
 
   private writeValues() {
     this.counts.blocks += 1;
-    block(BLOCK.values, this.values.takeBlock()).drainInto(this.file);
+    block(blockTypes.values, this.values.takeBlock()).drainInto(this.file);
   }
 
   private header() {
     const { scopes, variables, blocks } = this.counts;
     const body = new Bytes().u64(this.firstTime ?? 0).u64(this.time);
-    body.real(Math.E).u64(RECORD_BYTES_PER_BLOCK);
-    body.u64(scopes).u64(variables).u64(variables).u64(blocks).byte(PICOSECONDS);
-    return block(BLOCK.header, body.bytes(new Uint8Array(HEADER_BYTES - body.length)));
+    body.real(Math.E).u64(recordBytesPerBlock);
+    body.u64(scopes).u64(variables).u64(variables).u64(blocks).byte(picoseconds);
+    return block(blockTypes.header, body.bytes(new Uint8Array(headerBytes - body.length)));
   }
 }
 

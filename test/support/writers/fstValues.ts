@@ -3,8 +3,8 @@ import { deflateSync } from 'node:zlib';
 import { Bytes } from './bytes';
 import { lowBits, type Signal, type Value, type Width } from './writer';
 
-const ZLIB_PACKING = 'Z';
-const SHORTEST_PACKED = 32;
+const zlibPacking = 'Z';
+const shortestPacked = 32;
 
 type Track = { width: Width; records: Bytes; lastEntry: number; atBlockStart: Value; value: Value };
 
@@ -76,7 +76,7 @@ function writeChunks(body: Bytes, tracks: Track[]) {
   const index = new Bytes();
   let previousChunk = body.varint(tracks.length).length;
   let unchanged = 0;
-  body.text(ZLIB_PACKING);
+  body.text(zlibPacking);
   for (const { records } of tracks) {
     if (records.length === 0) {
       unchanged += 1;
@@ -101,7 +101,7 @@ function writeTimeTable(body: Bytes, times: number[]) {
 }
 
 function packedIfSmaller({ content }: Bytes) {
-  if (content.length < SHORTEST_PACKED) return content;
+  if (content.length < shortestPacked) return content;
   const packed = deflateSync(content, { level: 1 });
   return packed.length < content.length ? packed : content;
 }

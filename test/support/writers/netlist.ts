@@ -4,17 +4,17 @@ import { range } from 'es-toolkit';
 import { seededRandom } from './random';
 import type { TraceWriter } from './writer';
 
-const NETS_PER_UNIT = 100;
-const UNITS_PER_TILE = 100;
-const PERIOD = 10_000;
-const STEMS = ['req', 'ack', 'sum', 'carry', 'enable', 'select', 'hit', 'miss', 'parity', 'data'];
+const netsPerUnit = 100;
+const unitsPerTile = 100;
+const period = 10_000;
+const stems = ['req', 'ack', 'sum', 'carry', 'enable', 'select', 'hit', 'miss', 'parity', 'data'];
 
-const nameOf = (net: number) => `${STEMS[net % STEMS.length]}_n${net}`;
-const widthOf = (net: number) => (STEMS[net % STEMS.length] === 'data' ? 8 : 1);
+const nameOf = (net: number) => `${stems[net % stems.length]}_n${net}`;
+const widthOf = (net: number) => (stems[net % stems.length] === 'data' ? 8 : 1);
 
 /** Twenty paths for a first picture, and one to add to it. */
-export const NETLIST_PATHS = {
-  shown: ['chip.clk', ...range(19).map((unit) => `chip.tile0.unit${unit}.${nameOf(unit * NETS_PER_UNIT + unit)}`)],
+export const netlistPaths = {
+  shown: ['chip.clk', ...range(19).map((unit) => `chip.tile0.unit${unit}.${nameOf(unit * netsPerUnit + unit)}`)],
   extra: `chip.tile0.unit0.${nameOf(99)}`,
 };
 
@@ -31,18 +31,18 @@ export function writeNetlist(writer: TraceWriter, { tiles, cycles = 100, seed = 
   nets.forEach((signal, net) => writer.set(signal, 'x'.repeat(widthOf(net))));
   for (let cycle = 0; cycle < cycles; cycle++) {
     writer.set(clock, 0);
-    writer.advanceTo((cycle + 0.5) * PERIOD);
+    writer.advanceTo((cycle + 0.5) * period);
     writer.set(clock, 1);
     for (let net = random(64); net < nets.length; net += 1 + random(64)) writer.set(nets[net]!, random());
-    writer.advanceTo((cycle + 1) * PERIOD);
+    writer.advanceTo((cycle + 1) * period);
   }
   writer.close();
 }
 
 function declareTile(writer: TraceWriter, tile: number) {
-  return range(UNITS_PER_TILE).flatMap((unit) => {
-    const first = (tile * UNITS_PER_TILE + unit) * NETS_PER_UNIT;
-    const nets = range(first, first + NETS_PER_UNIT);
+  return range(unitsPerTile).flatMap((unit) => {
+    const first = (tile * unitsPerTile + unit) * netsPerUnit;
+    const nets = range(first, first + netsPerUnit);
     return writer.scope(`unit${unit}`, () => nets.map((net) => writer.variable(nameOf(net), widthOf(net))));
   });
 }

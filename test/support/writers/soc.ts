@@ -4,14 +4,14 @@ import { range } from 'es-toolkit';
 import { seededRandom, type Random } from './random';
 import type { Signal, TraceWriter } from './writer';
 
-const CORES = 16;
-const REGISTERS_PER_CORE = 300;
-const PERIOD = 10_000;
-const RESET_CYCLES = 4;
-const FLOATING_WORD = 'z'.repeat(32);
+const cores = 16;
+const registersPerCore = 300;
+const period = 10_000;
+const resetCycles = 4;
+const floatingWord = 'z'.repeat(32);
 
 /** Twenty paths for a first picture, and a busy one to add to it. */
-export const SOC_PATHS = {
+export const socPaths = {
   shown: [
     ...['clk', 'rst_n', 'voltage', 'bus_data', 'core0.registers.r7'].map((name) => `soc.${name}`),
     ...range(3).flatMap((core) => ['valid', 'state', 'pc', 'instr', 'result'].map((name) => `soc.core${core}.${name}`)),
@@ -37,13 +37,13 @@ export function writeSoc(writer: TraceWriter, { cycles, seed = 1, fourState = fa
   writer.advanceTo(0);
   for (const [signal, width] of soc.widths) writer.set(signal, fourState ? 'x'.repeat(width) : 0);
   for (let cycle = 0; cycle < cycles; cycle++) {
-    const risingEdge = cycle * PERIOD + PERIOD / 2;
+    const risingEdge = cycle * period + period / 2;
     writer.advanceTo(risingEdge);
     writer.set(soc.clock, 1);
     writer.set(soc.cycle, cycle);
-    if (cycle <= RESET_CYCLES) writer.set(soc.notReset, Number(cycle === RESET_CYCLES));
+    if (cycle <= resetCycles) writer.set(soc.notReset, Number(cycle === resetCycles));
     else stepLogic(run, soc, cycle, risingEdge);
-    writer.advanceTo(risingEdge + PERIOD / 2);
+    writer.advanceTo(risingEdge + period / 2);
     writer.set(soc.clock, 0);
   }
   writer.close();
@@ -63,7 +63,7 @@ function declareSoc(writer: TraceWriter) {
     cycle: bits('cycle', 32),
     busData: bits('bus_data', 32),
     voltage: writer.variable('voltage', 'real'),
-    cores: range(CORES).map((core) => writer.scope(`core${core}`, () => declareCore(writer, bits))),
+    cores: range(cores).map((core) => writer.scope(`core${core}`, () => declareCore(writer, bits))),
   };
 }
 
@@ -75,7 +75,7 @@ function declareCore(writer: TraceWriter, bits: (name: string, width: number) =>
     instruction: bits('instr', 32),
     operand: bits('operand', 32),
     result: bits('result', 32),
-    registers: writer.scope('registers', () => range(REGISTERS_PER_CORE).map((register) => bits(`r${register}`, 16))),
+    registers: writer.scope('registers', () => range(registersPerCore).map((register) => bits(`r${register}`, 16))),
     isRunning: false,
     address: 0,
   };
@@ -84,10 +84,10 @@ function declareCore(writer: TraceWriter, bits: (name: string, width: number) =>
 function stepLogic(run: Run, soc: ReturnType<typeof declareSoc>, cycle: number, time: number) {
   const { writer, random, fourState } = run;
   if (cycle % 4 === 0) writer.set(soc.voltage, 0.9 + Math.sin(cycle / 400) / 20);
-  if (random(3) === 0) writer.set(soc.busData, fourState && random(2) === 0 ? FLOATING_WORD : random());
+  if (random(3) === 0) writer.set(soc.busData, fourState && random(2) === 0 ? floatingWord : random());
   for (const core of soc.cores) {
     if (fourState && random(4) === 0) {
-      time += 1 + random(Math.floor(PERIOD / 2 / CORES) - 1);
+      time += 1 + random(Math.floor(period / 2 / cores) - 1);
       writer.advanceTo(time);
     }
     stepCore(run, core);
@@ -106,5 +106,5 @@ function stepCore({ writer, random }: Run, core: Core) {
   writer.set(core.instruction, random());
   writer.set(core.operand, random());
   writer.set(core.result, random() >> random(32));
-  if (random(8) === 0) writer.set(core.registers[random(REGISTERS_PER_CORE)]!, random());
+  if (random(8) === 0) writer.set(core.registers[random(registersPerCore)]!, random());
 }

@@ -2,9 +2,9 @@ import { closeSync, openSync, writeFileSync } from 'node:fs';
 
 import { kindOf, lowBits, withRange, type Signal, type TraceWriter, type Value, type Width } from './writer';
 
-const BUFFERED_CHARACTERS = 1 << 16;
-const FIRST_CODE_CHARACTER = 33;
-const CODE_CHARACTERS = 94;
+const bufferedCharacters = 1 << 16;
+const firstCodeCharacter = 33;
+const codeCharacters = 94;
 
 export class VcdWriter implements TraceWriter {
   private readonly file: number;
@@ -61,7 +61,7 @@ export class VcdWriter implements TraceWriter {
 
   private line(text: string) {
     this.pending += `${text}\n`;
-    if (this.pending.length >= BUFFERED_CHARACTERS) this.flush();
+    if (this.pending.length >= bufferedCharacters) this.flush();
   }
 
   private flush() {
@@ -71,6 +71,6 @@ export class VcdWriter implements TraceWriter {
 }
 
 function codeOf(signal: Signal): string {
-  const character = String.fromCharCode(FIRST_CODE_CHARACTER + (signal % CODE_CHARACTERS));
-  return signal < CODE_CHARACTERS ? character : character + codeOf(Math.floor(signal / CODE_CHARACTERS) - 1);
+  const character = String.fromCharCode(firstCodeCharacter + (signal % codeCharacters));
+  return signal < codeCharacters ? character : character + codeOf(Math.floor(signal / codeCharacters) - 1);
 }

@@ -3,8 +3,8 @@ import { expect, test } from 'vitest';
 
 import { openFile, tempFolder, variableOf } from '../engine';
 import { FstWriter } from './fst';
-import { NETLIST_PATHS, writeNetlist } from './netlist';
-import { SOC_PATHS, writeSoc } from './soc';
+import { netlistPaths, writeNetlist } from './netlist';
+import { socPaths, writeSoc } from './soc';
 import { VcdWriter } from './vcd';
 import type { TraceWriter } from './writer';
 
@@ -15,9 +15,9 @@ async function changesIn(file: string, paths: string[]) {
 }
 
 test.each([
-  ['a two-state chip', SOC_PATHS, (writer: TraceWriter) => writeSoc(writer, { cycles: 500 })],
-  ['a four-state chip', SOC_PATHS, (writer: TraceWriter) => writeSoc(writer, { cycles: 500, fourState: true })],
-  ['a netlist', NETLIST_PATHS, (writer: TraceWriter) => writeNetlist(writer, { tiles: 1 })],
+  ['a two-state chip', socPaths, (writer: TraceWriter) => writeSoc(writer, { cycles: 500 })],
+  ['a four-state chip', socPaths, (writer: TraceWriter) => writeSoc(writer, { cycles: 500, fourState: true })],
+  ['a netlist', netlistPaths, (writer: TraceWriter) => writeNetlist(writer, { tiles: 1 })],
 ])('%s reads the same from its VCD and its FST', async (_, { shown, extra }, write) => {
   const [vcd, fst] = [join(tempFolder(), 'run.vcd'), join(tempFolder(), 'run.fst')];
   write(new VcdWriter(vcd, { stripZeros: true }));

@@ -7,7 +7,7 @@ import { isInScope, pathKey } from '../../../trace/paths';
 import type { Proposal } from './proposals';
 
 /** Signals are taken for one net if this many changes, and their last, are the same. */
-const COMPARED_CHANGES = 256;
+const comparedChanges = 256;
 
 export async function foldAliases(trace: Trace, proposals: Proposal[], job: Job): Promise<Proposal[]> {
   const ranked = sortBy(proposals, [
@@ -71,7 +71,7 @@ async function fingerprints(trace: Trace, signals: SignalId[], job: Job): Promis
   await trace.valuesAt(signals, trace.startTime, job);
   const prints = new Map<SignalId, string>();
   for (const signal of signals) {
-    const { changes } = await trace.listChanges(signal, trace.startTime + 1n, COMPARED_CHANGES, job);
+    const { changes } = await trace.listChanges(signal, trace.startTime + 1n, comparedChanges, job);
     const last = await trace.findChange([signal], trace.endTime, 'previous', job);
     if (changes.times.length > 1) prints.set(signal, `${changes.offsets.join()} ${changes.flags.join('')} ${last}`);
   }

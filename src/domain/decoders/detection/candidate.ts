@@ -9,11 +9,11 @@ import { planSampling, type Sampling, widthsOf } from '../sampling';
 import type { Transactions } from '../transactions';
 import type { Proposal } from './proposals';
 
-const ENOUGH_SAMPLES = 2048;
-const ENOUGH_ROWS = 64;
+const enoughSamples = 2048;
+const enoughRows = 64;
 
 /** A page of an idle bus is empty. */
-const MOST_PAGES = 32;
+const mostPages = 32;
 
 export function candidateOf(trace: Trace, { decoder, mapped }: Proposal, bus: Bus, job: Job): Candidate<string> {
   const valid = { decoder, mapped, params: decoder.params.parse({}) };
@@ -30,8 +30,8 @@ export function candidateOf(trace: Trace, { decoder, mapped }: Proposal, bus: Bu
 async function firstSamples(trace: Trace, query: Sampling['query'], job: Job): Promise<Sample[]> {
   const samples: Sample[] = [];
   let from: Time | null = trace.startTime;
-  for (let pages = 0; from !== null && pages < MOST_PAGES && samples.length < ENOUGH_SAMPLES; pages++) {
-    const page: SamplePage = await trace.sample({ ...query, from, limit: ENOUGH_SAMPLES - samples.length }, job);
+  for (let pages = 0; from !== null && pages < mostPages && samples.length < enoughSamples; pages++) {
+    const page: SamplePage = await trace.sample({ ...query, from, limit: enoughSamples - samples.length }, job);
     const eraStart = Number(timeOf(page.era, 0) - trace.startTime);
     page.counts.forEach((count, run) => {
       const [high, unknown, before] = [page.high[run]!, page.unknown[run]!, samples.at(-1)];
@@ -47,6 +47,6 @@ async function firstRows(trace: Trace, bus: Bus, job: Job): Promise<Transactions
   const slices = decodeInSlices(trace, bus, job);
   for (let pages = 1; ; pages++) {
     const { value: transactions, done } = await slices.next();
-    if (done || pages === MOST_PAGES || transactions.count >= ENOUGH_ROWS) return transactions;
+    if (done || pages === mostPages || transactions.count >= enoughRows) return transactions;
   }
 }

@@ -5,14 +5,30 @@ import type { Path } from '../../../trace/messages';
 import type { Match, Survey } from './survey';
 
 /** Words that tie a clock or reset to no part of the design. */
-const GENERAL = ['sys', 'system', 'core', 'main', 'bus', 'soc', 'top', 'tb', 'sync', 'axi', 'axil', 'ahb', 'apb', 'wb'];
+const generalWords = [
+  'sys',
+  'system',
+  'core',
+  'main',
+  'bus',
+  'soc',
+  'top',
+  'tb',
+  'sync',
+  'axi',
+  'axil',
+  'ahb',
+  'apb',
+  'wb',
+];
 
 /** Words for a signal about a clock, which is not one itself. */
-const NO_CLOCK = ['en', 'ena', 'enable', 'sel', 'gate', 'locked', 'ok', 'req', 'ack'];
+const noClock = ['en', 'ena', 'enable', 'sel', 'gate', 'locked', 'ok', 'req', 'ack'];
 
 /** By role. Either may be missing. */
 export async function findClockAndReset(survey: Survey, scope: Path, stem: string[]): Promise<Record<string, Match>> {
-  const strangeWords = (match: Match, known: string[]): number => difference(match.stem, [...known, ...GENERAL]).length;
+  const strangeWords = (match: Match, known: string[]): number =>
+    difference(match.stem, [...known, ...generalWords]).length;
 
   async function nearest(use: string, known: string[], suits: (match: Match) => boolean): Promise<Match | undefined> {
     if (!Object.values(survey.decoder.roles).some((role) => role.use === use)) return undefined;
@@ -27,7 +43,7 @@ export async function findClockAndReset(survey: Survey, scope: Path, stem: strin
     return undefined;
   }
 
-  const clock = await nearest('clock', stem, (match) => intersection(match.stem, NO_CLOCK).length === 0);
+  const clock = await nearest('clock', stem, (match) => intersection(match.stem, noClock).length === 0);
   const domain = [...stem, ...(clock?.stem ?? [])];
   // Another part's reset would cut good transactions short, which is worse than having none.
   const reset = await nearest('reset', domain, (match) => strangeWords(match, domain) === 0);

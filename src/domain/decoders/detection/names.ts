@@ -4,7 +4,7 @@ import { memoize } from 'es-toolkit/function';
 import type { Decoder } from '../decoder';
 
 /** In place of a role, for a name that belongs to a related protocol. */
-export const FOREIGN = '';
+export const foreignRole = '';
 
 export type Direction = 'none' | 'in' | 'out';
 
@@ -18,7 +18,7 @@ export interface Reading {
   isQualified: boolean;
 }
 
-const DIRECTIONS = new Map<string, Direction>([
+const directions = new Map<string, Direction>([
   ['i', 'in'],
   ['in', 'in'],
   ['o', 'out'],
@@ -26,12 +26,12 @@ const DIRECTIONS = new Map<string, Direction>([
 ]);
 
 /** Chisel and SpinalHDL add the first three. */
-const FILLERS = new Set(['io', 'bits', 'payload', 'pad', 'pin', 'line', 'serial']);
+const fillers = new Set(['io', 'bits', 'payload', 'pad', 'pin', 'line', 'serial']);
 
 /** After a role, these mark a module's own copy of a signal, as in `psel_q`. */
-const COPIES = new Set(['reg', 'q', 'qq', 'ff', 'next', 'nxt', 'prev', 'last', 'dly', 'delayed', 'active']);
+const copies = new Set(['reg', 'q', 'qq', 'ff', 'next', 'nxt', 'prev', 'last', 'dly', 'delayed', 'active']);
 
-const MOST_ROLE_WORDS = 3;
+const mostRoleWords = 3;
 
 export const isNumber = (word: string): boolean => /^\d/.test(word);
 
@@ -40,7 +40,7 @@ export function wordsOf(name: string): string[] {
     .replace(/#$/, ' n')
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .replace(/(\d+)(?![a-z\d])/gi, ' $1');
-  return (spaced.toLowerCase().match(/[a-z\d]+/g) ?? []).filter((word) => !FILLERS.has(word));
+  return (spaced.toLowerCase().match(/[a-z\d]+/g) ?? []).filter((word) => !fillers.has(word));
 }
 
 const rolesByName = memoize(({ roles, detection }: Decoder) => {
@@ -49,7 +49,7 @@ const rolesByName = memoize(({ roles, detection }: Decoder) => {
     names: names.includes(role) ? names : [role, ...names],
   }));
   const byName = new Map<string, Pick<Reading, 'role' | 'rank'>[]>();
-  for (const { role, names } of [...usual, { role: FOREIGN, names: detection.foreign ?? [] }]) {
+  for (const { role, names } of [...usual, { role: foreignRole, names: detection.foreign ?? [] }]) {
     [...new Set(names.map((name) => name.replaceAll('_', '')))].forEach((name, rank) => {
       byName.set(name, [...(byName.get(name) ?? []), { role, rank }]);
     });
@@ -60,8 +60,8 @@ const rolesByName = memoize(({ roles, detection }: Decoder) => {
 /** Only the longest fit counts, so `rst_n` is never `rst`. Of equally many words, the last do. */
 export function readName(decoder: Decoder, name: string): Reading[] {
   const words = wordsOf(name);
-  if (COPIES.has(words.at(-1) ?? '')) return [];
-  for (let length = MOST_ROLE_WORDS; length > 0; length--) {
+  if (copies.has(words.at(-1) ?? '')) return [];
+  for (let length = mostRoleWords; length > 0; length--) {
     for (let end = words.length; end >= length; end--) {
       const fits = rolesByName(decoder).get(words.slice(end - length, end).join(''));
       if (fits) return fits.map((fit) => ({ ...fit, ...readRest(words.slice(0, end - length), words.slice(end)) }));
@@ -73,12 +73,12 @@ export function readName(decoder: Decoder, name: string): Reading[] {
 function readRest(before: string[], after: string[]): Omit<Reading, 'role' | 'rank'> {
   const words = [...before, ...after];
   // Only one word is the direction: `in_awvalid_i` belongs to the bus `in`.
-  const marks = words.filter((word) => DIRECTIONS.has(word));
+  const marks = words.filter((word) => directions.has(word));
   const mark = marks.find((word) => word.length === 1) ?? marks.at(-1) ?? '';
   const namesBus = mark.length > 1 && !after.includes(mark) && before.length > 0;
   return {
     stem: namesBus ? words : words.filter((word) => word !== mark),
-    direction: DIRECTIONS.get(mark) ?? 'none',
+    direction: directions.get(mark) ?? 'none',
     isQualified: after.some((word) => word !== mark && !isNumber(word)),
   };
 }
@@ -87,7 +87,7 @@ export function spellStem(stem: string[]): string {
   return stem.map((word, index) => (index === 0 || isNumber(word) ? word : `_${word}`)).join('');
 }
 
-const HALVES = [
+const halves = [
   ['m2s', 's2m'],
   ['mosi', 'miso'],
   ['req', 'rsp'],
@@ -98,13 +98,13 @@ const HALVES = [
 
 /** The words of a record's name that its other half shares. */
 export function stemOfHalf(record: string): string[] {
-  return wordsOf(record).filter((word) => !HALVES.some(([half]) => half === word));
+  return wordsOf(record).filter((word) => !halves.some(([half]) => half === word));
 }
 
 /** A bus is often two records, one for each direction. These are the names that the other one may have. */
 export function otherHalvesOf(record: string): string[] {
   const swapped = (name: string): string[] =>
-    HALVES.map(([one, other]) =>
+    halves.map(([one, other]) =>
       name.replace(new RegExp(`${one}$|(^|_)${one}(?=_)`, 'i'), (found, separator = '') => {
         return separator + (found === found.toLowerCase() ? other : other.toUpperCase());
       }),

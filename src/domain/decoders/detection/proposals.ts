@@ -5,7 +5,7 @@ import { mapValues } from 'es-toolkit/object';
 import type { Path, Variable } from '../../../trace/messages';
 import type { Decoder } from '../decoder';
 import { findClockAndReset } from './clocking';
-import { type Direction, FOREIGN, otherHalvesOf, spellStem, stemOfHalf, wordsOf } from './names';
+import { type Direction, foreignRole, otherHalvesOf, spellStem, stemOfHalf, wordsOf } from './names';
 import type { Match, Survey } from './survey';
 
 export interface Proposal {
@@ -22,7 +22,7 @@ interface Group {
 }
 
 /** The wire itself is best, and an input shows what is on it, while an output shows only one driver. */
-const DIRECTION_ORDER: Record<Direction, number> = { none: 0, in: 1, out: 2 };
+const directionOrder: Record<Direction, number> = { none: 0, in: 1, out: 2 };
 
 export async function proposalsIn(survey: Survey, scope: Path): Promise<Proposal[]> {
   const own = await survey.matchesIn(scope);
@@ -74,7 +74,7 @@ function selectRoleOf({ roles }: Decoder): string | undefined {
 
 function groupsOf(survey: Survey, matches: Match[]): Group[] {
   return Object.values(groupBy(matches, ({ stem }) => ` ${spellStem(stem)}`)).flatMap((namesakes) => {
-    const assigned = namesakes.some(({ role }) => role === FOREIGN) ? null : assignRoles(survey.decoder, namesakes);
+    const assigned = namesakes.some(({ role }) => role === foreignRole) ? null : assignRoles(survey.decoder, namesakes);
     const isAnchored = assigned && Object.values(assigned).some((match) => survey.isAnchor(match));
     return isAnchored ? { stem: namesakes[0]!.stem, matches: assigned } : [];
   });
@@ -83,7 +83,7 @@ function groupsOf(survey: Survey, matches: Match[]): Group[] {
 /** Leaves out the clock, reset and select line, which need not share the stem. Null if a required role stays empty. */
 function assignRoles(decoder: Decoder, matches: Match[]): Record<string, Match> | null {
   const keys = matches.filter(({ role }) => role === decoder.detection.keys[0]);
-  const keyDirection = minBy(keys, ({ direction }) => DIRECTION_ORDER[direction])?.direction;
+  const keyDirection = minBy(keys, ({ direction }) => directionOrder[direction])?.direction;
   const selectRole = selectRoleOf(decoder);
   const assigned: Record<string, Match> = {};
   // Of `dat_i` and `dat_o`, the first role takes the one that goes the way of the requests, and leaves the other.

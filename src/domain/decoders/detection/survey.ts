@@ -5,25 +5,25 @@ import type { Page, Path, Variable, VariableKind } from '../../../trace/messages
 import { pathKey } from '../../../trace/paths';
 import type { Decoder } from '../decoder';
 import { fitsRole } from '../roles';
-import { FOREIGN, type Reading, readName } from './names';
+import { foreignRole, type Reading, readName } from './names';
 
 /** A variable that could play a role. */
 export interface Match extends Reading {
   variable: Variable;
 }
 
-const KINDS: VariableKind[] = ['wire', 'reg', 'integer', 'other'];
-const PAGE_VARIABLES = 500;
+const kinds: VariableKind[] = ['wire', 'reg', 'integer', 'other'];
+const pageVariables = 500;
 
 /** A design can have many names like `tx_busy`, and a bus of this few roles has nothing else to tell it by. */
-const FEW_ROLES = 2;
+const fewRoles = 2;
 
 /** Looks through a design's names for one protocol. Only the scopes that the engine's search points to are read. */
 export class Survey {
   private readonly scopes = new Map<string, Match[]>();
   private readonly read = memoize((name: string) => {
     const readings = readName(this.decoder, name);
-    return Object.keys(this.decoder.roles).length > FEW_ROLES ? readings : readings.filter((each) => !each.isQualified);
+    return Object.keys(this.decoder.roles).length > fewRoles ? readings : readings.filter((each) => !each.isQualified);
   });
 
   constructor(
@@ -63,16 +63,16 @@ export class Survey {
 
   private matchesOf(variable: Variable): Match[] {
     return this.read(variable.path.at(-1)!)
-      .filter(({ role }) => role === FOREIGN || fitsRole(this.decoder.roles[role]!, variable.width))
+      .filter(({ role }) => role === foreignRole || fitsRole(this.decoder.roles[role]!, variable.width))
       .map((reading) => ({ ...reading, variable }));
   }
 
   private async *pages(
     ask: (range: { kinds: VariableKind[]; start: number; count: number }) => Promise<Page<Variable>>,
   ): AsyncGenerator<Variable[]> {
-    for (let start = 0, total = 1; start < total; start += PAGE_VARIABLES) {
+    for (let start = 0, total = 1; start < total; start += pageVariables) {
       if (this.signal?.aborted) throw new Cancelled();
-      const page = await ask({ kinds: KINDS, start, count: PAGE_VARIABLES });
+      const page = await ask({ kinds: kinds, start, count: pageVariables });
       total = page.total;
       yield page.items;
     }

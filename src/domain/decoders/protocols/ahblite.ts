@@ -16,8 +16,8 @@ import {
   unread,
 } from '../roles';
 
-const { read: READ, write: WRITE } = KindCode;
-const { errorResponse: ERROR_RESPONSE } = ReasonCode;
+const { read: readCode, write: writeCode } = KindCode;
+const { errorResponse: errorResponseCode } = ReasonCode;
 
 export const ahblite = defineDecoder({
   protocol: 'ahblite',
@@ -55,12 +55,12 @@ export const ahblite = defineDecoder({
         }
         if (row !== null) {
           rows.copy(row, rows.data, writes ? hwdata : hrdata);
-          rows.close(row, high & hresp ? ERROR_RESPONSE : 0);
+          rows.close(row, high & hresp ? errorResponseCode : 0);
           row = null;
         }
         if ((high & request) !== request) return false;
         writes = (high & hwrite) !== 0;
-        row = rows.open(writes ? WRITE : READ);
+        row = rows.open(writes ? writeCode : readCode);
         rows.copy(row, rows.address, haddr);
         return true;
       },

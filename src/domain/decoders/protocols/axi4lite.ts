@@ -4,8 +4,8 @@ import { KindCode, ReasonCode } from '../codes';
 import { defineDecoder, type Machine, type Wiring } from '../decoder';
 import { activeHighReset, activeLowReset, address, bit, clock, data, optional, sized, unread } from '../roles';
 
-const { read: READ, write: WRITE } = KindCode;
-const { slverr: SLVERR, decerr: DECERR, neverAccepted: NEVER_ACCEPTED } = ReasonCode;
+const { read: readCode, write: writeCode } = KindCode;
+const { slverr: slverrCode, decerr: decerrCode, neverAccepted: neverAcceptedCode } = ReasonCode;
 
 const roles = {
   aclk: clock(),
@@ -58,17 +58,17 @@ function start({ lines, words, rows }: Wiring<keyof typeof roles>): Machine {
       const beats = aw + w + b + ar + r;
       // Requests come first, since some slaves respond on the very edge that accepts one.
       if (high & awvalid) {
-        if (aw === writes.length) writes[aw] = rows.open(WRITE);
+        if (aw === writes.length) writes[aw] = rows.open(writeCode);
         if (aw >= b) rows.copy(writes[aw]!, rows.address, awaddr);
         if (high & awready) aw++;
       }
       if (high & wvalid) {
-        if (w === writes.length) writes[w] = rows.open(WRITE);
+        if (w === writes.length) writes[w] = rows.open(writeCode);
         if (w >= b) rows.copy(writes[w]!, rows.data, wdata);
         if (high & wready) w++;
       }
       if (high & arvalid) {
-        if (ar === reads.length) reads[ar] = rows.open(READ);
+        if (ar === reads.length) reads[ar] = rows.open(readCode);
         if (ar >= r) rows.copy(reads[ar]!, rows.address, araddr);
         if (high & arready) ar++;
       }
@@ -83,13 +83,13 @@ function start({ lines, words, rows }: Wiring<keyof typeof roles>): Machine {
     },
     finish() {
       for (const row of [...reads.slice(Math.max(ar, r)), ...writes.slice(Math.max(Math.min(aw, w), b))]) {
-        rows.explain(row, NEVER_ACCEPTED);
+        rows.explain(row, neverAcceptedCode);
       }
     },
   };
 }
 
 function reasonOf(response: number, bothBits: number): number {
-  if (response === bothBits) return DECERR;
-  return response & (bothBits << 1) ? SLVERR : 0;
+  if (response === bothBits) return decerrCode;
+  return response & (bothBits << 1) ? slverrCode : 0;
 }

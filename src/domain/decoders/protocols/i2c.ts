@@ -4,11 +4,11 @@ import { KindCode, ReasonCode } from '../codes';
 import { defineDecoder, type Machine, type Wiring } from '../decoder';
 import { bit } from '../roles';
 
-const { read: READ, write: WRITE } = KindCode;
-const { addressNack: ADDRESS_NACK, dataNack: DATA_NACK } = ReasonCode;
+const { read: readCode, write: writeCode } = KindCode;
+const { addressNack: addressNackCode, dataNack: dataNackCode } = ReasonCode;
 
 /** The first five bits of a 10-bit address's first byte. No 7-bit address may start so. */
-const TEN_BIT_MARK = 0b11110;
+const tenBitMark = 0b11110;
 
 const roles = {
   scl: { ...bit(), pulledUp: true },
@@ -40,10 +40,10 @@ function start({ lines: { scl, sda }, rows }: Wiring<keyof typeof roles>): Machi
 
   function takeFirstByte(): void {
     const reads = (byte & 1) === 1;
-    const isTenBit = isKnown && byte >> 3 === TEN_BIT_MARK;
+    const isTenBit = isKnown && byte >> 3 === tenBitMark;
     const topBits = (byte >> 1) & 3;
     const resumes = isTenBit && reads && tenBitAddress >> 8 === topBits;
-    row = rows.open(reads ? READ : WRITE);
+    row = rows.open(reads ? readCode : writeCode);
     rows.backdate(row, startEra, startOffset);
     rows.setLane(row, rows.address, 0, resumes ? tenBitAddress : byte >> 1, isKnown);
     awaitsLowAddress = isTenBit && !reads;
@@ -51,7 +51,7 @@ function start({ lines: { scl, sda }, rows }: Wiring<keyof typeof roles>): Machi
   }
 
   function takeByte(): void {
-    reasonIfRefused = row === null || awaitsLowAddress ? ADDRESS_NACK : DATA_NACK;
+    reasonIfRefused = row === null || awaitsLowAddress ? addressNackCode : dataNackCode;
     if (row === null) return takeFirstByte();
     if (!awaitsLowAddress) return rows.appendByte(row, byte, isKnown);
     awaitsLowAddress = false;
@@ -59,7 +59,7 @@ function start({ lines: { scl, sda }, rows }: Wiring<keyof typeof roles>): Machi
   }
 
   function takeAcknowledgement(isRefused: boolean): void {
-    const endsRead = reasonIfRefused === DATA_NACK && rows.kindOf(row!) === READ;
+    const endsRead = reasonIfRefused === dataNackCode && rows.kindOf(row!) === readCode;
     if (isRefused && !endsRead) reason ||= reasonIfRefused;
     startByte();
   }

@@ -6,8 +6,8 @@ import { type Candidate, defineDecoder, type Machine, type Sample, type Wiring }
 import { shortHex } from '../labels';
 import { activeLowNames, bit, optional, selecting } from '../roles';
 
-const { word: WORD } = KindCode;
-const { partialWord: PARTIAL_WORD } = ReasonCode;
+const { word: wordCode } = KindCode;
+const { partialWord: partialWordCode } = ReasonCode;
 
 const selectNames = ['cs', 'ss', 'ssel'];
 
@@ -51,7 +51,7 @@ function start({ lines: { sclk, mosi, miso, cs_n }, mapped, params, rows }: Wiri
 
   function takeBit(): void {
     if (bits === 0) {
-      row = rows.open(WORD);
+      row = rows.open(wordCode);
       unknownInWord = 0;
       for (let lane = 0; lane < sent.length; lane++) sent[lane] = received[lane] = 0;
     }
@@ -76,7 +76,7 @@ function start({ lines: { sclk, mosi, miso, cs_n }, mapped, params, rows }: Wiri
       const isEdge = (high ^ wasHigh) & ~(unknown | wasUnknown) & sclk;
       if (isEdge && (high & sclk) === samplingLevel && (wasHigh & cs_n) === selectedLevel) takeBit();
       if (bits > 0 && (high & cs_n) !== selectedLevel) {
-        rows.close(row, PARTIAL_WORD);
+        rows.close(row, partialWordCode);
         bits = 0;
       }
       wasHigh = high;

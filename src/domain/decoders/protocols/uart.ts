@@ -6,7 +6,7 @@ import { type Candidate, defineDecoder, type Machine, type Wiring } from '../dec
 import type { Recorder } from '../recorder';
 import { bit, optional } from '../roles';
 
-const { parity: PARITY, framing: FRAMING, break: BREAK } = ReasonCode;
+const { parity: parityCode, framing: framingCode, break: breakCode } = ReasonCode;
 
 const roles = { rx: optional(bit('rxd', 'srx')), tx: optional(bit('txd', 'stx')) };
 type Name = keyof typeof roles;
@@ -146,16 +146,16 @@ class Receiver {
   private fault(): number {
     const { marks, unknowns, stopBit } = this;
     const { parity } = this.format;
-    if (marks >> stopBit === 0) return marks | unknowns ? FRAMING : BREAK;
+    if (marks >> stopBit === 0) return marks | unknowns ? framingCode : breakCode;
     if (parity === 'none' || unknowns) return 0;
     let isOdd = false;
     for (let rest = marks ^ (1 << stopBit); rest; rest &= rest - 1) isOdd = !isOdd;
-    return isOdd === (parity === 'odd') ? 0 : PARITY;
+    return isOdd === (parity === 'odd') ? 0 : parityCode;
   }
 }
 
 /** Commonest first. */
-const FORMATS: Partial<Params>[] = [
+const formats: Partial<Params>[] = [
   { dataBits: 8, parity: 'none' },
   { dataBits: 8, parity: 'even' },
   { dataBits: 8, parity: 'odd' },
@@ -174,7 +174,7 @@ async function infer(candidate: Candidate<Name>): Promise<Partial<Params> | null
   for (const inverted of [false, true]) {
     const bitTime = inferBitTime(samples, [lines.rx, lines.tx], inverted);
     if (bitTime === null) continue;
-    for (const format of FORMATS) {
+    for (const format of formats) {
       if (toBeat <= 0) break;
       const guess = { baud: baudOf(bitTime, timescale), inverted, ...format };
       const { count, errorCount, unanswered } = await firstRows(guess);

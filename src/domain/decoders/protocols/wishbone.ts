@@ -4,8 +4,13 @@ import { KindCode, ReasonCode } from '../codes';
 import { type Candidate, defineDecoder, type Machine, type Wiring } from '../decoder';
 import { activeHighReset, activeLowReset, address, bit, clock, data, optional, unread } from '../roles';
 
-const { read: READ, write: WRITE } = KindCode;
-const { errorResponse: ERROR_RESPONSE, retry: RETRY, abandoned: ABANDONED, neverAccepted: NEVER_ACCEPTED } = ReasonCode;
+const { read: readCode, write: writeCode } = KindCode;
+const {
+  errorResponse: errorResponseCode,
+  retry: retryCode,
+  abandoned: abandonedCode,
+  neverAccepted: neverAcceptedCode,
+} = ReasonCode;
 
 const roles = {
   clk: clock(),
@@ -45,8 +50,8 @@ function start({ lines, words, params: { mode }, rows }: Wiring<Name, Params>): 
   let [opened, accepted, answered] = [rows.count, rows.count, rows.count];
 
   function request(high: number): void {
-    if (accepted === opened) opened = rows.open(high & we ? WRITE : READ) + 1;
-    else rows.setKind(accepted, high & we ? WRITE : READ);
+    if (accepted === opened) opened = rows.open(high & we ? writeCode : readCode) + 1;
+    else rows.setKind(accepted, high & we ? writeCode : readCode);
     rows.copy(accepted, rows.address, words.adr);
     if (high & we) rows.copy(accepted, rows.data, words.dat_w);
     if (!(pipelined && high & stall)) accepted++;
@@ -55,19 +60,19 @@ function start({ lines, words, params: { mode }, rows }: Wiring<Name, Params>): 
   return {
     step(high) {
       if (!(high & cyc)) {
-        for (accepted = opened; answered < opened; answered++) rows.close(answered, ABANDONED);
+        for (accepted = opened; answered < opened; answered++) rows.close(answered, abandonedCode);
         return false;
       }
       const before = accepted + answered;
       if (high & stb && (pipelined || answered === opened)) request(high);
       if (high & answer && answered < accepted) {
-        if (rows.kindOf(answered) === READ) rows.copy(answered, rows.data, words.dat_r);
-        rows.close(answered++, high & err ? ERROR_RESPONSE : high & rty && RETRY);
+        if (rows.kindOf(answered) === readCode) rows.copy(answered, rows.data, words.dat_r);
+        rows.close(answered++, high & err ? errorResponseCode : high & rty && retryCode);
       }
       return accepted + answered > before;
     },
     finish() {
-      if (accepted < opened) rows.explain(accepted, NEVER_ACCEPTED);
+      if (accepted < opened) rows.explain(accepted, neverAcceptedCode);
     },
   };
 }

@@ -4,7 +4,7 @@ import type { Xlen } from './operands';
 
 const code = (quadrant: number, funct3: number, rest = 0): number => (funct3 << 13) | rest | quadrant;
 
-const BIT_12 = 1 << 12;
+const bit12 = 1 << 12;
 
 /** Bits 12 to 10, and 6 and 5, choose among the operations on the short register fields. */
 const arithmetic = (upper: number, lower = 0): number => code(1, 4, (upper << 10) | (lower << 5));
@@ -48,9 +48,9 @@ export function compressedEncodings(xlen: Xlen): Encodings[] {
     rd: { 'c.slli64': code(2, 0) },
     'fd,cLoadDouble(sp)': { 'c.fldsp': code(2, 1) },
     'rdNonZero,cLoadWord(sp)': { 'c.lwsp': code(2, 2) },
-    rdNonZero: { 'c.jr': code(2, 4), 'c.jalr': code(2, 4, BIT_12) },
-    'rd,cRs2NonZero': { 'c.mv': code(2, 4), 'c.add': code(2, 4, BIT_12) },
-    '': { 'c.ebreak': code(2, 4, BIT_12) },
+    rdNonZero: { 'c.jr': code(2, 4), 'c.jalr': code(2, 4, bit12) },
+    'rd,cRs2NonZero': { 'c.mv': code(2, 4), 'c.add': code(2, 4, bit12) },
+    '': { 'c.ebreak': code(2, 4, bit12) },
     'cFs2,cStoreDouble(sp)': { 'c.fsdsp': code(2, 5) },
     'cRs2,cStoreWord(sp)': { 'c.swsp': code(2, 6) },
   };

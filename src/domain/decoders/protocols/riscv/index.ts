@@ -7,14 +7,14 @@ import { address, clock, data, gate, sized } from '../../roles';
 import type { Transactions } from '../../transactions';
 import { instructionSet } from './instructionSet';
 
-const { insn: INSN } = KindCode;
-const { illegal: ILLEGAL } = ReasonCode;
+const { insn: insnCode } = KindCode;
+const { illegal: illegalCode } = ReasonCode;
 
 /** They also hold words that are never executed, and would repeat their core's port. */
-const INNER_STAGES = ['decode', 'decoder', 'dec', 'id', 'issue', 'execute', 'exec', 'exe', 'ex', 'alu'];
+const innerStages = ['decode', 'decoder', 'dec', 'id', 'issue', 'execute', 'exec', 'exe', 'ex', 'alu'];
 
-const COMPARED_ROWS = 1000;
-const TELLING_MOVES = 8;
+const comparedRows = 1000;
+const tellingMoves = 8;
 
 const roles = {
   clk: clock(),
@@ -39,7 +39,7 @@ export const riscv = defineDecoder({
     return instructionSet(xlen).disassemble(parseInt(word, 16), address === 'x' ? null : BigInt(`0x${address}`));
   },
   label: (_, text) => text ?? 'x',
-  detection: { anchors: ['insn', 'inst', 'imem'], keys: ['insn'], notIn: INNER_STAGES, infer },
+  detection: { anchors: ['insn', 'inst', 'imem'], keys: ['insn'], notIn: innerStages, infer },
   start,
 });
 
@@ -52,10 +52,10 @@ function start({ lines, words: { insn, pc }, params: { xlen }, rows }: Wiring<Na
       const isKnown = rows.isKnown(insn);
       const fetched = rows.lowestLane(insn);
       const word = (fetched & 3) === 3 ? fetched : fetched & 0xffff;
-      const row = rows.open(INSN);
+      const row = rows.open(insnCode);
       rows.copy(row, rows.address, pc);
       rows.setLane(row, rows.data, 0, word, isKnown);
-      rows.close(row, isKnown && !instructions.find(word) ? ILLEGAL : 0);
+      rows.close(row, isKnown && !instructions.find(word) ? illegalCode : 0);
       return true;
     },
   };
@@ -75,16 +75,16 @@ async function infer({ mapped, firstRows }: Candidate<Name>): Promise<Params | n
 
 /** It may stand still before, in reset, and after, in a closing loop. */
 function movesAtEveryEdge(rows: Transactions): boolean {
-  const moves = range(1, Math.min(rows.count, COMPARED_ROWS)).filter(
+  const moves = range(1, Math.min(rows.count, comparedRows)).filter(
     (row) => rows.address(row) !== rows.address(row - 1),
   );
-  return moves.length >= TELLING_MOVES && moves.length > 0.9 * (moves.at(-1)! - moves[1]!);
+  return moves.length >= tellingMoves && moves.length > 0.9 * (moves.at(-1)! - moves[1]!);
 }
 
 /** An address keeps its word, unless the two signals belong to different stages. */
 function isOneProgram(rows: Transactions): boolean {
   const program = new Map<string | undefined, string>();
-  for (let row = 0; row < Math.min(rows.count, COMPARED_ROWS); row++) {
+  for (let row = 0; row < Math.min(rows.count, comparedRows); row++) {
     const [address, [word = 'x']] = [rows.address(row), rows.data(row)];
     if (address === 'x' || word === 'x' || rows.status(row) !== 'ok') continue;
     if ((program.get(address) ?? word) !== word) return false;

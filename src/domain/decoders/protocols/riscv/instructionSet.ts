@@ -17,12 +17,12 @@ interface Instruction {
   allows: Operand['allows'];
 }
 
-const OPERAND_NAME = /\w+/g;
+const operandName = /\w+/g;
 
 /** The major opcode and funct3, of a standard and of a compressed instruction. */
-const STANDARD_KEY = 0x707f;
-const COMPRESSED_KEY = 0xe003;
-const FUNCT3_SHIFT = 12;
+const standardKey = 0x707f;
+const compressedKey = 0xe003;
+const funct3Shift = 12;
 
 const isCompressed = (word: number): boolean => (word & 3) !== 3;
 
@@ -33,7 +33,7 @@ class InstructionSet {
     for (const [syntax, matches] of [...standardEncodings(xlen), ...compressedEncodings(xlen)].flatMap((table) =>
       Object.entries(table),
     )) {
-      const used = (syntax.match(OPERAND_NAME) ?? []).map((name) => operands[name]!);
+      const used = (syntax.match(operandName) ?? []).map((name) => operands[name]!);
       const mask = ~used.reduce((all, { bits }) => all | bits, 0);
       const allows = used.find((operand) => operand.allows)?.allows;
       for (const [mnemonic, match] of Object.entries(matches)) {
@@ -44,7 +44,7 @@ class InstructionSet {
 
   /** A compressed `word` has only its 16 bits. */
   find(word: number): Instruction | undefined {
-    const candidates = this.byKey.get(word & (isCompressed(word) ? COMPRESSED_KEY : STANDARD_KEY));
+    const candidates = this.byKey.get(word & (isCompressed(word) ? compressedKey : standardKey));
     for (let index = 0; candidates && index < candidates.length; index++) {
       const candidate = candidates[index]!;
       if ((word & candidate.mask) === candidate.match && candidate.allows?.(word) !== false) return candidate;
@@ -56,15 +56,15 @@ class InstructionSet {
   disassemble(word: number, pc: bigint | null): string {
     const instruction = this.find(word);
     if (!instruction) return 'illegal';
-    const list = instruction.syntax.replace(OPERAND_NAME, (name) => operands[name]!.print(word, pc, this.xlen));
+    const list = instruction.syntax.replace(operandName, (name) => operands[name]!.print(word, pc, this.xlen));
     return `${instruction.mnemonic} ${list}`.replace(/[ ,]$/, '');
   }
 
   /** An operand may lie where funct3 does, so an instruction can have eight keys. */
   private add(instruction: Instruction): void {
     const { mask, match } = instruction;
-    const keyBits = isCompressed(match) ? COMPRESSED_KEY : STANDARD_KEY;
-    const keys = Array.from({ length: 8 }, (_, funct3) => (match | ((funct3 << FUNCT3_SHIFT) & ~mask)) & keyBits);
+    const keyBits = isCompressed(match) ? compressedKey : standardKey;
+    const keys = Array.from({ length: 8 }, (_, funct3) => (match | ((funct3 << funct3Shift) & ~mask)) & keyBits);
     for (const key of new Set(keys)) {
       if (!this.byKey.get(key)?.push(instruction)) this.byKey.set(key, [instruction]);
     }
