@@ -137,7 +137,7 @@ export class Transactions {
       case FieldState.known: {
         let digits = '';
         for (let lane = lanes; lane > 0; lane--) digits += laneHex(fields[at + lane]!);
-        words.push(width === 32 * lanes ? digits : digits.slice(-Math.ceil(width / 4)));
+        words.push(width === 32 * lanes ? digits : unpadded(digits, Math.ceil(width / 4)));
         break;
       }
       case FieldState.unknown:
@@ -155,4 +155,11 @@ const byteHex = range(256).map((byte) => byte.toString(16).padStart(2, '0'));
 
 function laneHex(lane: number): string {
   return byteHex[lane >>> 24]! + byteHex[(lane >> 16) & 255]! + byteHex[(lane >> 8) & 255]! + byteHex[lane & 255]!;
+}
+
+/** It drops only zeros, since a 10-bit I2C address is longer than its field's width. */
+function unpadded(digits: string, length: number): string {
+  let start = 0;
+  while (digits.length - start > length && digits[start] === '0') start++;
+  return digits.slice(start);
 }
