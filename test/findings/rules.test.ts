@@ -86,3 +86,18 @@ test('the first of 40,000 signals that turn X is found, in a bounded reply and w
   const job = { signal: controller.signal, onProgress: () => controller.abort() };
   await expect(findFaults(trace, null, job)).rejects.toThrow(Cancelled);
 });
+
+/** Twenty pipelined reads are issued at once, and one is answered every 8 cycles until `lastAnswer`. */
+function queuedReads(lastAnswer) {
+  const lines = ['c clk', 'y wb_cyc', 's wb_stb', 'w wb_we', 'k wb_ack', 'l wb_stall'].map((line) => `wire 1 ${line}`);
+  const words = ['a wb_adr', 'o wb_dat_w', 'i wb_dat_r'].map((word) => `wire 8 ${word}`);
+  const events = { 0: '0y 0s 0w 0l b0 a b0 o b0 i', 20: '1y 1s', 220: '0s' };
+  const ack = (time) => Number(time >= 80 && time < lastAnswer + 10 && time % 80 < 10);
+  const body = range(0, 1501, 5).map((time) => `#${time} ${time % 2}c ${ack(time)}k ${events[time] ?? ''}`);
+  return openVcd(vcdOf([...lines, ...words], body.join('\n')));
+}
+
+test('a deep queue is no finding while it moves, and is one soon after it stops', async () => {
+  expect(await faultsIn(queuedReads(1440))).toEqual([]);
+  expect(await faultsIn(queuedReads(960))).toEqual(['unanswered top.wb_cyc']);
+});

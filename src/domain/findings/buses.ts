@@ -1,9 +1,9 @@
 // Errors and long-unanswered requests on detected buses.
-import { median } from 'es-toolkit/math';
+import { clamp, median } from 'es-toolkit/math';
 
 import type { Job } from '../../trace/engine';
 import type { Time } from '../../trace/messages';
-import { decodeBus, type DetectedBus, type Reason, type Transactions } from '../decoders';
+import { decodeBus, type DetectedBus, type Kind, type Reason, type Transactions } from '../decoders';
 import { clockOf, signalsOf } from './busSignals';
 import { type Evidence, farLonger, isHang } from './evidence';
 import type { OnBus, Symptom } from './finding';
@@ -71,12 +71,14 @@ function errorsIn(bus: DetectedBus, rows: Transactions, count: number, pick: 'fi
 async function hangIn(evidence: Evidence, bus: DetectedBus, rows: Transactions, count: number): Promise<Symptom[]> {
   const [row] = rows.unanswered;
   if (row === undefined || row >= count) return [];
-  const { usual, longest } = latenciesOf(rows);
+  const { usual, longest, lastServed } = serviceOf(rows);
   const clock = await clockOf(evidence, bus);
   const place = placeOf(bus, rows, row);
+  const ahead = lastServed.get(rows.kind(row));
+  const turn = ahead !== undefined && rows.end(ahead) > place.time ? rows.end(ahead) : place.time;
   // A serial transfer can be of any length, and hangs only once its lines stand still.
-  const since = clock ? place.time : await lastChangeOf(evidence, place);
-  const patience = farLonger * usual + longest;
+  const since = clock ? turn : await lastChangeOf(evidence, place);
+  const patience = farLonger * usual > 2n * longest ? farLonger * usual : 2n * longest;
   if (!(await isHang(evidence, { since, patience, clock }))) return [];
   const accepted = rows.reason(row) !== 'neverAccepted';
   return [{ ...place, kind: 'unanswered', end: evidence.until, accepted, usualLatency: usual }];
@@ -87,14 +89,20 @@ async function lastChangeOf({ trace, until, job }: Evidence, { signals, time }: 
   return (await trace.findChange(ids, until + 1n, 'previous', job)) ?? time;
 }
 
-function latenciesOf(rows: Transactions): { usual: Time; longest: Time } {
+/** A request is served from when the one of its kind before it ends, so a deep queue does not make a bus look slow. */
+function serviceOf(rows: Transactions): { usual: Time; longest: Time; lastServed: Map<Kind, number> } {
   const stride = Math.ceil(rows.count / latencySamples);
   const samples: number[] = [];
+  const lastServed = new Map<Kind, number>();
   let longest = 0;
   for (let row = 0; row < rows.count; row++) {
     if (rows.status(row) === 'unanswered' || harmless.includes(rows.reason(row))) continue;
-    longest = Math.max(longest, rows.latency(row));
-    if (row % stride === 0) samples.push(rows.latency(row));
+    const ahead = lastServed.get(rows.kind(row));
+    const queued = ahead === undefined ? 0 : rows.roughStart(ahead) + rows.latency(ahead) - rows.roughStart(row);
+    const served = rows.latency(row) - clamp(queued, 0, rows.latency(row));
+    lastServed.set(rows.kind(row), row);
+    longest = Math.max(longest, served);
+    if (row % stride === 0) samples.push(served);
   }
-  return { usual: BigInt(Math.round(median(samples) || 0)), longest: BigInt(longest) };
+  return { usual: BigInt(Math.round(median(samples) || 0)), longest: BigInt(longest), lastServed };
 }
