@@ -5,6 +5,9 @@ import type { NamedFile, Services } from '../src/services';
 import { type CacheName, emptiedCache } from './caches';
 import { type FileSystem, fileUri } from './sandbox';
 
+/** The library would leave the brackets of `run[1].vcd` as they are, and Android then refuses the URI. */
+const uriIn = (folder: Directory, name: string): string => `${folder.uri}/${encodeURIComponent(name)}`;
+
 /** Copies sandbox files, under their outside names, to a cache folder that then holds nothing else. */
 export async function copyToCache(
   fileSystem: FileSystem,
@@ -14,7 +17,7 @@ export async function copyToCache(
 ): Promise<Directory> {
   const { File } = fileSystem;
   const folder = emptiedCache(fileSystem, cache);
-  for (const { path, name } of files) await new File(fileUri(sandboxPath), path).copy(new File(folder, name));
+  for (const { path, name } of files) await new File(fileUri(sandboxPath), path).copy(new File(uriIn(folder, name)));
   return folder;
 }
 
@@ -27,6 +30,6 @@ export function createShareFile(
   // So the copy stays until the next one replaces it.
   return async (file) => {
     const folder = await copyToCache(fileSystem, sandboxPath, [file], 'outgoing');
-    await shareAsync(new fileSystem.File(folder, file.name).uri, { mimeType: file.mimeType });
+    await shareAsync(new fileSystem.File(uriIn(folder, file.name)).uri, { mimeType: file.mimeType });
   };
 }

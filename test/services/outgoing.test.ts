@@ -71,6 +71,15 @@ test('a phone shares a copy from its cache, and keeps only the last', async () =
   expect(readdirSync(join(cache, 'outgoing'))).toEqual(['second.vcd']);
 });
 
+test('a phone shares a file whose name is no valid URI', async () => {
+  const { fileSystem, sandboxPath } = await phone();
+  const name = 'run[1] 50% #2 波形.wavezip';
+  const sent = [];
+  const shareAsync = async (uri) => void sent.push(fileSystem.Paths.basename(uri));
+  await createShareFile(fileSystem, { shareAsync }, sandboxPath)({ path: 'id/trace', name, mimeType: 'text/plain' });
+  expect(sent).toEqual([name]);
+});
+
 test("a phone lists a zip's entries by their names as they stand", async () => {
   const { fileSystem, sandbox, sandboxPath } = await phone();
   const listContents = async (path) => (path === join(sandboxPath, 'id/trace') ? [{ path: '../x', size: 1 }] : []);

@@ -1,11 +1,13 @@
 // A stand-in for the part of expo-file-system that phone/ uses, on real files. It follows the stricter phone:
-// as on Android, only a path that exists can be written, and as on iOS, creating one that exists fails.
+// as on Android, only a path that exists can be written and a bracket has to be encoded, and as on iOS, creating a
+// path that exists fails.
 import * as fs from 'node:fs';
 import { basename, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 class Entry {
   constructor(base, ...names) {
+    if (/[[\]]/.test([base.uri ?? base, ...names].join())) throw new Error('Illegal character in path');
     this.path = join(base.path ?? fileURLToPath(base), ...names);
     this.uri = pathToFileURL(this.path).href;
     this.name = basename(this.path);
