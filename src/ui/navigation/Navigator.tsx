@@ -1,6 +1,6 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
-import { createNativeStackNavigator, type NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,8 +20,8 @@ import { ViewerScreen } from '../viewer/ViewerScreen';
 import { stepsBack } from './back';
 import { Layer } from './Layer';
 import { isViewerShown, navigation, openSheets, settleClosedSheets, type HomeTabs, type Routes } from './screens';
+import { Stack } from './Stack';
 
-const Stack = createNativeStackNavigator<Routes>();
 const Tabs = createBottomTabNavigator<HomeTabs>();
 
 function tab(title: string, icon: IconName): BottomTabNavigationOptions {
@@ -53,7 +53,7 @@ function Viewer(): ReactNode {
   );
 }
 
-/** A sheet keeps what it was opened with while it fades, even if that trace has closed. */
+/** A sheet keeps what it was opened with, even if that trace has closed. */
 function SheetRoute({ route }: NativeStackScreenProps<Routes, 'Sheet'>): ReactNode {
   const [workspace] = useState(useApp().workspace.getState);
   const [sheet] = useState(openSheets.get(route.params.id));
@@ -89,11 +89,7 @@ export function Navigator({ onReady }: { onReady: () => void }): ReactNode {
         <Stack.Screen name="Home" component={Home} />
         {/* A swipe to the right pans the waveform; it must not leave the trace. */}
         <Stack.Screen name="Viewer" component={Viewer} options={{ gestureEnabled: false }} />
-        <Stack.Screen
-          name="Sheet"
-          component={SheetRoute}
-          options={{ presentation: 'containedTransparentModal', animation: 'fade', animationDuration: 150 }}
-        />
+        <Stack.Screen name="Sheet" component={SheetRoute} />
       </Stack.Navigator>
     </NavigationContainer>
   );
