@@ -4,6 +4,7 @@ import type { TraceEntry } from '../library/entries';
 import { importTrace, type StagedFile } from '../library/importTrace';
 import type { Opener } from '../library/opener';
 import { receiveFiles } from '../library/receiveFiles';
+import type { Tables } from '../storage/storage';
 import { runTask } from '../tasks';
 import { showTrace } from '../workspace/open';
 import { sampleNotes } from './sampleNotes';
@@ -12,15 +13,17 @@ import { sampleSession } from './sampleSession';
 /** Both runs go by it, as a simulation and its re-run do. */
 export const sampleFileName = 'sample_soc.fst';
 
+async function prepare(app: App, entry: TraceEntry, { sessions, annotations }: Tables): Promise<void> {
+  const traceId = entry.id;
+  if ((await sessions.all({ traceId })).length > 0) return;
+  await sessions.put(sampleSession(app, entry));
+  if ((await annotations.all({ traceId })).length > 0) return;
+  for (const note of sampleNotes(app.t, traceId)) await annotations.put(note);
+}
+
 async function showSample(app: App, file: StagedFile, job: Job): Promise<void> {
-  const { sessions, annotations } = app.storage;
   const opened = await importTrace(app, { ...file, isSample: true }, job);
-  const stored = await sessions.all({ traceId: opened.entry.id });
-  if (stored.length === 0) {
-    await sessions.put(sampleSession(app, opened.entry));
-    const hasNotes = (await annotations.all({ traceId: opened.entry.id })).length > 0;
-    if (!hasNotes) for (const note of sampleNotes(app.t, opened.entry.id)) await annotations.put(note);
-  }
+  await app.storage.transaction((tables) => prepare(app, opened.entry, tables));
   await showTrace(app, opened);
 }
 
