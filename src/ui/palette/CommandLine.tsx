@@ -7,7 +7,7 @@ import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useShortcutKeys } from '../components/useShortcutKeys';
 import { translucent } from '../theme/palette';
-import { themedStyles } from '../theme/useTheme';
+import { themedStyles, useRoomForPanes } from '../theme/useTheme';
 
 interface Props extends FoundCommand {
   /** Enter runs it. */
@@ -17,10 +17,11 @@ interface Props extends FoundCommand {
 
 export function CommandLine({ command, title, enabled, chosen, onPress }: Props): ReactNode {
   const styles = useStyles();
-  const keys = useShortcutKeys(command);
+  const shortcut = useShortcutKeys(command);
+  // A phone's browser has no keyboard, and its titles need the room.
+  const keys = useRoomForPanes() ? shortcut : [];
   return (
     <Touchable
-      aria-label={title}
       aria-current={chosen}
       disabled={!enabled}
       style={[styles.line, chosen && styles.chosen]}

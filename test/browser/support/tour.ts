@@ -7,7 +7,7 @@ export const topSheet = (page) => page.getByRole('dialog').or(page.getByRole('al
 export async function runCommand(page, title) {
   await button(page, 'Command Palette').tap();
   await page.getByRole('textbox', { name: 'Type a command' }).fill(title);
-  await button(topSheet(page), title).tap();
+  await topSheet(page).getByText(title, { exact: true }).tap();
 }
 
 export async function closeSheets(page) {
@@ -94,7 +94,7 @@ export const sheetVisits = {
     await look();
   },
   async signalTree(page, look) {
-    await byCommand('Signal Tree', 'bridge')(page, look);
+    await byCommand('Signal Tree', 'uart_tx')(page, look);
     await topSheet(page).getByRole('textbox').fill('ready');
     await page.getByRole('checkbox', { name: signalName('TOP.tb.soc.arready') }).tap();
     await sheetSays(page, 'Added 1 signalarready');

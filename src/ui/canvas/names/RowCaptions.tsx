@@ -42,7 +42,7 @@ function linesOf(context: RowContext): Line[] {
 function labelOf(t: TFunction, { marks = '', scope, name, detail, value, most, least }: Caption): string {
   const title = compact([marks + (scope ? `${scope}.${name}` : name), detail]).join(' ') || t('rows.blank');
   const words = value ? t('canvas.nameAndValue', { name: title, value }) : title;
-  return most === undefined ? words : `${words} (${most} … ${least})`;
+  return most === undefined ? words : `${words}, ${most} … ${least}`;
 }
 
 const RowCaption = memo(function RowCaption({ nameWidth, lifted, ...line }: Line & Props): ReactNode {
