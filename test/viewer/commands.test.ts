@@ -64,10 +64,10 @@ test('in any window the bars fit, and each of their commands is in one place', (
   const titles = (list) => list.map(({ title }) => title).sort();
   for (const width of range(320, 1400, 7)) {
     for (const height of [320, 390, 600, 844]) {
-      const { posture, header, tabStrip, thumb, menu } = arrange({ width, height }, { width, height });
+      const { posture, header, tabStrip, overview, thumb, menu } = arrange({ width, height }, { width, height });
       expect((header.length + 2) * 44).toBeLessThan(width - 44);
       expect(thumb.length * 44).toBeLessThanOrEqual(posture === 'sideways' ? height - 44 : width);
-      expect(titles([...header, ...tabStrip, ...thumb, ...menu])).toEqual(titles([...wanted]));
+      expect(titles([...header, ...tabStrip, ...overview, ...thumb, ...menu])).toEqual(titles([...wanted]));
     }
   }
 });

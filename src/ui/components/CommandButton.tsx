@@ -1,14 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { runCommand, showCommandMenu, type Command, type IconName } from '../../state/commands/command';
 import { useApp, useEnabled } from '../context';
-import { radius, target } from '../theme/metrics';
 import { Button, IconButton, type ButtonProps } from './Button';
-import { Icon } from './Icon';
-import { Text } from './Text';
-import { Touchable, type TouchableProps } from './Touchable';
+import { Tile } from './Tile';
+import type { TouchableProps } from './Touchable';
 import { useShortcutKeys } from './useShortcutKeys';
 
 interface Props {
@@ -57,27 +54,8 @@ export function CommandButtons({ commands, style }: { commands: Command[] } & Pi
   ));
 }
 
-/** An icon over a word, for the toolbar under the thumb. */
 export function CommandTile({ command }: Props): ReactNode {
   const { t } = useTranslation();
-  return (
-    <Touchable aria-label={t(command.title)} style={styles.tile} {...usePress(command)}>
-      <Icon name={command.icon} />
-      <Text variant="tiny" tone="muted" numberOfLines={1}>
-        {t(command.shortTitle ?? command.title)}
-      </Text>
-    </Touchable>
-  );
+  const { title, shortTitle = title, icon } = command;
+  return <Tile aria-label={t(title)} title={t(shortTitle)} icon={icon} {...usePress(command)} />;
 }
-
-const styles = StyleSheet.create({
-  tile: {
-    flexGrow: 1,
-    minWidth: target,
-    minHeight: target,
-    borderRadius: radius.control,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 3,
-  },
-});

@@ -36,6 +36,8 @@ interface Props {
   tall?: boolean;
   /** Buttons that stay in view under the content. */
   actions?: ReactNode;
+  /** A bar from edge to edge, at the very foot. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -43,7 +45,8 @@ const popoverWidth = 300;
 const margin = 8;
 
 /** On a phone it rises, and its header swipes it away. With more room it is a dialog, or a popover at its anchor. */
-export function Sheet({ title, heading, onClose, role = 'dialog', anchor, tall, actions, children }: Props): ReactNode {
+export function Sheet(props: Props): ReactNode {
+  const { title, heading, onClose, role = 'dialog', anchor, tall, actions, footer, children } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -100,6 +103,7 @@ export function Sheet({ title, heading, onClose, role = 'dialog', anchor, tall, 
           {children}
           <SheetToast />
           {actions && <View style={styles.actions}>{actions}</View>}
+{footer}
         </Animated.View>
       </Animated.View>
     </KeyboardAvoidingView>
@@ -130,7 +134,7 @@ const useStyles = themedStyles((theme) => ({
     backgroundColor: theme.surface,
     overflow: 'hidden',
   },
-  docked: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0, borderBottomWidth: 0 },
+  docked: { maxWidth: 680, borderBottomLeftRadius: 0, borderBottomRightRadius: 0, borderBottomWidth: 0 },
   tall: { height: 700 },
   header: { flexDirection: 'row', alignItems: 'center', padding: 4 },
   grabber: {
@@ -144,7 +148,7 @@ const useStyles = themedStyles((theme) => ({
     opacity: 0.5,
     backgroundColor: theme.muted,
   },
-  title: { flex: 1, paddingLeft: 12 },
+  title: { flex: 1, paddingLeft: 12, marginVertical: 8 },
   body: { padding: 16, paddingTop: 4, gap: 16 },
   actions: {
     flexDirection: 'row',

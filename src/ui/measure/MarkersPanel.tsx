@@ -69,6 +69,7 @@ function MarkerList(): ReactNode {
 
 export const markersPanel: Panel = {
   title: 'markers.title',
+  icon: 'flag',
   useCount: () => useTab(({ content }) => content.markers.length),
   Content: MarkerList,
 };

@@ -7,8 +7,10 @@ import { clamp } from 'react-native-redash';
 
 import { cursorNames } from '../../domain/scene/scene';
 import { panned, shareOf } from '../../domain/viewport/viewport';
+import type { Command } from '../../state/commands/command';
 import { formatTime, naturalUnit } from '../../trace/time';
 import type { Camera } from '../canvas/useCamera';
+import { CommandIcons } from '../components/CommandButton';
 import { Text } from '../components/Text';
 import { useWorkspace } from '../context';
 import { target } from '../theme/metrics';
@@ -20,10 +22,9 @@ import { CursorMark } from './OverviewMarks';
 const narrowestWindow = 8;
 
 /** A touch beside the window centres it there. One inside takes hold of it as it is. */
-function useScrubbing({ viewport, bounds, stage, arrive, settle }: Camera): PanGesture {
+function useScrubbing({ viewport, bounds, arrive, settle }: Camera, width: number): PanGesture {
   const grip = useSharedValue(0);
   return useMemo(() => {
-    const width = stage.left + stage.width;
     const follow = (x: number): void => {
       'worklet';
       const { middle, size } = shareOf(viewport.get(), bounds);
@@ -40,7 +41,7 @@ function useScrubbing({ viewport, bounds, stage, arrive, settle }: Camera): PanG
       })
       .onUpdate(({ x }) => follow(x))
       .onFinalize(() => settle());
-  }, [viewport, bounds, stage, arrive, settle, grip]);
+  }, [viewport, bounds, width, arrive, settle, grip]);
 }
 
 function Ends(): ReactNode {
@@ -57,18 +58,18 @@ function Ends(): ReactNode {
   );
 }
 
-function Strip({ camera }: { camera: Camera }): ReactNode {
+function Strip({ camera, spared }: { camera: Camera; spared: number }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { viewport, bounds, stage } = camera;
+  const whole = stage.left + stage.width - spared;
   const placed = useAnimatedStyle(() => {
-    const whole = stage.left + stage.width;
     const { middle, size } = shareOf(viewport.get(), bounds);
     const width = Math.max(narrowestWindow, size * whole);
     return { width, transform: [{ translateX: clamp(middle * whole - width / 2, 0, whole - width) }] };
   });
   return (
-    <GestureDetector gesture={useScrubbing(camera)}>
+    <GestureDetector gesture={useScrubbing(camera, whole)}>
       <View accessible role="img" aria-label={t('measure.overview')} style={styles.strip}>
         <Ends />
         <View style={styles.track}>
@@ -86,12 +87,12 @@ function Strip({ camera }: { camera: Camera }): ReactNode {
 }
 
 /** The whole trace, and the part of it that the canvas shows. It holds its place until the canvas has a camera. */
-export function Overview({ camera }: { camera: Camera | null }): ReactNode {
-  return <View style={useStyles().place}>{camera && <Strip camera={camera} />}</View>;
+export function Overview({ camera, commands }: { camera: Camera | null; commands: Command[] }): ReactNode {
+  return <View style={useStyles().place}>{camera && <Strip camera={camera} spared={commands.length * target} />}<CommandIcons commands={commands} /></View>;
 }
 
 const useStyles = themedStyles((theme) => ({
-  place: { height: target, backgroundColor: theme.surface },
+  place: { height: target, flexDirection: 'row', justifyContent: 'flex-end', backgroundColor: theme.surface },
   strip: { flex: 1, overflow: 'hidden', cursor: 'pointer' },
   ends: { flex: 1, paddingHorizontal: 12, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   track: { height: 24, backgroundColor: theme.raised },

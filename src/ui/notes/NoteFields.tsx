@@ -70,7 +70,8 @@ export function ColourField({ value, onChange }: Props<Colour>): ReactNode {
 
 const useStyles = themedStyles((theme) => ({
   kinds: { flexDirection: 'row', gap: 8 },
-  colours: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  // Seven targets fit the smallest phone only if they reach into the margins.
+  colours: { marginHorizontal: -11, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   choice: {
     minWidth: target,
     minHeight: target,

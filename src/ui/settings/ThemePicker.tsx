@@ -50,7 +50,7 @@ export function ThemePicker(): ReactNode {
 
 const useStyles = themedStyles((theme) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', padding: 6 },
-  choice: { width: '33.33%', padding: 6, gap: 6, borderRadius: radius.control },
+  choice: { width: '33.33%', minWidth: 104, flexGrow: 1, padding: 6, gap: 6, borderRadius: radius.control },
   frame: { aspectRatio: 16 / 9, borderRadius: 8, borderWidth: 2, borderColor: theme.border, overflow: 'hidden' },
   chosen: { borderColor: theme.accent },
   tick: {

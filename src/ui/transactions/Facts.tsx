@@ -33,6 +33,6 @@ export function Facts({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10 },
-  short: { minWidth: '33%', paddingRight: 8, gap: 2 },
+  short: { minWidth: '33%', paddingRight: 4, gap: 2 },
   long: { width: '100%', gap: 2 },
 });

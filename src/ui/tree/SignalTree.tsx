@@ -48,7 +48,7 @@ export function SignalTree(): ReactNode {
   return (
     <View style={styles.tree}>
       <View style={styles.controls}>
-        <SearchField label={t('tree.search')} value={typed} onChangeText={setTyped} />
+<View style={styles.search}><SearchField label={t('tree.search')} value={typed} onChangeText={setTyped} /></View>
         <View role="group" aria-label={t('tree.filters')} style={styles.filters}>
           {filters.map((kind) => (
             <Chip
@@ -60,7 +60,7 @@ export function SignalTree(): ReactNode {
           ))}
         </View>
         {text && total ? (
-          <Text variant="caption" tone="muted" aria-live="polite">
+          <Text variant="caption" tone="muted" aria-live="polite" style={styles.matches}>
             {t('tree.matches', { count: total })}
           </Text>
         ) : null}
@@ -82,6 +82,8 @@ export function SignalTree(): ReactNode {
 
 const styles = StyleSheet.create({
   tree: { flex: 1 },
-  controls: { paddingHorizontal: 10, paddingVertical: 2 },
-  filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
+  controls: { paddingHorizontal: 10, paddingVertical: 2, flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+  search: { flexGrow: 1, flexShrink: 1, flexBasis: 260 },
+  matches: { width: '100%' },
+  filters: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
 });

@@ -9,13 +9,14 @@ import { EmptyState } from '../components/EmptyState';
 import { useTab } from '../context';
 import { MarkerFlags } from '../measure/MarkerFlags';
 import { Overview } from '../measure/Overview';
+import type { Arrangement } from './arrangement';
 import { emptyViewCommands } from './commandLists';
 
 export function useIsEmptyView(): boolean {
   return useTab(({ content }) => content.rows.length === 0);
 }
 
-export function ActiveView({ hasOverview }: { hasOverview: boolean }): ReactNode {
+export function ActiveView({ posture, overview }: Arrangement): ReactNode {
   const { t } = useTranslation();
   const [camera, setCamera] = useState<Camera | null>(null);
   if (useIsEmptyView()) {
@@ -29,7 +30,7 @@ export function ActiveView({ hasOverview }: { hasOverview: boolean }): ReactNode
   }
   return (
     <>
-      {hasOverview && <Overview camera={camera} />}
+      {posture !== 'sideways' && <Overview camera={camera} commands={overview} />}
       <View style={styles.fill}>
         <LazyCanvas cameraRef={setCamera} />
         {camera && <MarkerFlags camera={camera} />}

@@ -7,8 +7,11 @@ import { closeBottom, type PanelName } from '../../state/panes';
 import { IconButton } from '../components/Button';
 import { Sheet, type SheetProps } from '../components/Sheet';
 import { Tab, TabList } from '../components/Tabs';
+import { Tile, TileBar } from '../components/Tile';
 import { useApp } from '../context';
 import { themedStyles } from '../theme/useTheme';
+import { windowSize } from '../theme/windowSize';
+import { postureOf } from './arrangement';
 import { panels, type Panel } from './panels';
 
 const names = Object.keys(panels) as PanelName[];
@@ -30,6 +33,28 @@ function PanelTab({ name }: { name: PanelName }): ReactNode {
       selected={useFrontName() === name}
       onPress={() => panes.setState({ panel: name })}
     />
+  );
+}
+
+/** Tabs would scroll out of an upright phone's sight. */
+function PanelTiles(): ReactNode {
+  const { t } = useTranslation();
+  const { panes } = useApp();
+  const front = useFrontName();
+  return (
+    <TileBar role="tablist" aria-label={t('viewer.panels')}>
+      {names.map((name) => (
+        <Tile
+          key={name}
+          role="tab"
+          aria-selected={name === front}
+          title={t(panels[name].title)}
+          icon={panels[name].icon}
+          tone={name === front ? 'accent' : undefined}
+          onPress={() => panes.setState({ panel: name })}
+        />
+      ))}
+    </TileBar>
   );
 }
 
@@ -73,8 +98,10 @@ export function PanelPane(): ReactNode {
 export function PanelSheet({ close }: SheetProps<'panels'>): ReactNode {
   const { t } = useTranslation();
   const { title }: Panel = panels[useFrontName()];
+  const isUpright = useStore(windowSize, postureOf) === 'upright';
+  const switcher = isUpright ? { footer: <PanelTiles /> } : { heading: <PanelTabs /> };
   return (
-    <Sheet tall title={t(title)} heading={<PanelTabs />} onClose={close}>
+    <Sheet tall title={t(title)} {...switcher} onClose={close}>
       <FrontPanel />
     </Sheet>
   );

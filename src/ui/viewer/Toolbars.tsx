@@ -6,6 +6,7 @@ import { backToLibrary } from '../../state/commands/general';
 import { formatTime } from '../../trace/time';
 import { CommandIcon, CommandIcons, CommandMenu, CommandTile } from '../components/CommandButton';
 import { Text } from '../components/Text';
+import { TileBar } from '../components/Tile';
 import { useWorkspace } from '../context';
 import { themedStyles } from '../theme/useTheme';
 import type { Arrangement } from './arrangement';
@@ -42,11 +43,11 @@ export function Header({ header, menu, children }: Arrangement & { children: Rea
 /** Along the bottom of an upright phone, and down the side of one held sideways, which has no height to spare. */
 export function ThumbBar({ thumb, posture }: Arrangement): ReactNode {
   const styles = useStyles();
+  const tiles = thumb.map((command) => <CommandTile key={command.title} command={command} />);
+  if (posture !== 'sideways') return <TileBar role="toolbar">{tiles}</TileBar>;
   return (
-    <View role="toolbar" style={posture === 'sideways' ? styles.rail : styles.bar}>
-      {thumb.map((command) => (
-        <CommandTile key={command.title} command={command} />
-      ))}
+    <View role="toolbar" style={styles.rail}>
+      {tiles}
     </View>
   );
 }
@@ -54,12 +55,5 @@ export function ThumbBar({ thumb, posture }: Arrangement): ReactNode {
 const useStyles = themedStyles((theme) => ({
   header: { paddingHorizontal: 2, flexDirection: 'row', alignItems: 'center' },
   titles: { flex: 1, minHeight: 52, justifyContent: 'center' },
-  bar: {
-    height: 58,
-    padding: 2,
-    flexDirection: 'row',
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderColor: theme.border,
-  },
   rail: { width: 72, borderLeftWidth: StyleSheet.hairlineWidth, borderColor: theme.border },
 }));

@@ -85,7 +85,7 @@ export function ViewerScreen(): ReactNode {
         )}
         <View style={styles.main}>
           {posture !== 'sideways' && <ViewBars {...arrangement} />}
-          <ActiveView hasOverview={posture !== 'sideways'} />
+          <ActiveView {...arrangement} />
           {hasBottomPane && (
             <ResizablePane edge="bottom">
               <PanelPane />

@@ -5,6 +5,7 @@ import { hasRoomForPanes, target } from '../theme/metrics';
 import {
   headerCommands,
   menuCommands,
+  overviewCommands,
   sidewaysCommands,
   tabStripCommands,
   thumbCommands,
@@ -23,14 +24,16 @@ export interface Arrangement {
   posture: Posture;
   header: Command[];
   tabStrip: Command[];
+  overview: Command[];
   thumb: Command[];
   menu: Command[];
 }
 
 const narrowestTitle = 96;
+const narrowestTabsAndReadout = 400;
 const tileWidth = 52;
 
-function postureOf(window: Size): Posture {
+export function postureOf(window: Size): Posture {
   if (hasRoomForPanes(window)) return 'roomy';
   return window.width >= 560 && window.width > window.height ? 'sideways' : 'upright';
 }
@@ -39,15 +42,17 @@ function postureOf(window: Size): Posture {
 export function arrange(window: Size, safe: Size): Arrangement {
   const posture = postureOf(window);
   // Back and the overflow menu take a slot each.
-  const slots = Math.max(0, Math.floor((safe.width - narrowestTitle) / target) - 2);
+  const slotsBeside = (width: number): number => Math.max(0, Math.floor((safe.width - width) / target) - 2);
   const tiles = Math.floor(posture === 'sideways' ? safe.height / target - 1 : safe.width / tileWidth);
 
-  const always = headerCommands.slice(0, slots);
+  const always = headerCommands.slice(0, slotsBeside(narrowestTitle));
   const extras = { roomy: toolbarCommands, sideways: sidewaysCommands, upright: [] }[posture];
-  const header = [...extras.slice(0, slots - always.length), ...always];
+  const words = posture === 'sideways' ? narrowestTabsAndReadout : narrowestTitle;
+  const header = [...extras.slice(0, slotsBeside(words + always.length * target)), ...always];
   const thumb = posture === 'roomy' ? [] : thumbCommands.slice(0, tiles);
   const tabStrip = posture === 'upright' ? tabStripCommands : [];
+  const overview = posture === 'upright' ? overviewCommands : [];
   const wanted = [...headerCommands, ...toolbarCommands, ...thumbCommands];
-  const homeless = difference(wanted, [...header, ...thumb, ...tabStrip]);
-  return { posture, header, tabStrip, thumb, menu: union(homeless, menuCommands) };
+  const homeless = difference(wanted, [...header, ...thumb, ...tabStrip, ...overview]);
+  return { posture, header, tabStrip, overview, thumb, menu: union(homeless, menuCommands) };
 }

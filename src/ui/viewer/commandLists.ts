@@ -16,7 +16,7 @@ import { shareAnnotated, shareAsPicture, shareAsWebPage } from '../../state/comm
 export const headerCommands: Command[] = [undo, redo, commandPalette];
 
 /** In the header of a phone held sideways, which has no height for the overview. */
-export const sidewaysCommands: Command[] = [fitAll];
+export const sidewaysCommands: Command[] = [fitAll, goToTime, findings];
 
 /** Under the thumb, on a phone. */
 export const thumbCommands: Command[] = [
@@ -47,7 +47,10 @@ export const toolbarCommands: Command[] = [
 ];
 
 /** At the end of the tab strip, on an upright phone. */
-export const tabStripCommands: Command[] = [findings, find, goToTime, fitAll];
+export const tabStripCommands: Command[] = [findings, find];
+
+/** At the end of the overview, on an upright phone. */
+export const overviewCommands: Command[] = [goToTime, fitAll];
 
 /** Always in the overflow menu. */
 export const menuCommands: Command[] = [

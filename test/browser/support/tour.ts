@@ -111,11 +111,23 @@ export const sheetVisits = {
     await sheetSays(page, 'Import Summary');
     await look();
   },
+  // It leaves the Viewer, so it comes last.
+  async licences(page, look) {
+    await runCommand(page, 'Settings');
+    await page.getByRole('button', { name: 'Licences' }).tap();
+    await sheetSays(page, 'MIT');
+    await look();
+  },
 };
 
 const panelSays = (page, text) => expect(page.getByRole('tabpanel')).toContainText(text);
 
 export const panelVisits = {
+  async findings(page, look) {
+    await runCommand(page, 'Findings');
+    await panelSays(page, 'signals checked');
+    await look();
+  },
   async markers(page, look) {
     await runCommand(page, 'Add Marker');
     await runCommand(page, 'Markers');
