@@ -104,7 +104,7 @@ test('a mouse selects with Shift and Ctrl, groups by right click and drags into 
 
 test('the name column keeps the width that it is dragged to', async ({ page }) => {
   await showSignals(page, scopedVcd, ['clk']);
-  const grip = page.getByRole('slider', { name: 'Width of the names' });
+  const grip = page.getByRole('slider', { name: 'Width of the name column' });
   const from = await centreOf(grip);
   await drag(page, from, { ...from, x: from.x + 70 });
   await expect.poll(async () => (await waveform(page).boundingBox()).x).toBeGreaterThan(170);

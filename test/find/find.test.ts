@@ -139,9 +139,9 @@ test('values are understood as engineers type them, and mistakes are named', asy
     z: [8, 9],
     'valid &&': 'The condition is not finished yet.',
     '(valid': 'The condition is not finished yet.',
-    'valid addr == 1': expect.stringMatching(/^“addr” cannot stand here/),
-    'valid & addr': expect.stringMatching(/^“&” cannot stand here/),
-    'valid)': expect.stringMatching(/^“\)” cannot stand here/),
+    'valid addr == 1': expect.stringMatching(/^“addr” is not allowed here/),
+    'valid & addr': expect.stringMatching(/^“&” is not allowed here/),
+    'valid)': expect.stringMatching(/^“\)” is not allowed here/),
     'tag == 1': expect.stringMatching(/^No row is called “tag”/),
     ready: 'Several rows are called “ready”. Add its scope: a.ready, b.ready',
     'count == 256': 'The 8-bit signal count cannot hold 256.',
@@ -176,7 +176,10 @@ test('a condition is built by taps, from labels and the value at cursor A, and t
   await receiveSample(app);
   const named = withName('', 'TOP.tb.soc.bridge.phase');
   viewer().setView({ cursorA: 1_230_000n });
-  expect(await suggestValues(viewer(), named)).toEqual({ atCursor: 'ACCESS', labels: expect.arrayContaining(['LOCKED']) });
+  expect(await suggestValues(viewer(), named)).toEqual({
+    atCursor: 'ACCESS',
+    labels: expect.arrayContaining(['LOCKED']),
+  });
   const typed = withValue(named, 'locked');
   expect(withName(withOperator(typed, '!'), 'clk')).toBe(`${named} == locked && !clk`);
   expect(withoutLastToken(withoutLastToken(typed))).toBe(named);

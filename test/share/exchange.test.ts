@@ -139,7 +139,7 @@ test('the preset is whole while that fits a mail, and past the limit a smaller c
   vi.spyOn(shareLimits, 'file', 'get').mockReturnValue(20_000);
   expect((await send(sender)).state).toMatchObject({ choice: 'signals', status: 'ready' });
   const refused = await send(sender, 'whole');
-  expect(refused.state.reason).toMatch(/the limit is 20 kB. Choose a smaller cut/);
+  expect(refused.state.reason).toMatch(/the limit is 20 kB. Share less/);
   expect(refused.bytes).toBeUndefined();
 });
 
