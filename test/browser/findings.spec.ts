@@ -22,7 +22,7 @@ test('on a phone, a failing trace is opened and its cause is on screen in three 
 test('a pasted failure shows how it was read, and leads to the X before it', async ({ page }) => {
   const x = randomFault('x', 7);
   await openRun(page, x);
-  await button(page, 'Go to Time').tap();
+  await button(page, 'Paste a Log Line').tap();
   const message = `ERROR: stage.sv:31: sum is x\n       Time: ${(x.cycle + 20) * PERIOD} Scope: ${x.scope}.check`;
   await page.getByRole('textbox', { name: 'Time' }).fill(message);
   await expect(page.getByText(x.scope, { exact: true })).toBeVisible();

@@ -7,3 +7,9 @@ export const findings = viewerCommand({
   shortcuts: ['i'],
   run: listFindings,
 });
+
+export const pasteLogLine = viewerCommand({
+  title: 'findings.paste',
+  icon: 'clipboardPaste',
+  run: ({ app }) => app.screens.show('goToTime', {}),
+});

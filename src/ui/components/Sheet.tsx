@@ -103,7 +103,7 @@ export function Sheet(props: Props): ReactNode {
           {children}
           <SheetToast />
           {actions && <View style={styles.actions}>{actions}</View>}
-{footer}
+          {footer}
         </Animated.View>
       </Animated.View>
     </KeyboardAvoidingView>

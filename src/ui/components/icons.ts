@@ -22,6 +22,7 @@ export { default as circle } from 'lucide-react-native/icons/circle';
 export { default as circleCheck } from 'lucide-react-native/icons/circle-check';
 export { default as circlePause } from 'lucide-react-native/icons/circle-pause';
 export { default as circleX } from 'lucide-react-native/icons/circle-x';
+export { default as clipboardPaste } from 'lucide-react-native/icons/clipboard-paste';
 export { default as clockArrowRight } from 'lucide-react-native/icons/clock-arrow-right';
 export { default as command } from 'lucide-react-native/icons/command';
 export { default as copy } from 'lucide-react-native/icons/copy';

@@ -2,22 +2,21 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { runCommand } from '../../state/commands/command';
-import { goToTime } from '../../state/commands/measuring';
+import { pasteLogLine } from '../../state/commands/findings';
 import { listedFindings, listFindings } from '../../state/findings/scans';
 import { joinPath } from '../../trace/paths';
 import { formatTime } from '../../trace/time';
 import { Button } from '../components/Button';
+import { CommandButton } from '../components/CommandButton';
 import { EmptyState } from '../components/EmptyState';
 import { Text } from '../components/Text';
-import { useApp, useViewerAction, useWorkspace } from '../context';
+import { useViewerAction, useWorkspace } from '../context';
 import { FindingLine } from './FindingLine';
 import { useScans } from './useScans';
 
 /** Says what was scanned, and leads to the other kind of scan. */
 function ScanBar(): ReactNode {
   const { t } = useTranslation();
-  const app = useApp();
   const act = useViewerAction();
   const { timescale, variableCount } = useWorkspace().trace;
   const failure = useScans(({ beforeFailure }) => beforeFailure);
@@ -35,7 +34,7 @@ function ScanBar(): ReactNode {
       {failure ? (
         <Button kind="quiet" title={t('findings.wholeTrace')} onPress={() => act(listFindings)} />
       ) : (
-        <Button kind="quiet" title={t('findings.paste')} onPress={() => runCommand(app, goToTime)} />
+        <CommandButton kind="quiet" command={pasteLogLine} />
       )}
     </View>
   );

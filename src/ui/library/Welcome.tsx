@@ -19,21 +19,25 @@ export function Welcome(): ReactNode {
   return (
     <Page>
       <View style={[styles.whole, isSideways && styles.across]}>
-<View style={[styles.column, isSideways && styles.half]}><WelcomePicture /></View>
-<View style={[styles.column, isSideways && styles.half]}>
-        <View style={styles.group}>
-          <Text role="heading" variant="display">
-            {t('common.appName')}
+        <View style={[styles.column, isSideways && styles.half]}>
+          <WelcomePicture />
+        </View>
+        <View style={[styles.column, isSideways && styles.half]}>
+          <View style={styles.group}>
+            <Text role="heading" variant="display">
+              {t('common.appName')}
+            </Text>
+            <Text tone="muted">{t('library.welcome')}</Text>
+          </View>
+          <View style={styles.group}>
+            <CommandButtons commands={[openSample, openFile, importGtkwave]} />
+          </View>
+          <Text variant="caption" tone="muted">
+            {t('library.staysOnDevice')}
           </Text>
-          <Text tone="muted">{t('library.welcome')}</Text>
         </View>
-        <View style={styles.group}>
-          <CommandButtons commands={[openSample, openFile, importGtkwave]} />
-        </View>
-        <Text variant="caption" tone="muted">
-          {t('library.staysOnDevice')}
-        </Text>
-</View></View></Page>
+      </View>
+    </Page>
   );
 }
 

@@ -88,7 +88,12 @@ function Strip({ camera, spared }: { camera: Camera; spared: number }): ReactNod
 
 /** The whole trace, and the part of it that the canvas shows. It holds its place until the canvas has a camera. */
 export function Overview({ camera, commands }: { camera: Camera | null; commands: Command[] }): ReactNode {
-  return <View style={useStyles().place}>{camera && <Strip camera={camera} spared={commands.length * target} />}<CommandIcons commands={commands} /></View>;
+  return (
+    <View style={useStyles().place}>
+      {camera && <Strip camera={camera} spared={commands.length * target} />}
+      <CommandIcons commands={commands} />
+    </View>
+  );
 }
 
 const useStyles = themedStyles((theme) => ({

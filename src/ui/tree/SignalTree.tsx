@@ -48,7 +48,9 @@ export function SignalTree(): ReactNode {
   return (
     <View style={styles.tree}>
       <View style={styles.controls}>
-<View style={styles.search}><SearchField label={t('tree.search')} value={typed} onChangeText={setTyped} /></View>
+        <View style={styles.search}>
+          <SearchField label={t('tree.search')} value={typed} onChangeText={setTyped} />
+        </View>
         <View role="group" aria-label={t('tree.filters')} style={styles.filters}>
           {filters.map((kind) => (
             <Chip

@@ -4,7 +4,7 @@ import { compareRuns } from '../../state/commands/compare';
 import { addDecoder, transactions } from '../../state/commands/decoders';
 import { clearCanvas, redo, undo } from '../../state/commands/editing';
 import { find } from '../../state/commands/find';
-import { findings } from '../../state/commands/findings';
+import { findings, pasteLogLine } from '../../state/commands/findings';
 import { commandPalette, saveSession, signalTree } from '../../state/commands/general';
 import { exportGtkwave } from '../../state/commands/gtkwave';
 import { addMarker, goToTime, listMarkers } from '../../state/commands/measuring';
@@ -72,5 +72,6 @@ export const emptyViewCommands: Command[] = [
   // The first is the main one
   signalTree,
   findings,
+  pasteLogLine,
   addDecoder,
 ];
