@@ -16,6 +16,8 @@ export async function closeSheets(page) {
 
 const sheetSays = (page, text) => expect(topSheet(page)).toContainText(text);
 
+const panelSays = (page, text) => expect(page.getByRole('tabpanel')).toContainText(text);
+
 const byCommand = (title, text) => async (page, look) => {
   await runCommand(page, title);
   await sheetSays(page, text);
@@ -29,6 +31,12 @@ const session = file('view.gtkw', '[dumpfile] "sample_soc.fst"\n[future] 1\n@28\
 async function openUartForm(page) {
   await runCommand(page, 'Add Decoder');
   await button(topSheet(page), 'UART').tap();
+}
+
+async function compareWithFixedRun(page) {
+  await runCommand(page, 'Open the Sample’s Fixed Run');
+  await button(page, 'Compare').tap();
+  await panelSays(page, 'Different:');
 }
 
 /** Each calls `look` once for every state that is worth one. */
@@ -79,6 +87,7 @@ export const sheetVisits = {
     await look();
   },
   decoderSummary: byCommand('Counts and Latency', 'Mean latency'),
+  find: byCommand('Find Value or Condition…', 'Value or condition'),
   goToTime: byCommand('Go to Time', 'The trace runs from'),
   prompt: byCommand('Save Session', 'Name'),
   share: byCommand('Share Annotated Waveform', /\d kB/),
@@ -111,6 +120,12 @@ export const sheetVisits = {
     await sheetSays(page, 'Import Summary');
     await look();
   },
+  async compareOptions(page, look) {
+    await compareWithFixedRun(page);
+    await button(page, 'Comparison Options').tap();
+    await sheetSays(page, 'Signals to ignore');
+    await look();
+  },
   // It leaves the Viewer, so it comes last.
   async licences(page, look) {
     await runCommand(page, 'Settings');
@@ -119,8 +134,6 @@ export const sheetVisits = {
     await look();
   },
 };
-
-const panelSays = (page, text) => expect(page.getByRole('tabpanel')).toContainText(text);
 
 export const panelVisits = {
   async findings(page, look) {
@@ -143,6 +156,12 @@ export const panelVisits = {
   async transactions(page, look) {
     await runCommand(page, 'Transactions');
     await panelSays(page, 'unanswered');
+    await look();
+  },
+  async compare(page, look) {
+    await compareWithFixedRun(page);
+    await look();
+    await page.getByRole('radio', { name: /^Transactions \d/ }).tap();
     await look();
   },
 };
