@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { noteText } from '../../src/domain/notes/model';
 import { newGroupRow, newTab } from '../../src/domain/session/model';
+import { addDecoder } from '../../src/state/decoders/edits';
 import { endFor, writeNote } from '../../src/state/notes/editor';
 import { removeNote } from '../../src/state/notes/edits';
 import { stepToNote } from '../../src/state/notes/navigate';
@@ -98,6 +99,16 @@ test('without a row or cursors, the editor asks for a signal and stands in for t
   expect(await endFor(viewer(), draftOn('valid', 60n))).toBe(100n);
   viewer().setView({ cursorB: 5n });
   expect(await endFor(viewer(), draftOn('valid', 50n))).toBe(5n);
+});
+
+test('with a decoder selected, the editor offers the signals of its bus', async () => {
+  const { viewer, shown } = await openRun();
+  addDecoder(viewer(), { name: 'UART', protocol: 'uart', roles: { rx: ['top', 'valid'] }, params: {} });
+  await writeNote(viewer());
+  const { items } = shown.at(-1);
+  expect(items.map(({ title }) => title)).toEqual(['valid']);
+  await items[0].run();
+  expect(shown.at(-1).initial.signalPath).toEqual(['top', 'valid']);
 });
 
 test('notes follow their row through a reorder and into a collapsed group, which stepping opens', async () => {

@@ -1,14 +1,19 @@
+import { decoderFor } from '../../domain/decoders';
 import { draftOf, type Note, type NoteDraft, type NoteSignal } from '../../domain/notes/model';
 import { signalOfRow } from '../../domain/notes/rows';
 import { labelOf } from '../../domain/notes/sceneNotes';
 import { changeOf } from '../../domain/notes/staleness';
+import { busOf } from '../../domain/session/decoderRows';
+import type { DecoderRow } from '../../domain/session/model';
 import { signalRows } from '../../domain/session/rows';
 import { timeInFocus } from '../../domain/session/view';
 import type { Path, Time } from '../../trace/messages';
+import { joinPath } from '../../trace/paths';
 import { formatTime } from '../../trace/time';
 import type { App } from '../app';
 import type { ViewerContext } from '../commands/command';
 import { showPanel } from '../panes';
+import { soleSelected } from '../rows/selection';
 import type { MenuItem } from '../screens';
 import { currentNoteOf } from './navigate';
 import { findSource } from './observe';
@@ -20,14 +25,30 @@ export async function pickSignal({ screens, t }: App, near?: Path): Promise<Note
   return signalPath && { signalPath, derivation: null };
 }
 
+async function writeOn({ app, tab }: ViewerContext, signal: NoteSignal): Promise<void> {
+  const t0 = timeInFocus(tab.view);
+  await app.screens.show('note', { initial: { ...signal, kind: 'callout', t0, t1: null, text: '', colour: 'orange' } });
+}
+
+/** A note records one signal's value, so it cannot be on the bus as a whole. */
+async function writeOnBus(context: ViewerContext, decoder: DecoderRow): Promise<void> {
+  const { screens, t } = context.app;
+  const items = Object.values(busOf(decoder).roles).map((signalPath) => ({
+    title: joinPath(signalPath.slice(-1)),
+    run: () => writeOn(context, { signalPath, derivation: null }),
+  }));
+  await screens.show('menu', { title: t('transactions.form.signalFor', { role: t('notes.note') }), items });
+}
+
 /** Starts on the selected row and cursor A. It asks for a signal if none is selected, and takes the view's middle. */
-export async function writeNote({ app, tab: { content, view } }: ViewerContext): Promise<void> {
+export async function writeNote(context: ViewerContext): Promise<void> {
+  const { content, view } = context.tab;
+  const sole = soleSelected(context);
+  if (sole?.kind === 'decoder' && decoderFor(sole.protocol)) return writeOnBus(context, sole);
   const rows = signalRows(content.rows);
   const selected = rows.find(({ id }) => view.selectedRows.includes(id));
-  const signal = selected ? signalOfRow(selected) : await pickSignal(app, rows[0]?.path);
-  if (!signal) return;
-  const t0 = timeInFocus(view);
-  await app.screens.show('note', { initial: { ...signal, kind: 'callout', t0, t1: null, text: '', colour: 'orange' } });
+  const signal = selected ? signalOfRow(selected) : await pickSignal(context.app, rows[0]?.path);
+  if (signal) await writeOn(context, signal);
 }
 
 export async function editNote({ app }: ViewerContext, note: Note): Promise<void> {

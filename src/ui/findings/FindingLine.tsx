@@ -49,10 +49,10 @@ export function FindingLine({ finding }: { finding: Finding }): ReactNode {
             {formatTime(finding.time, timescale)}
           </Text>
         </View>
-        <Text variant="caption" tone="muted">
+<View style={styles.facts}><Text variant="caption" tone="muted">
           {detailOf(t, finding, timescale)}
         </Text>
-        <PathText path={scopeOf(finding.path)} />
+        <PathText path={scopeOf(finding.path)} /></View>
       </View>
     </Touchable>
   );
@@ -61,7 +61,7 @@ export function FindingLine({ finding }: { finding: Finding }): ReactNode {
 const useStyles = themedStyles((theme) => ({
   line: {
     paddingHorizontal: 16,
-    paddingVertical: 10,
+    paddingVertical: 8,
     flexDirection: 'row',
     gap: 12,
     borderTopWidth: StyleSheet.hairlineWidth,
@@ -71,4 +71,5 @@ const useStyles = themedStyles((theme) => ({
   words: { flex: 1, gap: 2 },
   heading: { flexDirection: 'row', alignItems: 'baseline', gap: 12 },
   title: { flex: 1 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12 },
 }));
