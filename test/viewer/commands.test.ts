@@ -20,6 +20,7 @@ test.each([
   ['gtt', 'Go to Time'],
   ['  SAVE ', 'Save Session'],
   ['ｆｉｔ', 'Fit All'],
+  ['Open File…', 'Open File…'],
   ['marker add', 'Add Marker'],
 ])('the palette takes %j for %s', async (query, title) => {
   const { app } = await openCounter();

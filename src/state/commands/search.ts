@@ -18,10 +18,11 @@ export function searchCommands(app: App, query: string): FoundCommand[] {
   const all = commands
     .filter((command) => command !== commandPalette)
     .map((command) => ({ command, title: app.t(command.title), enabled: isEnabled(app, command) }));
-  const english = ({ command }: FoundCommand): string => app.t(command.title, { lng: 'en' });
+  const shown = ({ title }: FoundCommand): string => asMeant(title);
+  const english = ({ command }: FoundCommand): string => asMeant(app.t(command.title, { lng: 'en' }));
   const text = asMeant(query);
   const found = text
-    ? fuzzySearch(text, all, { keys: ['title', english], limit: 0, threshold: 0 }).map(({ obj }) => obj)
+    ? fuzzySearch(text, all, { keys: [shown, english], limit: 0, threshold: 0 }).map(({ obj }) => obj)
     : all.sort((one, other) => one.title.localeCompare(other.title));
   return partition(found, ({ enabled }) => enabled).flat();
 }

@@ -43,7 +43,7 @@ function BusHeading({ bus, comparison }: ComparedBus): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.heading}>
-      <Text role="heading" aria-level={3} variant="label" numberOfLines={1} style={styles.grows}>
+      <Text role="heading" aria-level={2} variant="label" numberOfLines={1} style={styles.grows}>
         {bus.name}
       </Text>
       <Text variant="caption" tone="muted">

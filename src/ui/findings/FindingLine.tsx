@@ -49,10 +49,12 @@ export function FindingLine({ finding }: { finding: Finding }): ReactNode {
             {formatTime(finding.time, timescale)}
           </Text>
         </View>
-<View style={styles.facts}><Text variant="caption" tone="muted">
-          {detailOf(t, finding, timescale)}
-        </Text>
-        <PathText path={scopeOf(finding.path)} /></View>
+        <View style={styles.facts}>
+          <Text variant="caption" tone="muted">
+            {detailOf(t, finding, timescale)}
+          </Text>
+          <PathText path={scopeOf(finding.path)} />
+        </View>
       </View>
     </Touchable>
   );

@@ -135,7 +135,7 @@ export function SectionLine({ title }: { title: string }): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.body, styles.section]}>
-      <Text role="heading" aria-level={3} variant="label">
+      <Text role="heading" aria-level={2} variant="label">
         {title}
       </Text>
     </View>

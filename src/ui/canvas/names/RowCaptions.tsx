@@ -7,6 +7,7 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import { selectionOpacity } from '../../../domain/scene/layers/rows';
 import type { PlacedRow } from '../../../domain/scene/layout';
+import { waveRowHeight } from '../../../domain/scene/waves/look';
 import type { Modifiers } from '../../../services';
 import { showRowMenu } from '../../../state/rows/menu';
 import { ensureSelected } from '../../../state/rows/selection';
@@ -19,7 +20,7 @@ import { useViewerAction } from '../../context';
 import { translucent } from '../../theme/palette';
 import { themedStyles } from '../../theme/useTheme';
 import { useWaves } from '../useWaves';
-import { Heading, indentOf, NameAndValue, Status } from './RowWords';
+import { Heading, indentOf, NameAndValue, Scale, Status } from './RowWords';
 import { holdMs } from './useRowDrag';
 
 type Line = PlacedRow & Caption & { selected: boolean };
@@ -39,10 +40,9 @@ function linesOf(context: RowContext): Line[] {
 }
 
 /** All that the cell shows, in its order, so that voice control finds it by what is seen. */
-function labelOf(t: TFunction, { marks = '', scope, name, detail, value, most, least }: Caption): string {
+function labelOf(t: TFunction, { marks = '', scope, name, detail, value }: Caption): string {
   const title = compact([marks + (scope ? `${scope}.${name}` : name), detail]).join(' ') || t('rows.blank');
-  const words = value ? t('canvas.nameAndValue', { name: title, value }) : title;
-  return most === undefined ? words : `${words}, ${most} … ${least}`;
+  return value ? t('canvas.nameAndValue', { name: title, value }) : title;
 }
 
 const RowCaption = memo(function RowCaption({ nameWidth, lifted, ...line }: Line & Props): ReactNode {
@@ -52,6 +52,8 @@ const RowCaption = memo(function RowCaption({ nameWidth, lifted, ...line }: Line
   const act = useViewerAction();
   const isGroup = row.kind === 'group';
   const isHeading = isGroup || row.kind === 'comment';
+  const hasScale = line.most !== undefined;
+  const isBesideScale = hasScale && height < 2 * waveRowHeight;
 
   function press(anchor?: Anchor, keys?: Modifiers): void {
     if (!anchor || !lifted.get()) act(pressRow, row, keys);
@@ -66,7 +68,7 @@ const RowCaption = memo(function RowCaption({ nameWidth, lifted, ...line }: Line
         accessibilityState={{ selected }}
         accessibilityActions={[{ name: 'longpress', label: t('rows.actions') }]}
         onAccessibilityAction={() => act(showRowMenu, row)}
-        style={[styles.cell, { width: nameWidth, paddingLeft: indentOf(depth) }, selected && styles.selected]}
+        style={[styles.cell, { width: nameWidth, paddingLeft: indentOf(depth) }, isBesideScale && styles.besideScale, selected && styles.selected]}
         delayLongPress={holdMs}
         onPress={press}
         onLongPress={() => act(ensureSelected, row)}
@@ -75,6 +77,7 @@ const RowCaption = memo(function RowCaption({ nameWidth, lifted, ...line }: Line
         {selected && <View style={styles.selectionBar} />}
         {!isHeading && <NameAndValue {...line} />}
       </Touchable>
+{hasScale && <Scale {...line} width={nameWidth} />}
       {isHeading ? <Heading {...line} /> : <Status {...line} />}
     </View>
   );
@@ -98,6 +101,7 @@ const useStyles = themedStyles((theme) => ({
   row: { position: 'absolute', left: 0, right: 0, flexDirection: 'row' },
   band: { position: 'absolute', left: 0, top: 0, bottom: 1, backgroundColor: theme.raised },
   cell: { paddingRight: 4, flexDirection: 'row', borderBottomWidth: 1, borderColor: theme.grid },
+  besideScale: { paddingRight: 44 },
   selected: { backgroundColor: translucent(theme.accent, selectionOpacity) },
   selectionBar: { position: 'absolute', left: 0, top: 0, bottom: 0, width: 3, backgroundColor: theme.accent },
 }));

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { PlacedRow } from '../../../domain/scene/layout';
-import { waveRowHeight } from '../../../domain/scene/waves/look';
 import type { Caption } from '../../../state/waves/kinds/kind';
 import { Icon } from '../../components/Icon';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -15,10 +14,9 @@ import { RowName } from './RowName';
 export const indentOf = (depth: number): number => 10 + Math.min(depth, 4) * 7;
 
 export function NameAndValue(line: Caption & PlacedRow): ReactNode {
-  const { height, scope, value, isUnknown, most, least } = line;
+  const { scope, value, isUnknown } = line;
   const styles = useStyles();
   return (
-    <>
       <View style={styles.words}>
         {Boolean(scope) && (
           <Text variant="tiny" tone="muted" numberOfLines={1} ellipsizeMode="middle" style={styles.scope}>
@@ -32,8 +30,13 @@ export function NameAndValue(line: Caption & PlacedRow): ReactNode {
           </Text>
         )}
       </View>
-      {most !== undefined && (
-        <View style={[styles.range, height >= 2 * waveRowHeight && styles.aroundWords]}>
+  );
+}
+
+/** A curve's largest and smallest value, in the right corners of its name cell. */
+export function Scale({ most, least, width }: Caption & { width: number }): ReactNode {
+  return (
+        <View style={[useStyles().scale, { width }]}>
           <Text variant="tiny" tone="muted">
             {most}
           </Text>
@@ -41,8 +44,6 @@ export function NameAndValue(line: Caption & PlacedRow): ReactNode {
             {least}
           </Text>
         </View>
-      )}
-    </>
   );
 }
 
@@ -95,8 +96,7 @@ const useStyles = themedStyles((theme) => ({
   words: { flex: 1, justifyContent: 'center' },
   // Three lines have to fit a row.
   scope: { marginTop: -1, marginBottom: -4 },
-  range: { paddingVertical: 3, alignItems: 'flex-end', justifyContent: 'space-between' },
-  aroundWords: { position: 'absolute', top: 0, bottom: 0, right: 4 },
+  scale: { position: 'absolute', top: 0, bottom: 1, paddingRight: 8, pointerEvents: 'none', paddingVertical: 3, alignItems: 'flex-end', justifyContent: 'space-between' },
   heading: {
     position: 'absolute',
     top: 0,
