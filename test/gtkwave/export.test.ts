@@ -11,7 +11,9 @@ import { runCommand } from '../../src/state/commands/command';
 import { exportGtkwave } from '../../src/state/commands/gtkwave';
 import { exportTab } from '../../src/state/gtkwave/exportTab';
 import { importTab } from '../../src/state/gtkwave/importTab';
+import { startTestApp } from '../support/app';
 import { openVcd } from '../support/engine';
+import { vcdOf } from '../support/vcd';
 import { session, states, vcd } from './files';
 import { imported } from './fixture';
 
@@ -124,4 +126,35 @@ test('shares a lone file, or a zip when there are filters', async () => {
   expect(entries.map(({ filename }) => filename)).toEqual(['run.gtkw', 'states.txt']);
   expect(parseFilter(await entries[1].getData(new TextWriter()))).toEqual(parseFilter(states));
   expect(await services.sandbox.list()).toEqual([viewer().entry.id]);
+});
+
+test('its own zip imports as it is, filters and all', async () => {
+  const sender = await imported(session, { 'states.txt': states });
+  await runCommand(sender.app, exportGtkwave);
+
+  const { app, receive, viewer, shown } = await startTestApp();
+  await receive({ 'run.vcd': vcd, 'run.gtkw.zip': sender.shared[0].bytes });
+  expect(shown).toEqual([]);
+  expect(await app.storage.filters.all()).toMatchObject([{ name: 'states.txt', entries: parseFilter(states) }]);
+  const outline = ({ tab }) => allRows(tab.content.rows).map((row) => [row.kind, Boolean(row.enumFilterId)]);
+  expect(outline(viewer())).toEqual(outline(sender.viewer()));
+});
+
+test('names the bits of a joined bus as its pieces are declared, and reads them back', async () => {
+  const declared = ['wire 1 a d [2]', 'wire 1 b d [1]', 'wire 1 c d [0]', 'wire 2 e p [3:2]', 'wire 2 f p [1:0]'];
+  const trace = await openVcd(vcdOf(declared, '#0\n1a\n0b\n1c\nb10 e\nb01 f\n#10'));
+  const tab = newTab('any', trace);
+  const parts = [2, 0].flatMap((bit) => ['d', 'p'].map((name) => ({ path: ['top', name], bit, inverted: false })));
+  const [d, p, mixed] = ['d', 'p', 'mixed'].map((name) => newSignalRow(['top', name], 'hex'));
+  tab.content.rows = [d, p, { ...mixed, parts }];
+
+  const [{ text }] = await exportTab(trace, tab, [], 'run.vcd');
+  expect(text.match(/^(top|#).*/gm)).toEqual([
+    'top.d[2:0]',
+    '#{top.p[3:0]} (0)top.p[3:2] (1)top.p[3:2] (0)top.p[1:0] (1)top.p[1:0]',
+    '#{mixed} top.d[2] (1)top.p[3:2] top.d[0] (1)top.p[1:0]',
+  ]);
+  const back = await importTab(trace, parseSaveFile(text), new Map(), 'any');
+  const bitsOfP = [3, 2, 1, 0].map((bit) => ({ path: p.path, bit }));
+  expect(back.tab.content.rows).toMatchObject([{ path: d.path, parts: null }, { parts: bitsOfP }, { parts }]);
 });

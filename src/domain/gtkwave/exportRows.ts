@@ -7,12 +7,14 @@ import { curveHeight } from '../scene/waves/look';
 import type { GroupRow, Row, RowPart, SignalRow } from '../session/model';
 import { type Flag, flagsOf } from './flags';
 import { extensionsFor } from './heights';
-import { indexOfBit, isKnownByBits, possibleSpellings, spellBit, spellPath, spellVariable } from './names';
+import { indexOfBit, inItsPiece, isKnownByBits, possibleSpellings, spellBit, spellPath, spellVariable } from './names';
 
 export interface ExportContext {
   format: Format;
   collapsedGroups: string[];
   variableAt(path: Path): Variable | null | undefined;
+  /** The widths of the pieces that a bus is declared in, leftmost first, or none. */
+  piecesOf(variable: Variable): number[];
   /** File names, by filter id. */
   filterFiles: ReadonlyMap<string, string>;
 }
@@ -22,17 +24,21 @@ const flagsText = (...flags: (Flag | false)[]): string => flagsOf(...flags).toSt
 /** The format has no way to escape a brace. */
 const braced = (label: string): string => `{${label.replaceAll('{', '(').replaceAll('}', ')')}}`;
 
-function bitNames({ path, bit }: Omit<RowPart, 'inverted'>, { variableAt, format }: ExportContext): string[] {
+function bitNames({ path, bit }: Omit<RowPart, 'inverted'>, { variableAt, piecesOf, format }: ExportContext): string[] {
   const variable = variableAt(path);
   if (!variable) return [spellPath(path, format)];
-  return (bit === null ? rangeRight(variable.width) : [bit]).map((each) => spellBit(variable, each, format));
+  return (bit === null ? rangeRight(variable.width) : [bit]).map((each) =>
+    spellBit(...inItsPiece(variable, each, piecesOf(variable)), format),
+  );
 }
 
 function wholeTexts(path: Path, context: ExportContext): string[] {
   const { format } = context;
   const variable = context.variableAt(path);
   if (!variable) return [spellPath(path, format)];
-  if (!isKnownByBits(variable, format)) return possibleSpellings(variable, format);
+  // GTKWave joins the pieces of a bus only if they are single bits.
+  const isLeftInPieces = context.piecesOf(variable).some((width) => width > 1);
+  if (!isLeftInPieces && !isKnownByBits(variable, format)) return possibleSpellings(variable, format);
   return [`#${braced(spellVariable(variable, format))} ${bitNames({ path, bit: null }, context).join(' ')}`];
 }
 

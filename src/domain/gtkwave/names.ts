@@ -90,6 +90,18 @@ export function isKnownByBits({ kind, width }: Variable, format: Format): boolea
   return format === 'ghw' && width > 1 && kind !== 'integer';
 }
 
+/** A bit as the file declares it: in one of the pieces of these widths, or with none in the variable itself. */
+export function inItsPiece(variable: Variable, bit: number, widths: number[]): [Variable, number] {
+  let lowest = variable.width;
+  for (const width of widths) {
+    lowest -= width;
+    if (bit < lowest) continue;
+    const range = { left: indexOfBit(variable, lowest + width - 1), right: indexOfBit(variable, lowest) };
+    return [{ ...variable, width, range }, bit - lowest];
+  }
+  return [variable, bit];
+}
+
 export function spellBit(variable: Variable, bit: number, format: Format): string {
   if (isKnownByBits(variable, format)) return `${spellPath(variable.path, format)}[${indexOfBit(variable, bit)}]`;
   return (variable.width > 1 ? `(${variable.width - 1 - bit})` : '') + spellVariable(variable, format);

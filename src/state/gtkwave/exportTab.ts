@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { uniqBy, zip } from 'es-toolkit';
 
 import { type TranslateFilter, writeFilter } from '../../domain/filters/filter';
 import { writeSaveFile } from '../../domain/gtkwave/write';
@@ -25,6 +25,8 @@ export async function exportTab(
   const paths = uniqBy(rows.flatMap(sourcePaths), pathKey);
   const found = await trace.hierarchy.resolve(paths);
   const variables = new Map(paths.map((path, index) => [pathKey(path), found[index]]));
+  const signals = found.flatMap((variable) => variable?.signal ?? []);
+  const pieces = new Map(zip(signals, await trace.hierarchy.pieceWidths(signals)));
 
   const taken = [dumpName];
   const freeName = (wanted: string): string => {
@@ -43,6 +45,7 @@ export async function exportTab(
     dumpName,
     ownName,
     variableAt: (path) => variables.get(pathKey(path)),
+    piecesOf: ({ signal }) => pieces.get(signal) ?? [],
     filterFiles: new Map(filterFiles.map(({ id, name }) => [id, name])),
   });
   return [{ name: ownName, text }, ...filterFiles.map(({ name, entries }) => ({ name, text: writeFilter(entries) }))];
