@@ -2,10 +2,11 @@
 import { expect, test } from 'vitest';
 
 import { decoderFor } from '../../src/domain/decoders';
-import { readTime } from '../../src/domain/time/readTime';
+import { readMoment } from '../../src/domain/time/readLog';
 import { asMeant } from '../../src/domain/typing';
 import { searchCommands } from '../../src/state/commands/search';
 import { busFromDraft, draftOf } from '../../src/state/decoders/draft';
+import { judgeCondition } from '../../src/state/find/draft';
 import { saveNamedCopy } from '../../src/state/library/sessions';
 import { renameTrace } from '../../src/state/library/traces';
 import { renameActiveTab } from '../../src/state/workspace/tabs';
@@ -32,8 +33,9 @@ const variantsOf = (text) => [
 
 const uart = decoderFor('uart');
 const baud = (_, text) => busFromDraft(uart, { ...draftOf(uart), params: { baud: text } }).params.baud;
-const time = ({ viewer }, text) => readTime(text, viewer().trace).time;
+const time = ({ viewer }, text) => readMoment(text, viewer().trace).time;
 const transactions = async ({ listed }, text) => (await listed(text)).flat().length;
+const condition = async ({ viewer }, text) => (await judgeCondition(viewer(), text)).search?.text;
 const command = ({ app }, text) => searchCommands(app, text)[0]?.command.title;
 const signals = async ({ viewer }, text) =>
   (await viewer().trace.hierarchy.search({ text: asMeant(text), kinds: [], start: 0, count: 0 })).total;
@@ -45,9 +47,13 @@ test.each([
   ['a baud rate', baud, '115 200', 115_200],
   ['a baud rate with a fraction', baud, '134.5', 134.5],
   ['a time', time, '0.05 us', 50n],
+  ['a log line', time, 'UVM_ERROR tb.sv(12) @ 0.05 us: top.bus [AXI] got 7', 50n],
+  ['a condition', condition, "rvalid && rdata == 32'h2a", 'rvalid && rdata == 0x2a (42)'],
   ['a command', command, 'save session', 'library.saveSession'],
 ])('%s means the same however it was typed', async (_, read, text, meaning) => {
   const user = await decode(hangVcd);
+  await user.addSignals('top.rvalid', 'top.rdata');
+  await expect.poll(() => user.viewer().variables.size).toBe(2);
   for (const variant of [text, ...variantsOf(text)]) expect.soft(await read(user, variant), variant).toBe(meaning);
 });
 

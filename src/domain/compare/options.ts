@@ -3,6 +3,7 @@ import * as z from 'zod';
 
 import { timeField } from '../fields';
 import { linesOf } from '../lines';
+import { asMeant } from '../typing';
 
 /** Each costs a pass over all names. */
 export const mostPatterns = 200;
@@ -18,5 +19,5 @@ export type CompareOptions = z.infer<typeof compareOptions>;
 
 /** One to a line. */
 export function readPatterns(text: string): string[] {
-  return uniq(linesOf(text));
+  return uniq(linesOf(text).map(asMeant).filter(Boolean));
 }

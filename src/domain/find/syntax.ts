@@ -1,6 +1,7 @@
 // The grammar of a condition. Names and values are both just words here, since only the trace can tell `beef` apart.
 import jsep from 'jsep';
 
+import { asMeant } from '../typing';
 import { BadCondition } from './problem';
 
 export const longestCondition = 2000;
@@ -45,13 +46,10 @@ export const isWord = (text: string): boolean => leadingWord.exec(text)?.[0] ===
 
 export const nameIn = (word: string): string => word.replace(/^`(.*)`$/, '$1');
 
-/** Phones curl quotes, and East Asian keyboards give full-width signs. */
+/** Phones curl quotes. What stands between them is taken as it is. */
 function plain(text: string): string {
   const straight = text.replace(/[“”]/g, '"');
-  return straight.replace(
-    /("[^"]*")|[^"]+/g,
-    (part, quoted) => quoted ?? part.normalize('NFKC').replace(/[‘’]/g, "'").replace(/\s/g, ' '),
-  );
+  return straight.replace(/("[^"]*")|[^"]+/g, (part, quoted) => quoted ?? asMeant(part));
 }
 
 export function parseCondition(typed: string): Syntax {

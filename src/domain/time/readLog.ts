@@ -1,5 +1,6 @@
 // Picks the time and the paths out of a simulator's message.
 import type { Path } from '../../trace/messages';
+import { asMeant } from '../typing';
 import { readTime, type Timeline, type TimeReading } from './readTime';
 
 export type MomentReading = TimeReading & {
@@ -41,11 +42,9 @@ const filePattern = /\.(?:s?vh?|svp|vhdl?|py|cc?|cpp|log)(?:$|[:(])/i;
 
 /** Without colours, whose escape character a clipboard may drop, and what mail and transcripts put before a line. */
 function plain(text: string): string {
-  return text
-    .slice(0, longestLog)
-    .normalize('NFKC')
+  return asMeant(text.slice(0, longestLog))
     .replace(/(?:\^\[)?\[[\d;]*[mK](?!s?\])/g, '')
-    .replace(/(?!\s)[\p{Cc}\p{Cf}]/gu, '')
+    .replace(/\p{Cc}/gu, '')
     .split(/\s+/)
     .filter((word) => !/^[#>|]*$/.test(word))
     .join(' ');

@@ -9,6 +9,7 @@ import { formatTime } from '../../trace/time';
 import { Button } from '../components/Button';
 import { Sheet, SheetBody, type SheetProps } from '../components/Sheet';
 import { TextField } from '../components/TextField';
+import { useDraft } from '../components/useDraft';
 import { useTab, useWorkspace } from '../context';
 
 export function CompareOptionsSheet({ initial, close }: SheetProps<'compareOptions'>): ReactNode {
@@ -18,6 +19,7 @@ export function CompareOptionsSheet({ initial, close }: SheetProps<'compareOptio
   const cursorA = useTab(({ view }) => view.cursorA);
   const [start, setStart] = useState(initial.startTime > 0n ? formatTime(initial.startTime, timescale) : '');
   const [patterns, setPatterns] = useState(initial.ignored.join('\n'));
+  useDraft(patterns !== initial.ignored.join('\n'));
 
   const reading = start.trim() ? readTime(start, trace) : { time: 0n };
   const ignored = readPatterns(patterns);

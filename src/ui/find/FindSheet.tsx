@@ -11,6 +11,7 @@ import { Button } from '../components/Button';
 import { Sheet, SheetBody, type SheetProps } from '../components/Sheet';
 import { withoutLigatures } from '../components/Text';
 import { TextField } from '../components/TextField';
+import { useDraft } from '../components/useDraft';
 import { useViewerAction } from '../context';
 import { fonts } from '../theme/fonts';
 import { useRoomForPanes } from '../theme/useTheme';
@@ -23,6 +24,7 @@ export function FindSheet({ initial, close }: SheetProps<'find'>): ReactNode {
   const { t } = useTranslation();
   const act = useViewerAction();
   const [text, setText] = useState(initial);
+  useDraft(text !== initial);
   const { search, problem } = useAnswer(judgeCondition, text) ?? {};
   const remark = problem && text.trim() ? describeProblem(t, problem) : undefined;
   const reading = search && t('find.readAs', { text: truncate(search.text, { length: longestHint }) });
