@@ -28,6 +28,8 @@ export async function start(createServices: () => Promise<Services>): Promise<vo
     ]);
     registerRootComponent(() => createElement(App, { services }));
   } catch (error) {
+    // A Worker that was busy outlives its page by a moment, with the database's files. SQLite can start only once a page.
+    if (/NoModificationAllowed/.test(String(error))) return void setTimeout(() => location.reload(), 1000);
     say(describeError(t, error));
     throw error;
   }

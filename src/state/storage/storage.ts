@@ -65,21 +65,21 @@ const compareOptionsRow = compareOptions.extend({ ignored: jsonColumn(compareOpt
 const settingRow = z.object({ id: z.string(), value: jsonColumn(z.unknown()) });
 const usageQueueRow = queueSchema.extend({ batch: jsonColumn(queueSchema.shape.batch) });
 
-function tablesOn(sql: Database): Tables {
+function tablesOn(database: Database): Tables {
   return {
-    traces: table(sql, 'traces', traceRow),
-    traceFiles: table(sql, 'traces', traceFile),
-    sessions: table(sql, 'sessions', sessionRow),
-    sessionEntries: table(sql, 'sessions', sessionEntry),
-    annotations: table(sql, 'annotations', noteRow),
-    filters: table(sql, 'filters', filterRow),
-    filterNames: table(sql, 'filters', filterName),
-    designs: table(sql, 'designs', designRecord),
-    copies: table(sql, 'copies', copyRecord),
-    exchanges: table(sql, 'exchanges', exchangeRow),
-    compareOptions: table(sql, 'compareOptions', compareOptionsRow),
-    settings: table(sql, 'settings', settingRow),
-    usageQueue: table(sql, 'usageQueue', usageQueueRow),
+    traces: table(database, 'traces', traceRow),
+    traceFiles: table(database, 'traces', traceFile),
+    sessions: table(database, 'sessions', sessionRow),
+    sessionEntries: table(database, 'sessions', sessionEntry),
+    annotations: table(database, 'annotations', noteRow),
+    filters: table(database, 'filters', filterRow),
+    filterNames: table(database, 'filters', filterName),
+    designs: table(database, 'designs', designRecord),
+    copies: table(database, 'copies', copyRecord),
+    exchanges: table(database, 'exchanges', exchangeRow),
+    compareOptions: table(database, 'compareOptions', compareOptionsRow),
+    settings: table(database, 'settings', settingRow),
+    usageQueue: table(database, 'usageQueue', usageQueueRow),
   };
 }
 
@@ -114,11 +114,15 @@ export async function openStorage(sql: Sql, tellOfUnreadable: () => void): Promi
       }
     });
 
+  // In a browser, a lone write that meets a full quota would be committed half done.
+  const alone: Sql = (statement, parameters) =>
+    statement.startsWith('SELECT') ? inTurn(sql, statement, parameters) : atomically(() => sql(statement, parameters));
+
   await sql('PRAGMA foreign_keys = ON');
   await sql('PRAGMA secure_delete = ON');
   await atomically(() => migrate(sql));
   return {
-    ...tablesOn({ sql: (statement, parameters) => inTurn(sql, statement, parameters), onUnreadable }),
+    ...tablesOn({ sql: alone, onUnreadable }),
     transaction: (work) => atomically(() => work(tablesOn({ sql, onUnreadable }))),
     clear: () => atomically(() => clearTables(sql)),
     async compact() {
