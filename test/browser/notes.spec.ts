@@ -65,7 +65,7 @@ test('a note from the row menu scrolls with its row', async ({ page }) => {
   await addSignals(page, 'top.e', 'top.f', 'top.g', 'top.h');
   await page.setViewportSize({ width: 390, height: 460 });
   await waveform(page).hover();
-  await longPress(page, await centreOf(button(page, 'data')));
+  await longPress(page, await centreOf(button(page, 'data [8]')));
   await menuItem(page, 'Add Note').tap();
   await button(page, 'Save').tap();
   await waveform(page).hover();

@@ -52,8 +52,10 @@ test('the web page opens from a file, runs and requests nothing, and holds the s
   await report.goto(url);
   await expect(report.getByRole('paragraph').filter({ hasText: note })).toBeVisible();
   await expect(report.locator('script')).toHaveCount(0);
-  await expect(report.getByRole('img')).toHaveCount(2);
-  await expect(report.getByRole('row')).toHaveCount(9);
+  // The sample brings two notes of its own.
+  const noteCount = 3;
+  await expect(report.getByRole('img')).toHaveCount(1 + noteCount);
+  await expect(report.getByRole('row')).toHaveCount(9 * noteCount);
   expect(requests).toEqual([url]);
 
   const [download] = await Promise.all([report.waitForEvent('download'), report.getByRole('link').click()]);
