@@ -13,3 +13,5 @@ export function joinPath(path: Path): string {
 export function isInScope(path: Path, scope: Path): boolean {
   return path.length > scope.length && scope.every((name, depth) => name === path[depth]);
 }
+
+export const scopeOf = (path: Path): Path => path.slice(0, -1);

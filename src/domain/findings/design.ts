@@ -2,8 +2,7 @@ import { memoize } from 'es-toolkit/function';
 
 import type { Job, Trace } from '../../trace/engine';
 import type { Path, Variable } from '../../trace/messages';
-import { pathKey } from '../../trace/paths';
-import { scopeOf } from './finding';
+import { pathKey, scopeOf } from '../../trace/paths';
 import { isClock } from './names';
 
 /** A flat netlist can have a million in one scope. */

@@ -33,5 +33,3 @@ export interface Failure {
 }
 
 export const nameOf = (path: Path): string => path.at(-1) ?? '';
-
-export const scopeOf = (path: Path): Path => path.slice(0, -1);

@@ -3,12 +3,13 @@ import { orderBy, uniqBy } from 'es-toolkit/array';
 
 import type { Trace } from '../../trace/engine';
 import type { Path, Time, Variable } from '../../trace/messages';
-import { pathKey } from '../../trace/paths';
+import { pathKey, scopeOf } from '../../trace/paths';
 import { busTitle, newDecoderRow } from '../session/decoderRows';
 import { type BaseFormat, newGroupRow, newSignalRow, newTab, type Row, type ViewTab } from '../session/model';
+import { rowOfVariable } from '../session/rows';
 import { clockOf } from './busSignals';
 import { clockNear, type Design, designOf } from './design';
-import { type Finding, nameOf, scopeOf, type Symptom } from './finding';
+import { type Finding, nameOf, type Symptom } from './finding';
 import { isClock, isState, likeness } from './names';
 
 const mostEffects = 8;
@@ -28,10 +29,7 @@ export async function tabFor(trace: Trace, finding: Finding, look: Look): Promis
   const design = designOf(trace);
   const { time, path } = finding;
   const clock = await ('bus' in finding ? clockOf(design, finding.bus) : clockNear(design, path));
-  const rowOf = ({ path, enumTable }: Variable): Row => ({
-    ...newSignalRow(path, look.format),
-    enumerated: enumTable !== null,
-  });
+  const rowOf = (variable: Variable): Row => rowOfVariable(variable, look.format);
   const own = rowsOf(finding, look.format);
   const effects = finding.effects.slice(0, mostEffects).flatMap((effect) => rowsOf(effect, look.format));
   const groups = [

@@ -2,8 +2,9 @@
 import { sortBy } from 'es-toolkit/array';
 
 import type { Scanned, Time, Variable } from '../../trace/messages';
+import { scopeOf } from '../../trace/paths';
 import { type Evidence, farLonger } from './evidence';
-import { scopeOf, type Symptom } from './finding';
+import type { Symptom } from './finding';
 import { isActiveLow, isPayload, isStrobe, likeness, servesBothWays, vouchesFor } from './names';
 
 /** A signal that has come back from X this often goes there by design. */

@@ -1,6 +1,6 @@
 // A signal's line as a row.
 import type { Variable } from '../../trace/messages';
-import { pathKey } from '../../trace/paths';
+import { pathKey, scopeOf } from '../../trace/paths';
 import { type BaseFormat, type Caveat, newSignalRow, rowHeights, type SignalRow } from '../session/model';
 import { type Flags, formatIn, hasAny } from './flags';
 import { type Found, indexOfBit, splitSelect } from './names';
@@ -36,7 +36,7 @@ function sourceOf({ title, alias }: SignalLine, members: FoundMembers): Pick<Sig
   }
   const name = title ? shortTitle(title, first) : `${path.at(-1)}[${indexOfBit(first.variable, first.bit ?? 0)}]`;
   const parts = members.map(({ variable, bit, inverted }) => ({ path: variable.path, bit, inverted }));
-  return { path: [...path.slice(0, -1), name], parts, alias };
+  return { path: [...scopeOf(path), name], parts, alias };
 }
 
 function joinedShape(members: FoundMembers): Shape {

@@ -3,6 +3,7 @@ import { rangeRight } from 'es-toolkit';
 import { current, type Draft } from 'immer';
 
 import type { Variable } from '../../trace/messages';
+import { scopeOf } from '../../trace/paths';
 import { newSignalRow, type GroupRow, type Row, type SignalRow, type TabContent } from './model';
 import { allRows, replaceRows } from './rows';
 
@@ -51,7 +52,7 @@ export function bitRows({ path, colour, inverted, caveat }: SignalRow, { width, 
   return rangeRight(width).map((bit) => {
     const name = `${path.at(-1)}[${left < right ? right - bit : right + bit}]`;
     return {
-      ...newSignalRow([...path.slice(0, -1), name], 'bin'),
+      ...newSignalRow([...scopeOf(path), name], 'bin'),
       parts: [{ path, bit, inverted: false }],
       colour,
       inverted,

@@ -57,11 +57,13 @@ export function replaceRows(content: Draft<TabContent>, replace: Replace): void 
   if (!isEqual(next, rows)) content.rows = next;
 }
 
+/** As the tree adds it: with the trace's own labels, if it has any. */
+export function rowOfVariable({ path, enumTable }: Variable, format: BaseFormat): SignalRow {
+  return { ...newSignalRow(path, format), enumerated: enumTable !== null };
+}
+
 export function addSignals(content: Draft<TabContent>, variables: Variable[], format: BaseFormat): void {
-  const added = variables.map(({ path, enumTable }) => ({
-    ...newSignalRow(path, format),
-    enumerated: enumTable !== null,
-  }));
+  const added = variables.map((variable) => rowOfVariable(variable, format));
   if (added.length > 0) content.rows = current(content).rows.concat(added);
 }
 

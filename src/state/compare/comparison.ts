@@ -8,6 +8,7 @@ import type { Trace } from '../../trace/engine';
 import type { Comparison } from '../../trace/messages';
 import type { ViewerContext } from '../commands/command';
 import { Refusal } from '../errors';
+import { describeArrival } from '../library/describe';
 import type { TraceEntry } from '../library/entries';
 import { openEntry } from '../library/importTrace';
 import { showPanel } from '../panes';
@@ -83,7 +84,7 @@ export async function chooseOtherRun(context: ViewerContext, anchor?: Anchor): P
   if (others.length === 0) throw new Refusal(t('compare.noOthers'));
   const items = others.map((other): MenuItem => ({
     title: other.fileName,
-    detail: t('reruns.importedAt', { when: new Date(other.importedAt) }),
+    detail: describeArrival(t, other),
     run: () => compareWith(context, other),
   }));
   await screens.show('menu', { title: t('compare.choose'), items, anchor });

@@ -8,6 +8,7 @@ import { Cancelled } from '../../trace/engine';
 import type { App } from '../app';
 import { attempt } from '../errors';
 import { readFilter } from '../filters/read';
+import { describeEntry } from '../library/describe';
 import type { TraceEntry } from '../library/entries';
 import { type StagedFile, stageFiles } from '../library/importTrace';
 import { partitionByHead } from '../library/text';
@@ -55,10 +56,9 @@ export async function locateDump(
   const { dump } = saveFile;
   // The others are offered too, since a trace is often renamed or converted on its way.
   const offered = sortBy(library.getState().traces, [({ fileName }) => Number(!isSameName(fileName, dump))]);
-  const matches = offered.slice(0, mostOffered).map(({ fileName, format, sizeBytes, openedAt }) => ({
-    title: fileName,
-    subtitle: t('library.facts', { format: format.toUpperCase(), size: sizeBytes, opened: openedAt }),
-  }));
+  const matches = offered
+    .slice(0, mostOffered)
+    .map((entry) => ({ title: entry.fileName, subtitle: describeEntry(t, entry) }));
   const message = dump ? t('gtkwave.needsDump', { name: dump }) : t('gtkwave.namesNoDump');
 
   let file = await dumpAmong(app, companions.files, saveFile);

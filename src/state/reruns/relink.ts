@@ -1,5 +1,6 @@
 import type { App } from '../app';
 import { Refusal } from '../errors';
+import { describeArrival } from '../library/describe';
 import type { TraceEntry } from '../library/entries';
 import { openEntry } from '../library/importTrace';
 import type { Anchor, MenuItem } from '../screens';
@@ -41,7 +42,7 @@ export async function chooseEarlierRun(app: App, entry: TraceEntry, anchor?: Anc
   const { t, screens } = app;
   const items = possibleEarlierRuns(app, entry).map((earlier): MenuItem => ({
     title: earlier.fileName,
-    detail: t('reruns.importedAt', { when: new Date(earlier.importedAt) }),
+    detail: describeArrival(t, earlier),
     checked: earlier.id === entry.rerunOf,
     run: () => earlier.id !== entry.rerunOf && setEarlierRun(app, entry, earlier),
   }));

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { compareRuns, compareWithAnother, openFixedSample } from '../../state/commands/compare';
 import { editOptions, type Compared } from '../../state/compare/comparison';
+import { describeArrival } from '../../state/library/describe';
 import { formatRange } from '../../trace/time';
 import { IconButton } from '../components/Button';
 import { Chip } from '../components/Chip';
@@ -38,7 +39,7 @@ function Summary({ compared }: { compared: Compared }): ReactNode {
         <Text variant="label" numberOfLines={1}>
           {t('compare.against', {
             name: other.fileName,
-            when: t('reruns.importedAt', { when: new Date(other.importedAt) }),
+            when: describeArrival(t, other),
           })}
         </Text>
         <Text variant="caption" tone="muted" numberOfLines={2}>

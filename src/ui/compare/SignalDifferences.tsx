@@ -5,7 +5,7 @@ import { formatValue } from '../../domain/formats/value';
 import { changeOptions, type Compared } from '../../state/compare/comparison';
 import { showDifference } from '../../state/compare/navigate';
 import type { Anchor, MenuItem } from '../../state/screens';
-import { joinPath } from '../../trace/paths';
+import { joinPath, scopeOf } from '../../trace/paths';
 import { formatTime } from '../../trace/time';
 import { EmptyState } from '../components/EmptyState';
 import { VirtualList, type VirtualListHandle } from '../components/VirtualList';
@@ -24,7 +24,7 @@ function SignalLine({ compared, index }: { compared: Compared; index: number }):
 
   const { variables, values, aliasCount, time } = difference;
   const { path } = variables[1];
-  const scope = path.slice(0, -1);
+  const scope = scopeOf(path);
   const format = app.settings.getState().defaultFormat;
   const valueIn = (run: 0 | 1): string =>
     formatValue(values[run], {

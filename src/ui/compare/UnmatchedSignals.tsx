@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Compared } from '../../state/compare/comparison';
+import { scopeOf } from '../../trace/paths';
 import { EmptyState } from '../components/EmptyState';
 import { PathText } from '../components/PathText';
 import { Text } from '../components/Text';
@@ -23,7 +24,7 @@ export function UnmatchedSignals({ compared }: { compared: Compared }): ReactNod
       <View style={styles.line}>
         <View style={styles.words}>
           <Text numberOfLines={1}>{path.at(-1)}</Text>
-          <PathText path={path.slice(0, -1)} />
+          <PathText path={scopeOf(path)} />
         </View>
         <Text variant="caption" tone="muted">
           {t(index < onlyAfter.paths.length ? 'compare.onlyHere' : 'compare.onlyThere')}

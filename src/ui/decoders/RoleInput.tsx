@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Problem } from '../../domain/decoders';
 import type { Path } from '../../trace/messages';
-import { joinPath } from '../../trace/paths';
+import { joinPath, scopeOf } from '../../trace/paths';
 import { IconButton } from '../components/Button';
 import { Icon } from '../components/Icon';
 import { PathText } from '../components/PathText';
@@ -46,7 +46,7 @@ export function RoleInput({ name, required, path, problem, onChoose, onClear }: 
             <Text variant="label" tone={path ? 'accent' : 'muted'} numberOfLines={1}>
               {path?.at(-1) ?? need}
             </Text>
-            {path && <PathText path={path.slice(0, -1)} />}
+            {path && <PathText path={scopeOf(path)} />}
           </View>
           {!path && <Icon name="chevronRight" tone="muted" size={18} />}
         </Touchable>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { asMeant } from '../../domain/typing';
 import type { Variable } from '../../trace/messages';
+import { scopeOf } from '../../trace/paths';
 import { EmptyState } from '../components/EmptyState';
 import { PathText } from '../components/PathText';
 import { Sheet, type SheetProps } from '../components/Sheet';
@@ -26,7 +27,7 @@ export function SignalPickerSheet({ role, near, close }: SheetProps<'signalPicke
       const query = { kinds: [], ...range };
       if (text) return hierarchy.search({ text, ...query });
       const likely = await (near
-        ? hierarchy.variablesIn({ scope: near.slice(0, -1), descend: false, ...query })
+        ? hierarchy.variablesIn({ scope: scopeOf(near), descend: false, ...query })
         : hierarchy.search({ text: role, ...query }));
       return likely.total > 0 ? likely : hierarchy.search({ text: '*', ...query });
     },
@@ -42,7 +43,7 @@ export function SignalPickerSheet({ role, near, close }: SheetProps<'signalPicke
       <Touchable style={styles.line} onPress={() => close(path)}>
         <View style={styles.name}>
           <Text numberOfLines={1}>{path.at(-1)}</Text>
-          <PathText path={path.slice(0, -1)} />
+          <PathText path={scopeOf(path)} />
         </View>
         {width > 1 && <Text variant="caption" tone="muted">{`[${width}]`}</Text>}
       </Touchable>

@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { type Finding, scopeOf } from '../../domain/findings/finding';
+import type { Finding } from '../../domain/findings/finding';
 import { selectionOpacity } from '../../domain/scene/layers/rows';
 import type { IconName } from '../../state/commands/command';
 import { detailOf, titleOf } from '../../state/findings/explain';
 import { findingTabsOf, showFinding } from '../../state/findings/show';
+import { scopeOf } from '../../trace/paths';
 import { formatTime } from '../../trace/time';
 import { Icon } from '../components/Icon';
 import { PathText } from '../components/PathText';

@@ -1,9 +1,9 @@
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { commandPalette } from '../../state/commands/general';
+import { describeEntry } from '../../state/library/describe';
 import type { SessionEntry, TraceEntry } from '../../state/library/entries';
 import { deleteSession, renameSession } from '../../state/library/sessions';
 import { deleteTrace, renameTrace } from '../../state/library/traces';
@@ -17,10 +17,6 @@ import { OpenBar } from './OpenBar';
 import { useRestingLibrary } from './useRestingLibrary';
 import { Welcome } from './Welcome';
 
-function factsOf(t: TFunction, { format, sizeBytes }: TraceEntry, openedAt: number): string {
-  return t('library.facts', { format: format.toUpperCase(), size: sizeBytes, opened: new Date(openedAt) });
-}
-
 function TraceRow({ trace }: { trace: TraceEntry }): ReactNode {
   const app = useApp();
   const { t } = useTranslation();
@@ -28,7 +24,7 @@ function TraceRow({ trace }: { trace: TraceEntry }): ReactNode {
     <EntryRow
       icon="activity"
       name={trace.fileName}
-      facts={factsOf(t, trace, trace.openedAt)}
+      facts={describeEntry(t, trace)}
       onOpen={() => openFromLibrary(app, trace)}
       onRename={() => renameTrace(app, trace)}
       moreItems={[{ title: t('reruns.link'), icon: 'link', run: () => chooseEarlierRun(app, trace) }]}
@@ -42,7 +38,7 @@ function SessionRow({ session }: { session: SessionEntry }): ReactNode {
   const { t } = useTranslation();
   const trace = useStore(app.library, ({ traces }) => traces.find(({ id }) => id === session.traceId));
   if (!trace) return null;
-  const facts = factsOf(t, trace, session.updatedAt);
+  const facts = describeEntry(t, trace, session.updatedAt);
   return (
     <EntryRow
       icon="layers"

@@ -7,6 +7,7 @@ import { viewerContext } from '../../state/commands/command';
 import { nextNote, previousNote } from '../../state/commands/notes';
 import { compareWith } from '../../state/compare/comparison';
 import { attempt } from '../../state/errors';
+import { describeArrival } from '../../state/library/describe';
 import { describeChange } from '../../state/notes/changes';
 import { currentNoteOf } from '../../state/notes/navigate';
 import { showPanel } from '../../state/panes';
@@ -29,7 +30,7 @@ export function RerunBanner(): ReactNode {
   const earlier = useStore(news);
   if (!earlier) return null;
   const linked = workspace.entry.rerunOf === earlier.id;
-  const run = { name: earlier.fileName, when: t('reruns.importedAt', { when: new Date(earlier.importedAt) }) };
+  const run = { name: earlier.fileName, when: describeArrival(t, earlier) };
   const toggleLink = (): void => void attempt(app, () => setEarlierRun(app, workspace.entry, linked ? null : earlier));
   return (
     <Banner

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { NoteDraft } from '../../domain/notes/model';
 import { pickSignal } from '../../state/notes/editor';
-import { joinPath } from '../../trace/paths';
+import { joinPath, scopeOf } from '../../trace/paths';
 import { Button } from '../components/Button';
 import { Icon } from '../components/Icon';
 import { PathText } from '../components/PathText';
@@ -42,7 +42,7 @@ export function NotePlace({ draft, stored, onChange }: Props): ReactNode {
       <Touchable
         aria-label={t('notes.signal', {
           name: signalPath.at(-1),
-          scope: joinPath(signalPath.slice(0, -1)),
+          scope: joinPath(scopeOf(signalPath)),
           time: timeText(draft, timescale),
         })}
         style={styles.signal}
@@ -50,7 +50,7 @@ export function NotePlace({ draft, stored, onChange }: Props): ReactNode {
       >
         <View style={styles.name}>
           <Text numberOfLines={1}>{signalPath.at(-1)}</Text>
-          <PathText path={signalPath.slice(0, -1)} />
+          <PathText path={scopeOf(signalPath)} />
         </View>
         <Text variant="value" style={styles.time}>
           {timeText(draft, timescale)}

@@ -5,6 +5,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { Anchor } from '../../state/screens';
 import { addVariables, removeVariable, showScopeMenu, toggleScope } from '../../state/workspace/signals';
 import type { Path, Scope, Variable, VariableKind } from '../../trace/messages';
+import { scopeOf } from '../../trace/paths';
 import { IconButton } from '../components/Button';
 import { Icon } from '../components/Icon';
 import { PathText } from '../components/PathText';
@@ -67,7 +68,7 @@ export function VariableLine({ variable, shown, found }: VariableProps): ReactNo
       <Icon name={shown ? 'check' : 'plus'} tone={shown ? 'success' : 'muted'} size={16} />
       <View style={styles.name}>
         <Text numberOfLines={1}>{path.at(-1)}</Text>
-        {found && <PathText path={path.slice(0, -1)} />}
+        {found && <PathText path={scopeOf(path)} />}
       </View>
       <Text variant="caption" tone="muted">
         {width > 1 ? `[${left}:${right}]` : t(`tree.kinds.${kind}`)}

@@ -2,7 +2,7 @@ import { memoize } from 'es-toolkit/function';
 
 import { Cancelled, type Hierarchy } from '../../../trace/engine';
 import type { Page, Path, Variable, VariableKind } from '../../../trace/messages';
-import { pathKey } from '../../../trace/paths';
+import { pathKey, scopeOf } from '../../../trace/paths';
 import type { Decoder } from '../decoder';
 import { fitsRole } from '../roles';
 import { foreignRole, type Reading, readName } from './names';
@@ -38,7 +38,7 @@ export class Survey {
       for await (const page of this.pages((range) => this.hierarchy.search({ text, ...range }))) {
         const anchors = page.filter((variable) => nameHolds(variable, text));
         for (const { path } of anchors.filter((anchor) => this.matchesOf(anchor).length > 0)) {
-          scopes.set(pathKey(path.slice(0, -1)), path.slice(0, -1));
+          scopes.set(pathKey(scopeOf(path)), scopeOf(path));
         }
         // The search ranks them above the variables that have the text only in a scope's name.
         if (anchors.length < page.length) break;
