@@ -55,6 +55,8 @@ export const WavePicture = memo(function WavePicture({ frame, bubbles, font }: P
   const kit = useMemo(() => createKit(Skia, font, theme), [font, theme]);
   const scene = useScene(font);
   const picture = useSharedValue(useMemo(() => createPicture(noop), []));
+  // In a browser, Skia keeps the last picture of every canvas that there has been.
+  useEffect(() => () => picture.set(createPicture(noop)), [picture]);
 
   useAnimatedReaction(
     () => ({ scene: scene.get(), frame: frame.get(), bubbles: bubbles.get() }),

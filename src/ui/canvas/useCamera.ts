@@ -129,7 +129,10 @@ export function useCamera(stage: Stage, onSettle: (viewport: Viewport, scrollY: 
         'worklet';
         cancelAnimation(coasted);
         coasting.set(false);
-        flight.set({ from: viewport.get(), to });
+        const from = viewport.get();
+        // A flight to the same place would only paint one picture a dozen times.
+        const moves = from.start !== to.start || from.fraction !== to.fraction || from.span !== to.span;
+        flight.set(moves ? { from, to } : null);
         flown.set(0);
         flown.set(withTiming(1, travel));
       },
