@@ -67,7 +67,7 @@ function skiaPainter({ skia, font, colours }: Kit, canvas: SkCanvas): Painter<Sk
         draw(shape, pen);
         canvas.restore();
       } else {
-        const path = builder.addPath(shape).transform(matrix).detach();
+        const path = builder.addPath(shape, skia.Matrix(matrix)).detach();
         draw(path, pen);
         path.dispose();
       }
