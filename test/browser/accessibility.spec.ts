@@ -6,6 +6,9 @@ import { shownRows } from './support/canvas';
 import { phone, phoneSideways, tablet } from './support/sizes';
 import { closeSheets, panelVisits, runCommand, sheetVisits } from './support/tour';
 
+// Waiting for each sheet to slide in would only take time.
+freshInstall.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 const scan = async (page, place) => expect.soft(await accessibilityProblems(page), place).toEqual([]);
 
 async function openSample(page) {

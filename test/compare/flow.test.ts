@@ -85,6 +85,13 @@ test('the start time and the ignore list are kept, also for the next re-run', as
   expect(compared().signals.differences.map(({ time }) => time)).toEqual([40_000n]);
 });
 
+test('a short pulse in a long, quiet run is zoomed to', async () => {
+  const runs = ['', '#5000 1s #5010 0s'].map((pulse) => vcdOf(variables, `#0 b0 d 0s ${pulse} #1000000`));
+  const { viewer } = await compareRunsOf(...runs);
+  await showDifference(viewer(), 0);
+  expect(viewer().tab.view).toMatchObject({ zoomStart: 4920n, zoomEnd: 5080n });
+});
+
 test('with one trace in the library, Compare says what to do', async () => {
   const { shown } = await compareRunsOf(first);
   expect(shown.at(-1).message).toMatch(/Open the other run first/);

@@ -1,5 +1,5 @@
 // From the lists of differences to the canvas.
-import { isEqual } from 'es-toolkit';
+import { compact, isEqual } from 'es-toolkit';
 
 import { newOtherRunRow, otherRunRows } from '../../domain/compare/pairs';
 import type { TransactionDifference } from '../../domain/compare/transactions';
@@ -17,8 +17,8 @@ import { revealRow, zoomTo } from '../waves/view';
 import { openTab, switchToTab } from '../workspace/tabs';
 import { comparedOf } from './comparison';
 
-/** The view reaches this many changes of a signal, or lengths of a transaction, to either side. */
-const reach = { changes: 3, lengths: 2n };
+/** The view reaches this many changes of a signal, gaps to its nearest edge, or lengths of a transaction, each way. */
+const reach = { changes: 3, gaps: 8n, lengths: 2n };
 
 /** Differences gather in a tab of their own, so the user's tabs stay as they were. */
 function inComparisonTab(context: ViewerContext): ViewerContext {
@@ -44,13 +44,17 @@ function focus(context: ViewerContext, id: string, time: Time, halfSpan: Time): 
 
 const halfOfView = ({ tab: { view } }: ViewerContext): Time => (view.zoomEnd - view.zoomStart + 1n) / 2n;
 
-/** As much as is in view now, unless the signal is too busy to read at that scale. */
+/** As much as is in view now, unless the signal is too busy, or its pulse too short, to read at that scale. */
 async function readableHalfSpan(context: ViewerContext, { time, variables }: Difference): Promise<Time> {
   const { app, trace } = context;
-  const { next } = await runTask(app, app.t('canvas.loading', { name: variables[1].path.at(-1) }), (job) =>
-    trace.listChanges(variables[1].signal, time, reach.changes, job),
+  const [, { signal, path }] = variables;
+  const { next } = await runTask(app, app.t('canvas.loading', { name: path.at(-1) }), (job) =>
+    trace.listChanges(signal, time, reach.changes, job),
   );
-  return next !== null && next - time < halfOfView(context) ? next - time : halfOfView(context);
+  const before = await trace.findChange([signal], time, 'previous');
+  const after = await trace.findChange([signal], time, 'next');
+  const spans = [next && next - time, before && reach.gaps * (time - before), after && reach.gaps * (after - time)];
+  return compact(spans).reduce((least, span) => (span < least ? span : least), halfOfView(context));
 }
 
 /** Shows a signal in both runs, with cursor A where they first differ. */

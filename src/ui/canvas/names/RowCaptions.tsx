@@ -68,7 +68,12 @@ const RowCaption = memo(function RowCaption({ nameWidth, lifted, ...line }: Line
         accessibilityState={{ selected }}
         accessibilityActions={[{ name: 'longpress', label: t('rows.actions') }]}
         onAccessibilityAction={() => act(showRowMenu, row)}
-        style={[styles.cell, { width: nameWidth, paddingLeft: indentOf(depth) }, isBesideScale && styles.besideScale, selected && styles.selected]}
+        style={[
+          styles.cell,
+          { width: nameWidth, paddingLeft: indentOf(depth) },
+          isBesideScale && styles.besideScale,
+          selected && styles.selected,
+        ]}
         delayLongPress={holdMs}
         onPress={press}
         onLongPress={() => act(ensureSelected, row)}
@@ -77,7 +82,7 @@ const RowCaption = memo(function RowCaption({ nameWidth, lifted, ...line }: Line
         {selected && <View style={styles.selectionBar} />}
         {!isHeading && <NameAndValue {...line} />}
       </Touchable>
-{hasScale && <Scale {...line} width={nameWidth} />}
+      {hasScale && <Scale {...line} width={nameWidth} />}
       {isHeading ? <Heading {...line} /> : <Status {...line} />}
     </View>
   );

@@ -17,33 +17,33 @@ export function NameAndValue(line: Caption & PlacedRow): ReactNode {
   const { scope, value, isUnknown } = line;
   const styles = useStyles();
   return (
-      <View style={styles.words}>
-        {Boolean(scope) && (
-          <Text variant="tiny" tone="muted" numberOfLines={1} ellipsizeMode="middle" style={styles.scope}>
-            {scope}
-          </Text>
-        )}
-        <RowName {...line} />
-        {Boolean(value) && (
-          <Text variant="value" tone={isUnknown ? 'unknown' : 'cursorA'} numberOfLines={1}>
-            {value}
-          </Text>
-        )}
-      </View>
+    <View style={styles.words}>
+      {Boolean(scope) && (
+        <Text variant="tiny" tone="muted" numberOfLines={1} ellipsizeMode="middle" style={styles.scope}>
+          {scope}
+        </Text>
+      )}
+      <RowName {...line} />
+      {Boolean(value) && (
+        <Text variant="value" tone={isUnknown ? 'unknown' : 'cursorA'} numberOfLines={1}>
+          {value}
+        </Text>
+      )}
+    </View>
   );
 }
 
 /** A curve's largest and smallest value, in the right corners of its name cell. */
 export function Scale({ most, least, width }: Caption & { width: number }): ReactNode {
   return (
-        <View style={[useStyles().scale, { width }]}>
-          <Text variant="tiny" tone="muted">
-            {most}
-          </Text>
-          <Text variant="tiny" tone="muted">
-            {least}
-          </Text>
-        </View>
+    <View style={[useStyles().scale, { width }]}>
+      <Text variant="tiny" tone="muted">
+        {most}
+      </Text>
+      <Text variant="tiny" tone="muted">
+        {least}
+      </Text>
+    </View>
   );
 }
 
@@ -96,7 +96,16 @@ const useStyles = themedStyles((theme) => ({
   words: { flex: 1, justifyContent: 'center' },
   // Three lines have to fit a row.
   scope: { marginTop: -1, marginBottom: -4 },
-  scale: { position: 'absolute', top: 0, bottom: 1, paddingRight: 8, pointerEvents: 'none', paddingVertical: 3, alignItems: 'flex-end', justifyContent: 'space-between' },
+  scale: {
+    position: 'absolute',
+    top: 0,
+    bottom: 1,
+    paddingRight: 8,
+    pointerEvents: 'none',
+    paddingVertical: 3,
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
   heading: {
     position: 'absolute',
     top: 0,
