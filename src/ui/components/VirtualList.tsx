@@ -59,7 +59,8 @@ export function VirtualList({ ref, label, count, rowAt, rowHeight = target, onTo
   useEffect(() => onTopRow?.(top), [onTopRow, top]);
   useImperativeHandle(ref, () => ({
     reveal(index) {
-      if (index <= top || index + 1 > top + rowsInView) jumpTo(clamp(Math.ceil(index - Math.max(0, rowsInView - 1) / 2), 0, lastTop));
+      if (index <= top || index + 1 > top + rowsInView)
+        jumpTo(clamp(Math.ceil(index - Math.max(0, rowsInView - 1) / 2), 0, lastTop));
     },
   }));
 
