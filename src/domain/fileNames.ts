@@ -5,3 +5,5 @@ export const withoutExtension = (fileName: string): string => fileName.replace(/
 export function baseName(path: string): string {
   return path.slice(Math.max(path.lastIndexOf('/'), path.lastIndexOf('\\')) + 1);
 }
+
+export const safeFileName = (name: string): string => name.replace(/[\x00-\x1f"*/:<>?\\|]|^\./g, '_');

@@ -1,5 +1,6 @@
 // Sending files out of the app.
 import { newId } from '../domain/fields';
+import { safeFileName } from '../domain/fileNames';
 import type { NamedFile, Sandbox } from '../services';
 import type { App } from './app';
 
@@ -9,8 +10,6 @@ export interface Scratch {
   reserve(name: string): NamedFile;
   write(name: string, content: string | Uint8Array): Promise<NamedFile>;
 }
-
-export const safeFileName = (name: string): string => name.replace(/[\x00-\x1f"*/:<>?\\|]|^\./g, '_');
 
 export function scratchIn(sandbox: Sandbox, folder: string): Scratch {
   const reserve = (name: string): NamedFile => ({ path: `${folder}/${newId()}`, name: safeFileName(name) });

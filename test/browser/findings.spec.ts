@@ -1,4 +1,4 @@
-import { PERIOD, randomFault, simulate } from '../findings/pipelines';
+import { period, randomFault, simulate } from '../findings/pipelines';
 import { button, expect, openTrace, test } from './support/app';
 import { readout, shownRows } from './support/canvas';
 
@@ -23,13 +23,13 @@ test('a pasted failure shows how it was read, and leads to the X before it', asy
   const x = randomFault('x', 7);
   await openRun(page, x);
   await button(page, 'Paste a Log Line').tap();
-  const message = `ERROR: stage.sv:31: sum is x\n       Time: ${(x.cycle + 20) * PERIOD} Scope: ${x.scope}.check`;
+  const message = `ERROR: stage.sv:31: sum is x\n       Time: ${(x.cycle + 20) * period} Scope: ${x.scope}.check`;
   await page.getByRole('textbox', { name: 'Time' }).fill(message);
   await expect(page.getByText(x.scope, { exact: true })).toBeVisible();
   await button(page, 'What Led to It').tap();
   await lines(page).filter({ hasText: 'key turns X' }).tap();
   await expect(shownRows(page).nth(1)).toHaveText(/key.*x/);
-  await expect(readout(page)).toContainText(`${(x.cycle * PERIOD) / 1e6} µs`);
+  await expect(readout(page)).toContainText(`${(x.cycle * period) / 1e6} µs`);
 });
 
 test('a healthy trace says that nothing was found', async ({ page }) => {

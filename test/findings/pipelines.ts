@@ -8,7 +8,7 @@ const laneCount = 4;
 const stageCount = 6;
 const cycles = 1200;
 /** In picoseconds. */
-export const PERIOD = 10_000;
+export const period = 10_000;
 const X = 'x'.repeat(16);
 
 const isInReset = (cycle) => (cycle >= 2 && cycle < 6) || (cycle >= 200 && cycle < 204);
@@ -33,7 +33,7 @@ export function simulate(file, seed, ...faults) {
   ]);
 
   for (const cycle of range(cycles)) {
-    writer.advanceTo(cycle * PERIOD);
+    writer.advanceTo(cycle * period);
     writer.set(clock, 1);
     writer.set(notReset, Number(!isInReset(cycle)));
     for (const stages of lanes) {
@@ -45,7 +45,7 @@ export function simulate(file, seed, ...faults) {
       Object.assign(victim, { hang: { hung: true, in_ready: 0 }, x: { key: X }, wrong: { key: victim.key ^ 1 } }[kind]);
     }
     for (const stage of lanes.flat()) stage.signals.forEach(([name, signal]) => writer.set(signal, stage[name]));
-    writer.advanceTo(cycle * PERIOD + PERIOD / 2);
+    writer.advanceTo(cycle * period + period / 2);
     writer.set(clock, 0);
   }
   writer.close();

@@ -16,7 +16,7 @@ export const read = (araddr) => ({ araddr, arvalid: 1, arready: 1 });
 export const readData = (rdata, rresp = 0) => ({ rdata, rresp, rvalid: 1, rready: 1 });
 export const write = (awaddr, wdata) => ({ awaddr, wdata, awvalid: 1, awready: 1, wvalid: 1, wready: 1 });
 export const writeResponse = (bresp = 0) => ({ bresp, bvalid: 1, bready: 1 });
-export const slverr = 2;
+const slverr = 2;
 
 /** Each cycle names the signals that are not 0 in it. The n-th, counted from 1, is sampled at 10n ns. */
 export function axiVcd(cycles) {

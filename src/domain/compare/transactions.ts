@@ -8,7 +8,7 @@ import { withoutLeadingZeros } from '../formats/bases';
 import { inSlices } from '../inSlices';
 
 /** Of each kind. Once two runs part ways, the rest is mostly consequence. */
-export const mostListed = 20;
+const mostListed = 20;
 
 export interface Carried {
   /** In its own run's units. */

@@ -1,13 +1,14 @@
 // Rows as the lines of a save file.
 import { rangeRight } from 'es-toolkit';
 
+import { indexOfBit } from '../../trace/bits';
 import type { Format, Path, Variable } from '../../trace/messages';
 import { colours } from '../fields';
 import { curveHeight } from '../scene/waves/look';
 import type { GroupRow, Row, RowPart, SignalRow } from '../session/model';
 import { type Flag, flagsOf } from './flags';
 import { extensionsFor } from './heights';
-import { indexOfBit, inItsPiece, isKnownByBits, possibleSpellings, spellBit, spellPath, spellVariable } from './names';
+import { inItsPiece, isKnownByBits, possibleSpellings, spellBit, spellPath, spellVariable } from './names';
 
 export interface ExportContext {
   format: Format;

@@ -1,9 +1,10 @@
 // A signal's line as a row.
+import { indexOfBit } from '../../trace/bits';
 import type { Variable } from '../../trace/messages';
 import { pathKey, scopeOf } from '../../trace/paths';
 import { type BaseFormat, type Caveat, newSignalRow, rowHeights, type SignalRow } from '../session/model';
 import { type Flags, formatIn, hasAny } from './flags';
-import { type Found, indexOfBit, splitSelect } from './names';
+import { type Found, splitSelect } from './names';
 import type { Member, SignalLine } from './saveFile';
 
 export type FoundMember = Member & Found;

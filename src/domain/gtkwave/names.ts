@@ -1,4 +1,5 @@
 // How GTKWave spells a variable, and what a spelling of its can mean.
+import { declaredRange, indexOfBit } from '../../trace/bits';
 import type { BitRange, Format, Path, Variable } from '../../trace/messages';
 import { joinPath } from '../../trace/paths';
 import type { Member } from './saveFile';
@@ -26,20 +27,12 @@ export function withEitherRoot(name: string, format: Format): string[] {
   return format === 'ghw' ? [rootless, name] : [name, rootless, ghwRoot + name];
 }
 
-const rangeOf = ({ range, width }: Variable): BitRange => range ?? { left: width - 1, right: 0 };
-
-/** The declared index of a bit. */
-export function indexOfBit(variable: Variable, bit: number): number {
-  const { left, right } = rangeOf(variable);
-  return left < right ? right - bit : right + bit;
-}
-
 function bitOf(variable: Variable, bit: number): Found | null {
   return bit >= 0 && bit < variable.width ? { variable, bit: variable.width > 1 ? bit : null } : null;
 }
 
 function bitAtIndex(variable: Variable, index: number): Found | null {
-  const { left, right } = rangeOf(variable);
+  const { left, right } = declaredRange(variable);
   return bitOf(variable, left < right ? right - index : index - right);
 }
 
@@ -53,7 +46,7 @@ export function foundByStem(name: string, variable: Variable): Found | null {
 export function selected({ name, place }: Member, found: Found): Found | null {
   if (place === null || found.bit !== null) return found;
   const { variable } = found;
-  const { left, right } = splitSelect(name).range ?? rangeOf(variable);
+  const { left, right } = splitSelect(name).range ?? declaredRange(variable);
   const width = Math.abs(left - right) + 1;
   if (place >= width) return null;
   if (width === variable.width) return bitOf(variable, width - 1 - place);
@@ -65,7 +58,7 @@ export function spellPath(path: Path, format: Format): string {
 }
 
 function withRange(variable: Variable, format: Format): string {
-  const { left, right } = rangeOf(variable);
+  const { left, right } = declaredRange(variable);
   const [name, select] = [spellPath(variable.path, format), left === right ? `[${left}]` : `[${left}:${right}]`];
   // A part of a bus has its range in its name already.
   return left !== right && name.endsWith(select) ? name : name + select;

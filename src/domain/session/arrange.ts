@@ -2,6 +2,7 @@
 import { rangeRight } from 'es-toolkit';
 import { current, type Draft } from 'immer';
 
+import { indexOfBit } from '../../trace/bits';
 import type { Variable } from '../../trace/messages';
 import { scopeOf } from '../../trace/paths';
 import { newSignalRow, type GroupRow, type Row, type SignalRow, type TabContent } from './model';
@@ -47,10 +48,9 @@ export function ungroupRows(content: Draft<TabContent>, ids: ReadonlySet<string>
 }
 
 /** A row for each bit of a whole bus, leftmost first, numbered as declared. */
-export function bitRows({ path, colour, inverted, caveat }: SignalRow, { width, range }: Variable): SignalRow[] {
-  const { left, right } = range ?? { left: width - 1, right: 0 };
-  return rangeRight(width).map((bit) => {
-    const name = `${path.at(-1)}[${left < right ? right - bit : right + bit}]`;
+export function bitRows({ path, colour, inverted, caveat }: SignalRow, variable: Variable): SignalRow[] {
+  return rangeRight(variable.width).map((bit) => {
+    const name = `${path.at(-1)}[${indexOfBit(variable, bit)}]`;
     return {
       ...newSignalRow([...scopeOf(path), name], 'bin'),
       parts: [{ path, bit, inverted: false }],

@@ -36,7 +36,7 @@ export interface Compared {
 
 export const comparedOf = perWorkspace(() => createStore<Compared | null>(() => null));
 
-export function earlierRunOf({ app, entry }: Pick<ViewerContext, 'app' | 'entry'>): TraceEntry | undefined {
+function earlierRunOf({ app, entry }: Pick<ViewerContext, 'app' | 'entry'>): TraceEntry | undefined {
   return app.library.getState().traces.find(({ id }) => id === entry.rerunOf);
 }
 

@@ -1,5 +1,6 @@
 import { uniqBy, zip } from 'es-toolkit';
 
+import { safeFileName, withoutExtension } from '../../domain/fileNames';
 import { type TranslateFilter, writeFilter } from '../../domain/filters/filter';
 import { writeSaveFile } from '../../domain/gtkwave/write';
 import type { ViewTab } from '../../domain/session/model';
@@ -7,7 +8,6 @@ import { unusedName } from '../../domain/session/names';
 import { signalRows, sourcePaths } from '../../domain/session/rows';
 import type { Trace } from '../../trace/engine';
 import { pathKey } from '../../trace/paths';
-import { safeFileName } from '../outgoing';
 
 export interface TextFile {
   name: string;
@@ -34,7 +34,7 @@ export async function exportTab(
     taken.push(name);
     return name;
   };
-  const ownName = freeName(`${dumpName.replace(/\.\w+$/, '')}.gtkw`);
+  const ownName = freeName(`${withoutExtension(dumpName)}.gtkw`);
   const filterFiles = filters
     .filter(({ id }) => rows.some(({ enumFilterId }) => enumFilterId === id))
     .map((filter) => ({ ...filter, name: freeName(filter.name) }));

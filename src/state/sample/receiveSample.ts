@@ -11,7 +11,7 @@ import { sampleNotes } from './sampleNotes';
 import { sampleSession } from './sampleSession';
 
 /** Both runs go by it, as a simulation and its re-run do. */
-export const sampleFileName = 'sample_soc.fst';
+const sampleFileName = 'sample_soc.fst';
 
 async function prepare(app: App, entry: TraceEntry, { sessions, annotations }: Tables): Promise<void> {
   const traceId = entry.id;

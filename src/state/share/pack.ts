@@ -1,4 +1,5 @@
 // From a trace and what was made of it to a share file, with no questions asked. The `trace` command uses this too.
+import { safeFileName } from '../../domain/fileNames';
 import type { TranslateFilter } from '../../domain/filters/filter';
 import type { Note } from '../../domain/notes/model';
 import { partOf } from '../../domain/progress';
@@ -17,7 +18,7 @@ import { Refusal } from '../errors';
 import { exportTab } from '../gtkwave/exportTab';
 import type { TraceEntry } from '../library/entries';
 import { hasSideFile } from '../library/sideFiles';
-import { safeFileName, type Scratch } from '../outgoing';
+import type { Scratch } from '../outgoing';
 
 export type Packer = Pick<App, 't'> & { services: Pick<Services, 'engine' | 'zip'>; scratch: Scratch };
 

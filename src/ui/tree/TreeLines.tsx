@@ -4,6 +4,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Anchor } from '../../state/screens';
 import { addVariables, removeVariable, showScopeMenu, toggleScope } from '../../state/workspace/signals';
+import { declaredRange } from '../../trace/bits';
 import type { Path, Scope, Variable, VariableKind } from '../../trace/messages';
 import { scopeOf } from '../../trace/paths';
 import { IconButton } from '../components/Button';
@@ -57,7 +58,7 @@ export function VariableLine({ variable, shown, found }: VariableProps): ReactNo
   const { t } = useTranslation();
   const act = useViewerAction();
   const { path, width, kind } = variable;
-  const { left, right } = variable.range ?? { left: width - 1, right: 0 };
+  const { left, right } = declaredRange(variable);
   return (
     <Touchable
       role="checkbox"
