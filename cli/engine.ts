@@ -35,6 +35,11 @@ function lazyZip(files: StreamedFiles): Zip {
   return { pack: async (...args) => (await load()).pack(...args), list: async (path) => (await load()).list(path) };
 }
 
+async function withFolder(path: string): Promise<string> {
+  await mkdir(dirname(path), { recursive: true });
+  return path;
+}
+
 /** `root` is an existing folder, which becomes the sandbox. */
 export function createNodeEngine(root: string): NodeEngine {
   const engine = createEngine(nodeTransport(root));
@@ -45,10 +50,8 @@ export function createNodeEngine(root: string): NodeEngine {
     sandbox: {
       list: () => readdir(root),
       read: async (path, limit) => new Uint8Array(await (await files.openBlob(path)).slice(0, limit).arrayBuffer()),
-      async write(path, bytes) {
-        await mkdir(dirname(join(root, path)), { recursive: true });
-        await writeFile(join(root, path), bytes);
-      },
+      write: async (path, bytes) => writeFile(await withFolder(join(root, path)), bytes),
+      copy: async (from, to) => copyFile(join(root, from), await withFolder(join(root, to))),
       remove: (path) => rm(join(root, path), { recursive: true, force: true }),
     },
     copyOut: (path, target) => copyFile(join(root, path), target),

@@ -16,6 +16,13 @@ export function createSandbox({ Directory, File }: FileSystem, parentPath: strin
   };
   const root = enter(new Directory(fileUri(parentPath)), name);
 
+  function created(path: string): ExpoFiles.File {
+    const file = new File(root, path);
+    const folder = path.split('/').slice(0, -1).reduce(enter, root);
+    if (!file.exists) folder.createFile(file.name, null);
+    return file;
+  }
+
   return {
     list: async () => root.list().map((entry) => entry.name),
     async read(path, limit) {
@@ -28,12 +35,8 @@ export function createSandbox({ Directory, File }: FileSystem, parentPath: strin
         handle.close();
       }
     },
-    async write(path, bytes) {
-      const file = new File(root, path);
-      const folder = path.split('/').slice(0, -1).reduce(enter, root);
-      if (!file.exists) folder.createFile(file.name, null);
-      file.write(bytes);
-    },
+    write: async (path, bytes) => created(path).write(bytes),
+    copy: async (from, to) => new File(root, from).copy(created(to), { overwrite: true }),
     async remove(path) {
       [new File(root, path), new Directory(root, path)].find((entry) => entry.exists)?.delete();
     },

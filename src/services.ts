@@ -30,6 +30,8 @@ export interface Sandbox {
   read(path: string, limit?: number): Promise<Uint8Array>;
   /** Creates the folder if need be. */
   write(path: string, bytes: Uint8Array): Promise<void>;
+  /** Like `write`, but the bytes never pass through the app's memory. */
+  copy(from: string, to: string): Promise<void>;
   /** Removes a file, or a folder with all in it, if there is one. */
   remove(path: string): Promise<void>;
 }

@@ -44,6 +44,7 @@ export function createWebEngine(): WebEngine {
       list: () => ask((remote) => remote.listFolder(root)),
       read: (path, limit) => ask((remote) => remote.readFile(`${root}/${path}`, limit)),
       write: (path, bytes) => ask((remote) => remote.writeFile(`${root}/${path}`, bytes)),
+      copy: (from, to) => ask((remote) => remote.copyFile(`${root}/${from}`, `${root}/${to}`)),
       remove: (path) => ask((remote) => remote.remove(`${root}/${path}`)),
     },
     zip: createWebZip(root),

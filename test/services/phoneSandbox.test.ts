@@ -38,3 +38,9 @@ test('removes a file, a full folder, and what is not there', async () => {
   expect(await sandbox.list()).toEqual(['kept']);
   await expect(sandbox.read('file')).rejects.toThrow();
 });
+
+test('copies a file into a new folder', async () => {
+  await sandbox.write('a/trace', Uint8Array.of(1, 2));
+  await sandbox.copy('a/trace', 'b/trace.hier');
+  expect(await sandbox.read('b/trace.hier')).toEqual(Uint8Array.of(1, 2));
+});

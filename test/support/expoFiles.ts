@@ -24,7 +24,8 @@ class File extends Entry {
     return fs.statSync(this.path).size;
   }
   open = () => ({ readBytes: (count) => new Uint8Array(fs.readFileSync(this.path)).slice(0, count), close() {} });
-  copy = async (target) => fs.copyFileSync(this.path, target.path, fs.constants.COPYFILE_EXCL);
+  copy = async (target, { overwrite } = {}) =>
+    fs.copyFileSync(this.path, target.path, overwrite ? 0 : fs.constants.COPYFILE_EXCL);
   moveSync = (target) => fs.renameSync(this.path, target.path);
   write(bytes) {
     fs.accessSync(this.path);

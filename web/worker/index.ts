@@ -4,7 +4,7 @@ import { expose, transfer } from 'comlink';
 import wasmUrl from '../../modules/trace-engine/wasm/engine.wasm';
 import { type Call, runEngine } from '../../modules/trace-engine/wasm/instance';
 import { host, pickedFile, release, reserve } from './host';
-import { listFolder, openBlob, readFile, remove, writeFile } from './opfs';
+import { copyFile, listFolder, openBlob, readFile, remove, writeFile } from './opfs';
 
 async function loadEngine(): Promise<Call> {
   // Not compileStreaming, which fails on a server that does not know the type of a .wasm file.
@@ -30,6 +30,7 @@ const worker = {
   copyToBlob: async (path: string, type: string) =>
     new Response((await openBlob(path)).stream(), { headers: { 'Content-Type': type } }).blob(),
   writeFile,
+  copyFile,
   remove,
   /** Takes a lock for as long as this Worker lives, and gives its name. */
   holdLock(): Promise<string> {

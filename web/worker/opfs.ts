@@ -55,6 +55,10 @@ export async function writeStream(path: string, fill: (sink: WritableStream) => 
   }
 }
 
+export function copyFile(from: string, to: string): Promise<void> {
+  return writeStream(to, async (sink) => (await openBlob(from)).stream().pipeTo(sink));
+}
+
 export async function writeFile(path: string, bytes: Uint8Array): Promise<void> {
   const file = await openFile(path, true);
   try {

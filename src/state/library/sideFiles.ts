@@ -62,7 +62,7 @@ async function askFor(app: App, partner: StagedFile, message: string): Promise<S
 
 /** Other names make another trace, so the pair's identity covers both files. */
 export async function pair({ services: { sandbox } }: App, trace: StagedFile, side: StagedFile): Promise<StagedFile> {
-  await sandbox.write(sideFileOf(trace.path), await sandbox.read(side.path));
+  await sandbox.copy(side.path, sideFileOf(trace.path));
   return {
     ...trace,
     sizeBytes: trace.sizeBytes + side.sizeBytes,
