@@ -3,7 +3,7 @@ import { expect, type Page, test } from '@playwright/test';
 
 import type { IncomingFile, Services } from '../../src/services';
 import type { Trace } from '../../src/trace/engine';
-import { counterVcd } from '../support/vcd';
+import { tickingVcd } from '../support/vcd';
 
 declare const services: Services;
 declare const picked: IncomingFile;
@@ -25,7 +25,7 @@ async function load(page: Page) {
 
 test('a picked file opens twice at once, and can be deleted once both are closed', async ({ page }) => {
   await load(page);
-  await pick(page, counterVcd(100));
+  await pick(page, tickingVcd(100));
   const times = await page.evaluate(async () => {
     await picked.copyTo('a/trace');
     const [first, second] = await Promise.all([
@@ -56,7 +56,7 @@ test('a full quota is reported as a full disk', async ({ page, baseURL }) => {
   const browser = await page.context().newCDPSession(page);
   await browser.send('Storage.overrideQuotaForOrigin', { origin: new URL(baseURL!).origin, quotaSize: 2_000_000 });
   await load(page);
-  await pick(page, counterVcd(300_000));
+  await pick(page, tickingVcd(300_000));
   expect(await page.evaluate(() => picked.copyTo('a/trace').catch((error) => error.fault))).toEqual({
     code: 'diskFull',
   });
@@ -65,7 +65,7 @@ test('a full quota is reported as a full disk', async ({ page, baseURL }) => {
 
 test('when the Worker ends, the call in flight is answered by the next one', async ({ page }) => {
   await load(page);
-  await pick(page, counterVcd(100));
+  await pick(page, tickingVcd(100));
   const inverted = await page.evaluate(async () => {
     await picked.copyTo('a/trace');
     Object.assign(window, { trace: await services.engine.openTrace('a/trace') });

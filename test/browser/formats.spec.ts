@@ -1,6 +1,6 @@
 import { gzipSync } from 'node:zlib';
 
-import { counterVcd } from '../support/vcd';
+import { tickingVcd } from '../support/vcd';
 import { addSignals, button, expect, file, openTrace, pick, query, sandboxFolders, test } from './support/app';
 import { pointAt, shownRows, waveform } from './support/canvas';
 import { tap } from './support/touch';
@@ -45,7 +45,7 @@ test('a disk that fills up during unpacking is reported, and the library is as i
   const { origin } = new URL(page.url());
   const { usage } = await browser.send('Storage.getUsageAndQuota', { origin });
   await browser.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: usage + 5_000_000 });
-  const large = file('large.vcd.gz', gzipSync(counterVcd(400_000)));
+  const large = file('large.vcd.gz', gzipSync(tickingVcd(400_000)));
   await pick(button(page, 'Open File…'), large);
   await expect(page.getByRole('alertdialog')).toContainText('there is not enough free storage');
   await button(page, 'OK').tap();

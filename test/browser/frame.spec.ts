@@ -1,10 +1,10 @@
-import { counterVcd } from '../support/vcd';
+import { tickingVcd } from '../support/vcd';
 import { button, expect, menuItem, sandboxFolders, test } from './support/app';
 import { pointAt, readout, showSignals, shownRows, visibleRange, waveform } from './support/canvas';
 import { phoneSideways, tablet } from './support/sizes';
 import { centreOf, drag, tap } from './support/touch';
 
-test.beforeEach(({ page }) => showSignals(page, counterVcd(1001), ['clk', 'count']));
+test.beforeEach(({ page }) => showSignals(page, tickingVcd(1001), ['clk', 'count']));
 
 async function dragBy(control, x, y) {
   await control.hover();

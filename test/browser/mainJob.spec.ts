@@ -46,7 +46,7 @@ test('the main job: open, add signals, pinch, pan and measure', async ({ page })
   await longPress(page, await pointAt(page, 0.8, 0));
   await expect(readout(page)).toContainText(/Δ [\d.]+ µs/);
   await expect(readout(page)).toContainText(/[\d.]+ kHz/);
-  await expect(shownRows(page).nth(1)).toContainText(/^pc\[32\][\da-f_]+$/);
+  await expect(shownRows(page).nth(1)).toContainText(/^pc \[32\][\da-f_]+$/);
 });
 
 test('acceptance 2: a 100 MB FST that is shared in opens behind a progress bar, and is in the library', async ({
@@ -62,7 +62,7 @@ test('acceptance 2: a 100 MB FST that is shared in opens behind a progress bar, 
   await addSignals(page, 'soc.core0.pc');
   await waveform(page).hover();
   await tap(page, await pointAt(page, 0.5, 0));
-  await expect(shownRows(page)).toContainText(/^pc\[32\][\da-f_]+$/);
+  await expect(shownRows(page)).toContainText(/^pc \[32\][\da-f_]+$/);
 
   await button(page, 'Back to Library').tap();
   await expect(page.getByRole('button', { name: /^soc\.fst FST · 1\d\d MB/ }).first()).toBeVisible();

@@ -1,9 +1,9 @@
-import { counterVcd } from '../support/vcd';
+import { tickingVcd } from '../support/vcd';
 import { button, expect, menuItem, test } from './support/app';
 import { pointAt, showSignals } from './support/canvas';
 import { centreOf, drag, tap } from './support/touch';
 
-test.beforeEach(({ page }) => showSignals(page, counterVcd(1001), ['clk', 'count']));
+test.beforeEach(({ page }) => showSignals(page, tickingVcd(1001), ['clk', 'count']));
 
 async function pullDown(page, title, pixels) {
   const heading = page.getByRole('heading', { name: title });

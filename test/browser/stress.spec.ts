@@ -1,5 +1,5 @@
 import { runVcd } from '../notes/fixture';
-import { counterVcd } from '../support/vcd';
+import { tickingVcd } from '../support/vcd';
 import { addSignals, button, expect, file, menuItem, query, sandboxFolders, shareIn, test } from './support/app';
 import { pointAt, showSignals, shownRows, waveform } from './support/canvas';
 import { centreOf, tap } from './support/touch';
@@ -58,7 +58,7 @@ test.beforeEach(async ({ page }) => {
 test('a reload in the middle of an import or a share leaves nothing of either', async ({ page }) => {
   const folders = await sandboxFolders(page);
   await interruptEngine(page, 3, 'hang');
-  await shareIn(page, file('large.vcd', counterVcd(300_000)));
+  await shareIn(page, file('large.vcd', tickingVcd(300_000)));
   await expect(page.getByRole('progressbar')).toBeVisible();
   await reloadAndReopen(page);
   expect(await sandboxFolders(page)).toEqual(folders);
@@ -87,7 +87,7 @@ test('a reload in the middle of a save is asked about, and leaves the save befor
 });
 
 async function saveOnFullStorage({ page }) {
-  await shareIn(page, file('large.vcd', counterVcd(500_000)));
+  await shareIn(page, file('large.vcd', tickingVcd(500_000)));
   await expect(page.getByText('large.vcd').last()).toBeVisible();
   await expect(page.getByText('Add signals from the tree')).toBeVisible();
   await button(page, 'Back to Library').tap();
@@ -136,7 +136,7 @@ test('a Worker that ends is replaced: unseen in the Viewer, and with a message i
   await tap(page, await pointAt(page, 0.4, 1));
   await expect(shownRows(page).nth(1)).toContainText('2a');
 
-  const large = file('large.vcd', counterVcd(300_000));
+  const large = file('large.vcd', tickingVcd(300_000));
   await interruptEngine(page, 1, 'close');
   await shareIn(page, large);
   await expect(page.getByRole('alertdialog')).toContainText('Nothing was lost');
@@ -152,7 +152,7 @@ test('a Worker that ends is replaced: unseen in the Viewer, and with a message i
 
 test('a file that is shared in waits for a note that is being typed', async ({ page }) => {
   await typeNote(page, 'second', 1);
-  await shareIn(page, file('other.vcd', counterVcd(5)));
+  await shareIn(page, file('other.vcd', tickingVcd(5)));
   await expect(page.getByText('opens once you have finished')).toBeVisible();
   await button(page, 'Save').tap();
   await expect(page.getByText('Add signals from the tree')).toBeVisible();

@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 type Signals = Record<string, { type: string; changes: [number | string, string][] }>;
 
 /** A VCD with one scope, `top`. A value is written as in the file, without the signal's code. */
-export function vcdOf(signals: Signals, end: number | bigint, timescale = '1ns') {
+export function vcdOfSignals(signals: Signals, end: number | bigint, timescale = '1ns') {
   const entries = Object.entries(signals);
   const declarations = entries.map(([name, { type }], code) => `$var ${type} c${code} ${name} $end`);
   const changes = entries
@@ -40,7 +40,10 @@ export const gallery = {
   tick: signal('event 1', { 20: '1', 50: '1', 80: '1' }),
 };
 
-export const galleryVcd = vcdOf(gallery, 100);
+export const galleryVcd = vcdOfSignals(gallery, 100);
 
 export const manySignalsVcd = (count) =>
-  vcdOf(Object.fromEntries(range(count).map((index) => [`s${index}`, signal('wire 1', { 0: '0', 50: '1' })])), 100);
+  vcdOfSignals(
+    Object.fromEntries(range(count).map((index) => [`s${index}`, signal('wire 1', { 0: '0', 50: '1' })])),
+    100,
+  );

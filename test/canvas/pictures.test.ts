@@ -11,7 +11,7 @@ import { themes } from '../../src/ui/theme/themes';
 import { curvesVcd } from '../rows/fixture';
 import { loadSkia } from '../support/skia';
 import { loadWorklet } from '../support/worklets';
-import { clock, gallery, galleryVcd, signal, vcdOf } from './fixture';
+import { clock, gallery, galleryVcd, signal, vcdOfSignals } from './fixture';
 import { openViewer, stage } from './viewer';
 
 const { skia, font } = await loadSkia();
@@ -53,7 +53,7 @@ test('dense regions, a glitch, a coloured row and a dump-off gap', async () => {
   const glitch = signal('wire 1', { 0: '0', 2000: '1', 2001: '0' });
   const bus = signal('wire 8', { 0: 'b1', 4000: 'bx', 4001: 'b10' });
   const gap = '$dumpoff xc0 xc1 bx c2 $end\n#9000\n$dumpon 0c0 1c1 b11 c2 $end\n#10000\n';
-  const viewer = await openViewer(vcdOf({ clk, glitch, bus }, 7000) + gap, ['clk', 'glitch', 'bus']);
+  const viewer = await openViewer(vcdOfSignals({ clk, glitch, bus }, 7000) + gap, ['clk', 'glitch', 'bus']);
   viewer.workspace.edit('', ({ rows }) => (rows[2].colour = 'violet'));
   expectPicture(await paint(viewer), 'dense');
 });
@@ -61,7 +61,7 @@ test('dense regions, a glitch, a coloured row and a dump-off gap', async () => {
 test('single femtoseconds past 2^53, with both cursors on one edge', async () => {
   const start = 2n ** 53n;
   const pulse = signal('wire 1', { 0: '0', [`${start + 1n}`]: '1', [`${start + 2n}`]: '0' });
-  const viewer = await openViewer(vcdOf({ pulse }, 2n * start, '1fs'), ['pulse']);
+  const viewer = await openViewer(vcdOfSignals({ pulse }, 2n * start, '1fs'), ['pulse']);
   viewer.workspace.setView({ cursorA: start + 1n, cursorB: start + 1n });
   expectPicture(await paint(viewer, { range: { start, end: start + 5n } }), 'femtoseconds');
 });

@@ -10,7 +10,7 @@ import { typeface } from '../../src/domain/scene/painter';
 import { placementOf, xOf } from '../../src/domain/scene/scene';
 import { ticksOf } from '../../src/domain/scene/ticks';
 import { sceneOf } from '../../src/state/waves/waves';
-import { clock, galleryVcd, signal, vcdOf } from './fixture';
+import { clock, galleryVcd, signal, vcdOfSignals } from './fixture';
 import { openViewer, stage } from './viewer';
 import { view } from './views';
 
@@ -105,7 +105,7 @@ test('a glitch, an event and an X inside a clock, each one unit long, stay in th
   const clk = clock(10, 200_000);
   clk.changes.push([123_453, 'x'], [123_454, '1']);
   const glitch = signal('wire 1', { 0: '0', 123_453: '1', 123_454: '0' });
-  const vcd = vcdOf({ clk, glitch, tick: signal('event 1', { 123_453: '1' }) }, 200_000);
+  const vcd = vcdOfSignals({ clk, glitch, tick: signal('event 1', { 123_453: '1' }) }, 200_000);
   const { look, caughtUp, context } = await openViewer(vcd, ['clk', 'glitch', 'tick']);
   await fc.assert(
     fc.asyncProperty(fc.nat(170), fc.nat(170), async (...powers) => {

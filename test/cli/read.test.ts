@@ -5,7 +5,7 @@ import { text } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
 
 import { tempFile } from '../support/engine';
-import { counterVcd, vcdOf } from '../support/vcd';
+import { tickingVcd, vcdOf } from '../support/vcd';
 import { runTrace, startTrace } from './command';
 
 const leftIn = (temp: string) => readdirSync(temp).filter((name) => name.startsWith('trace-'));
@@ -46,13 +46,13 @@ test('prints each kind of value, from a path relative to the user, and leaves no
 });
 
 test('long output comes whole through a pipe', async () => {
-  const { stdout } = await runTrace(['read', tempFile(counterVcd(50_000)), 'top.count']);
+  const { stdout } = await runTrace(['read', tempFile(tickingVcd(50_000)), 'top.count']);
   const counts = Array.from({ length: 50_000 }, (_, time) => [String(time), time.toString(2).padStart(32, '0')]);
   expect(JSON.parse(stdout).signals[0].changes).toEqual(counts);
 });
 
 test('stops quietly when its reader leaves', async () => {
-  const { child, temp } = startTrace(['read', tempFile(counterVcd(50_000)), 'top.count']);
+  const { child, temp } = startTrace(['read', tempFile(tickingVcd(50_000)), 'top.count']);
   child.stdout.once('data', () => child.stdout.destroy());
   const [stderr, [status]] = await Promise.all([text(child.stderr), once(child, 'close')]);
   expect({ stderr, status, left: leftIn(temp) }).toEqual({ stderr: '', status: 0, left: [] });

@@ -4,7 +4,7 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { Cancelled } from '../../src/trace/engine';
 import { tempFile, testEngine, variableOf } from '../support/engine';
-import { counterVcd, vcdOf } from '../support/vcd';
+import { tickingVcd, vcdOf } from '../support/vcd';
 import { change, names, valueAt, vcdOfRun } from './runs';
 
 async function openBoth(texts, { engine } = testEngine()) {
@@ -72,7 +72,7 @@ test('first differences and shading agree with a look at every moment', async ()
 });
 
 test('a wrong value deep in a long run is found, though the files are cut into blocks at different times', async () => {
-  const plain = counterVcd(600_000);
+  const plain = tickingVcd(600_000);
   const scaled = plain.replace('1ns', '1fs').replace(/^#\d+/gm, '$&000000');
   const planted = scaled.replace(`b${(577_001).toString(2)} n`, 'b101 n');
   const [before, after] = await openBoth([planted, plain]);

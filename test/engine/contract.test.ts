@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { SpanFlag } from '../../src/trace/changes';
 import { timescaleFs } from '../../src/trace/time';
 import { openFile, spansOf, tempFile, variableOf } from '../support/engine';
-import { counterVcd, vcdOf } from '../support/vcd';
+import { tickingVcd, vcdOf } from '../support/vcd';
 import { type SmallTrace, vcdStandIn } from '../support/vcdStandIn';
 
 async function changesOf(trace: SmallTrace, name: string, t0: bigint, t1: bigint, maxPoints = 100) {
@@ -69,7 +69,7 @@ describe.each([
   });
 
   test('summarises a dense window without hiding a one-unit x', async () => {
-    const trace = await open(counterVcd(1000).replace('#555\n1c', '#555\nxc'));
+    const trace = await open(tickingVcd(1000).replace('#555\n1c', '#555\nxc'));
     const { exact, times, flags } = await changesOf(trace, 'top.clk', 0n, 999n, 10);
     const flagsAt = (time: bigint) => flags[times.filter((start) => start <= time).length - 1];
     expect(exact).toBe(false);

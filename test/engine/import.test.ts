@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 
 import { Cancelled } from '../../src/trace/engine';
 import { tempFile, testEngine } from '../support/engine';
-import { counterVcd } from '../support/vcd';
+import { tickingVcd } from '../support/vcd';
 import { cancelledMidway, watchedEngine } from './watchedEngine';
 
 const large = Buffer.alloc(20_000_001, 'seven..');
@@ -29,7 +29,7 @@ test('an empty file replaces a longer one', async () => {
 
 test('an imported trace opens by its sandbox path, and its caches go with its folder', async () => {
   const { engine, sandbox, incomingFile } = testEngine();
-  await incomingFile(tempFile(counterVcd(10))).copyTo('波形 1/trace');
+  await incomingFile(tempFile(tickingVcd(10))).copyTo('波形 1/trace');
   const trace = await engine.openTrace('波形 1/trace');
   expect(trace.endTime).toBe(9n);
   await trace.close();

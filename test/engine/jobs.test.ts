@@ -2,11 +2,11 @@ import { expect, test, vi } from 'vitest';
 
 import { Cancelled } from '../../src/trace/engine';
 import { openVcd, spansOf, tempFile, variableOf } from '../support/engine';
-import { counterVcd } from '../support/vcd';
+import { tickingVcd } from '../support/vcd';
 import { cancelledMidway, watchedEngine } from './watchedEngine';
 
-const long = counterVcd(2_000_000);
-const short = counterVcd(10);
+const long = tickingVcd(2_000_000);
+const short = tickingVcd(10);
 
 async function opened(text: string) {
   const watched = watchedEngine();

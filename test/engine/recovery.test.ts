@@ -4,19 +4,19 @@ import { expect, test } from 'vitest';
 
 import { decodeReply } from '../../modules/trace-engine/src/codec';
 import { tempFile, variableOf } from '../support/engine';
-import { counterVcd } from '../support/vcd';
+import { tickingVcd } from '../support/vcd';
 import { watchedEngine } from './watchedEngine';
 
 test('a trap fails its own call, and traces go on with the same signal ids', async () => {
   const { engine, openFiles, trapAtNextRead } = watchedEngine();
-  const trace = await engine.openTrace(tempFile(counterVcd(100)));
+  const trace = await engine.openTrace(tempFile(tickingVcd(100)));
   const { signal } = await variableOf(trace, 'top.count');
   const nibble = (offset: number) => trace.deriveSignal([{ signal, offset, width: 4, inverted: false }]);
   const nibbles = await Promise.all([nibble(4), nibble(0)]);
 
   trapAtNextRead();
   const fault = { code: 'internal', detail: 'unreachable' };
-  await expect(engine.openTrace(tempFile(counterVcd(5)))).rejects.toMatchObject({ fault });
+  await expect(engine.openTrace(tempFile(tickingVcd(5)))).rejects.toMatchObject({ fault });
   expect(openFiles.size).toBe(0);
 
   const values = await Promise.all([trace.valuesAt(nibbles, 0x5an), trace.valuesAt(nibbles, 0x13n)]);
@@ -27,7 +27,7 @@ test('a trap fails its own call, and traces go on with the same signal ids', asy
 
 test('an index that is found damaged is rebuilt in the middle of the query', async () => {
   const { engine, root } = watchedEngine();
-  writeFileSync(join(root, 'trace'), counterVcd(500_000));
+  writeFileSync(join(root, 'trace'), tickingVcd(500_000));
   await (await engine.openTrace('trace')).close();
   const trace = await engine.openTrace('trace');
   const variables = await Promise.all([variableOf(trace, 'top.clk'), variableOf(trace, 'top.count')]);
@@ -45,7 +45,7 @@ test('an index that is found damaged is rebuilt in the middle of the query', asy
 
 test('a query that makes no sense is a fault, and the trace goes on', async () => {
   const { engine, transport } = watchedEngine();
-  const trace = await engine.openTrace(tempFile(counterVcd(5)));
+  const trace = await engine.openTrace(tempFile(tickingVcd(5)));
   const internal = { fault: { code: 'internal' } };
   await expect(trace.valuesAt([99], 0n)).rejects.toMatchObject(internal);
   await expect(trace.valuesAt([0], -1n)).rejects.toThrow(RangeError);

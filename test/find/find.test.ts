@@ -12,7 +12,7 @@ import { receiveSample } from '../../src/state/sample/receiveSample';
 import { followVariables } from '../../src/state/workspace/variables';
 import { change, names, valueAt, valuesOf, vcdOfRun, widths } from '../compare/runs';
 import { startTestApp } from '../support/app';
-import { counterVcd, vcdOf } from '../support/vcd';
+import { tickingVcd, vcdOf } from '../support/vcd';
 
 async function show(started, vcd, shown, styles = {}) {
   const { app, viewer, receive, addSignals } = started;
@@ -165,7 +165,7 @@ test('values are understood as engineers type them, and mistakes are named', asy
 });
 
 test('a hit is found many steps away, in either direction', async () => {
-  const viewer = await show(await startTestApp(), counterVcd(300_000), ['clk', 'count']);
+  const viewer = await show(await startTestApp(), tickingVcd(300_000), ['clk', 'count']);
   const typed = "clk && (count == 3 || count == 'd65537 || count == 'd299001)";
   expect(await hitsOf(viewer, typed)).toEqual([3, 65_537, 299_001]);
   expect(await hitsOf(viewer, typed, 'previous')).toEqual([299_001, 65_537, 3]);

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 
-import { signal, vcdOf } from '../canvas/fixture';
+import { signal, vcdOfSignals } from '../canvas/fixture';
 
 export const bitsOf = (value, width) => BigInt.asUintN(width, BigInt(value)).toString(2).padStart(width, '0');
 
@@ -9,7 +9,7 @@ export const singleBits = (value) => bitsOf(new Uint32Array(Float32Array.of(valu
 const sampled = (type, step, valueAt) => ({ type, changes: range(0, 10_000, step).map((at) => [at, valueAt(at)]) });
 
 /** 10 µs of numbers. `dac` starts at 0x0180, `gain` holds singles, and `noise` is far denser than any screen. */
-export const curvesVcd = vcdOf(
+export const curvesVcd = vcdOfSignals(
   {
     dac: sampled('wire 16', 50, (at) =>
       at >= 7000 && at < 7800 ? 'bx' : `b${bitsOf(Math.round(0x180 * Math.cos(Math.max(0, at - 1000) / 600)), 16)}`,

@@ -7,7 +7,7 @@ import { newSignalRow } from '../../src/domain/session/model';
 import { undo } from '../../src/state/commands/editing';
 import * as rows from '../../src/state/commands/rows';
 import { rowContext, sceneOf } from '../../src/state/waves/waves';
-import { vcdOf } from '../canvas/fixture';
+import { vcdOfSignals } from '../canvas/fixture';
 import { bitsOf, curvesVcd, scopedVcd, singleBits } from './fixture';
 import { showRows } from './viewer';
 
@@ -70,7 +70,9 @@ test('curves read their value and range, and follow each change of mode', async 
 
 test('one NaN among thousands of floats still leaves a red gap', async () => {
   const changes = range(10_000).map((time) => [time, `b${singleBits(time === 5003 ? NaN : time)}`]);
-  const { app, viewer, select, run } = await showRows(vcdOf({ gain: { type: 'wire 32', changes } }, 10_000), ['gain']);
+  const { app, viewer, select, run } = await showRows(vcdOfSignals({ gain: { type: 'wire 32', changes } }, 10_000), [
+    'gain',
+  ]);
   select('gain');
   await run(rows.analog, { analog: 'float' });
   const inks = () => sceneOf(rowContext(app, viewer())).rows[0].drawing?.figures.map(({ pen }) => pen.ink);

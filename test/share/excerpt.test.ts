@@ -6,7 +6,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { Cancelled } from '../../src/trace/engine';
 import { extentOf } from '../../src/trace/time';
 import { spansOf, tempFile, testEngine } from '../support/engine';
-import { counterVcd, vcdOf } from '../support/vcd';
+import { tickingVcd, vcdOf } from '../support/vcd';
 
 const variablesOf = async ({ hierarchy }) =>
   (await hierarchy.variablesIn({ scope: [], descend: true, kinds: [], start: 0, count: 1000 })).items;
@@ -89,7 +89,7 @@ test('holds only the variables asked for, and multiplies an odd unit out', async
 });
 
 test('a long cut goes in steps, loses nothing between them, and can be cancelled', async () => {
-  const { whole, paths, cut } = await opened(tempFile(counterVcd(400_000)));
+  const { whole, paths, cut } = await opened(tempFile(tickingVcd(400_000)));
   const progress = [];
   await whole.valuesAt([0, 1], 0n);
   const trace = await cut(extentOf(whole), paths, { onProgress: (fraction) => progress.push(fraction) });

@@ -8,7 +8,7 @@ import { receiveSample } from '../../src/state/sample/receiveSample';
 import { shareWaveform } from '../../src/state/share/send';
 import { runVcd } from '../notes/fixture';
 import { startTestApp } from '../support/app';
-import { counterVcd } from '../support/vcd';
+import { tickingVcd } from '../support/vcd';
 import { addNote, appWith, editNote, send, textsOf, transactionsIn, unzipped } from './support';
 
 async function annotated(vcd = runVcd()) {
@@ -132,7 +132,7 @@ test('the preset is whole while that fits a mail, and past the limit a smaller c
   onTestFinished,
 }) => {
   onTestFinished(() => void vi.restoreAllMocks());
-  const sender = await appWith({ 'run.vcd': counterVcd(20_000) });
+  const sender = await appWith({ 'run.vcd': tickingVcd(20_000) });
   await sender.addSignals('top.clk');
   expect((await send(sender)).state.choice).toBe('whole');
   vi.spyOn(shareLimits, 'mail', 'get').mockReturnValue(10_000);

@@ -8,7 +8,7 @@ import { runVcd } from '../notes/fixture';
 import { addNote, appWith, send, textsOf } from '../share/support';
 import { startTestApp } from '../support/app';
 import { variableOf } from '../support/engine';
-import { counterVcd } from '../support/vcd';
+import { tickingVcd } from '../support/vcd';
 import { alerts, entryNamed, leave, restarted, rowNames, tapEntry, withWork } from './support';
 
 const fileOf = (user) => join(user.services.root, entryNamed(user, 'run.vcd').localPath);
@@ -28,7 +28,7 @@ test.each([
   ['overwritten', overwrite],
   ['holed', (path) => writeFileSync(path, readFileSync(path).fill(0, 1000, 400_000))],
 ])('an index that was %s is rebuilt without a word', async (_, spoil) => {
-  const user = await appWith({ 'run.vcd': counterVcd(200_000) });
+  const user = await appWith({ 'run.vcd': tickingVcd(200_000) });
   await leave(user);
   spoil(`${fileOf(user)}.index`);
   const again = await restarted(user);
@@ -70,7 +70,7 @@ test('a file that was cut short is mended too, also by a share file that holds i
 
 test('an unreadable library entry hides no other, keeps its files, and is mended by its file', async () => {
   const first = await withWork();
-  await first.receive({ 'other.vcd': counterVcd(5) });
+  await first.receive({ 'other.vcd': tickingVcd(5) });
   await leave(first);
   await first.services.sql("UPDATE traces SET endTime = 'soon' WHERE fileName = 'run.vcd'");
 

@@ -11,7 +11,7 @@ import { saveNow } from '../../src/state/workspace/autosave';
 import { addNote, appWith, send, textsOf } from '../share/support';
 import { testServices } from '../support/app';
 import { variableOf } from '../support/engine';
-import { counterVcd } from '../support/vcd';
+import { tickingVcd } from '../support/vcd';
 import { alerts, entryNamed, leave, restarted, tapEntry, withWork } from './support';
 
 const noRoom = /here is not enough free storage/;
@@ -48,7 +48,7 @@ async function onFillingDisk() {
 /** The note "second" was written on a full disk, and its trace is closed. */
 async function afterFailedLastSave() {
   const user = await onFillingDisk();
-  await user.receive({ 'other.vcd': counterVcd(5) });
+  await user.receive({ 'other.vcd': tickingVcd(5) });
   await tapEntry(user);
   user.full.database = true;
   await addNote(user, 'top.valid', 30n, 'second');
@@ -62,7 +62,7 @@ test.each([
   ['index', '.index'],
 ])('no room for the %s leaves the library and the open trace as they were', async (_, files) => {
   const user = await onFillingDisk();
-  const receiveLarge = () => attempt(user.app, () => user.receive({ 'large.vcd': counterVcd(200_000) }));
+  const receiveLarge = () => attempt(user.app, () => user.receive({ 'large.vcd': tickingVcd(200_000) }));
   user.full.files = files;
   await receiveLarge();
   expect(alerts(user)).toEqual([expect.stringMatching(noRoom)]);
@@ -76,7 +76,7 @@ test.each([
 
 test('no room to spill fails that signal alone, and it loads once there is room', async () => {
   const { app, receive, viewer, full } = await onFillingDisk();
-  await receive({ 'count.vcd': counterVcd(8500) });
+  await receive({ 'count.vcd': tickingVcd(8500) });
   const { trace } = viewer();
   const { signal } = await variableOf(trace, 'top.count');
   const wide = await trace.deriveSignal(Array(2048).fill({ signal, offset: 0, width: 32, inverted: false }));

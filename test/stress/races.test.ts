@@ -16,7 +16,7 @@ import { openEmptyTab } from '../../src/state/workspace/tabs';
 import { runVcd } from '../notes/fixture';
 import { addNote, textsOf } from '../share/support';
 import { startTestApp } from '../support/app';
-import { counterVcd } from '../support/vcd';
+import { tickingVcd } from '../support/vcd';
 import { axiBus, manyReadsVcd } from '../transactions/axi';
 import { startDecoding } from '../transactions/viewer';
 import { alerts, entryNamed, leave, restarted, rowNames, tapEntry, withWork } from './support';
@@ -155,7 +155,7 @@ test('no order of hurried taps loses a marker or leaves a file', async () => {
     back: leave,
     open: tapEntry,
     resend: (user) => user.receive({ 'run.vcd': runVcd() }),
-    sendOther: (user) => user.receive({ 'other.vcd': counterVcd(5) }),
+    sendOther: (user) => user.receive({ 'other.vcd': tickingVcd(5) }),
     rename: (user) => renameTrace(user.app, entryNamed(user, 'run.vcd')),
     hide: (user) => saveNow(user.app),
   };

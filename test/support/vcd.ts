@@ -5,7 +5,7 @@ export function vcdOf(variables: string[], body: string, timescale = '1ns') {
 }
 
 /** `top.count` equals the time, and `top.clk` its lowest bit. A million ticks take 34 MB. */
-export function counterVcd(ticks: number) {
+export function tickingVcd(ticks: number) {
   const body = Array.from({ length: ticks }, (_, time) => `#${time}\n${time % 2}c\nb${time.toString(2)} n`);
   return vcdOf(['wire 1 c clk', 'reg 32 n count'], body.join('\n'));
 }
