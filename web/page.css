@@ -12,6 +12,10 @@ body {
   user-select: none;
   touch-action: manipulation;
 }
+/* Korean breaks its lines between words. */
+:lang(ko) {
+  word-break: keep-all;
+}
 #root {
   display: flex;
 }

@@ -62,10 +62,13 @@ export function closeBottom(app: App): void {
   app.panes.setState({ bottom: false, followsDecoders, panel: firstPanes.panel });
 }
 
-export function togglePanel(app: App, name: PanelName): void {
+export function isInBottomPane(app: App, name: PanelName): boolean {
   const panes = app.panes.getState();
-  if (app.screens.hasRoomForPanes() && isBottomOpen(panes, showsDecoders(app)) && panes.panel === name)
-    closeBottom(app);
+  return app.screens.hasRoomForPanes() && isBottomOpen(panes, showsDecoders(app)) && panes.panel === name;
+}
+
+export function togglePanel(app: App, name: PanelName): void {
+  if (isInBottomPane(app, name)) closeBottom(app);
   else showPanel(app, name);
 }
 

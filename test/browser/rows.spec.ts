@@ -63,8 +63,8 @@ test('acceptance 7: 0x0180 with 8 fractional bits reads 1.5', async ({ page }) =
   await page.getByRole('radio', { name: 'Fixed point' }).tap();
   await page.getByRole('textbox', { name: 'Fractional bits' }).fill('8');
   await button(page, 'Show Curve').tap();
-  await expect(nameAt(page, 0)).toHaveAccessibleName(/^dac \[16\]: 1\.5 /);
-  await expect(nameAt(page, 0)).toContainText('-1.5');
+  await expect(nameAt(page, 0)).toHaveAccessibleName('dac [16]: 1.5');
+  await expect(shownRows(page)).toContainText('-1.5');
   await expect(readout(page)).not.toContainText('Δ');
 });
 

@@ -2,7 +2,7 @@
 import { isSameEntry, Merged, type Entry } from '../../domain/transactions/merged';
 import type { ViewerContext } from '../commands/command';
 import { notify } from '../notices';
-import { showPanel } from '../panes';
+import { isInBottomPane, showPanel } from '../panes';
 import { layoutOf } from '../waves/kinds';
 import { revealRow, zoomTo } from '../waves/view';
 import { rowContext } from '../waves/waves';
@@ -51,8 +51,7 @@ export function pickOnCanvas(viewer: ViewerContext, y: number): void {
 
   const { app } = viewer;
   tableOf(app, viewer).setState({ picked: { source, row } });
-  const { bottom, panel } = app.panes.getState();
-  if (app.screens.hasRoomForPanes() && bottom && panel === 'transactions') return;
+  if (isInBottomPane(app, 'transactions')) return;
   const action = { title: app.t('transactions.showInTable'), run: () => showPanel(app, 'transactions') };
   notify(app, timeline.transactions.label(row), action);
 }

@@ -27,5 +27,12 @@ interface Props extends TextProps {
 export function Text({ variant = 'body', tone = 'text', style, ...rest }: Props): ReactNode {
   const color = useTheme()[tone];
   // Rows have a fixed height, which is what lets a list hold a million of them.
-  return <PlainText maxFontSizeMultiplier={1.3} style={[textVariants[variant], { color }, style]} {...rest} />;
+  return (
+    <PlainText
+      maxFontSizeMultiplier={1.3}
+      lineBreakStrategyIOS="hangul-word"
+      style={[textVariants[variant], { color }, style]}
+      {...rest}
+    />
+  );
 }

@@ -85,13 +85,15 @@ export function ViewerScreen(): ReactNode {
         )}
         <View style={styles.main}>
           {posture !== 'sideways' && <ViewBars {...arrangement} />}
-          <ActiveView {...arrangement} />
+          <View style={styles.fill}>
+            <ActiveView {...arrangement} />
+            <FloatingToast />
+          </View>
           {hasBottomPane && (
             <ResizablePane edge="bottom">
               <PanelPane />
             </ResizablePane>
           )}
-          <FloatingToast />
         </View>
         {posture === 'sideways' && <ThumbBar {...arrangement} />}
       </KeyboardAvoidingView>
