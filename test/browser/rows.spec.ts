@@ -43,7 +43,7 @@ test('acceptance 5: Remove All in Scope takes 6 signals, and Undo restores them'
   await showSignals(page, scopedVcd, scopedNames);
   await expect(shownRows(page).last()).toHaveText('up [4]');
   const before = await shownRows(page).allTextContents();
-  await longPress(page, await centreOf(button(page, 'cpu')));
+  await longPress(page, await centreOf(button(page, 'cpu 6')));
   await menuItem(page, 'Remove All in Scope 6').tap();
   await expect(shownRows(page)).toHaveText(['clk', 'valid']);
   await undoOnTheSpot(page);

@@ -128,10 +128,7 @@ test.each(['1ns', '244ns'])('a reply to a cut merges into the whole trace, in un
   expect(textsOf(author)).toEqual(all);
 });
 
-test('the preset is whole while that fits a mail, and past the limit a smaller cut is offered', async ({
-  onTestFinished,
-}) => {
-  onTestFinished(() => void vi.restoreAllMocks());
+test('the preset is whole while that fits a mail, and past the limit a smaller cut is offered', async () => {
   const sender = await appWith({ 'run.vcd': tickingVcd(20_000) });
   await sender.addSignals('top.clk');
   expect((await send(sender)).state.choice).toBe('whole');
