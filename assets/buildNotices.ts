@@ -31,7 +31,10 @@ function output<Result>(command: string): Result {
 
 function packages(): Library[] {
   type Node = { name: string; license: string; location: string; path: string; to: string[]; private?: boolean };
-  const nodes = keyBy(output<Node[]>('npm query ":is(.prod, .workspace, [name^=workbox-]):not(.optional)"'), (node) => node.location);
+  const nodes = keyBy(
+    output<Node[]>('npm query ":is(.prod, .workspace, [name^=workbox-]):not(.optional)"'),
+    (node) => node.location,
+  );
   // A build tool writes the last of these into the service worker.
   const reached = new Set(['', 'web', 'node_modules/workbox-precaching']);
   const libraries: Library[] = [];
