@@ -40,7 +40,7 @@ a{display:inline-block;padding:11px 16px;border-radius:10px;font-weight:600;text
 background:${inks.accent};color:${inks.onFill}}
 .facts,th,caption{color:${inks.muted};font-size:13px;font-weight:400;text-align:left}
 .words{white-space:pre-wrap}.warning{color:${inks.warning}}.trouble{color:${inks.unknown}}
-.wide{overflow-x:auto}svg{display:block;min-width:720px;border:1px solid ${inks.border};border-radius:8px}
+.wide{overflow-x:auto}svg{display:block;border:1px solid ${inks.border};border-radius:8px}
 table{width:100%;margin-top:10px;border-collapse:collapse;white-space:nowrap}td{font:12px ${fonts.mono}}
 th,td{padding:5px 16px 5px 0;border-bottom:1px solid ${inks.border}}`;
 
@@ -61,7 +61,7 @@ function sectionOf({ heading, text, facts, warning, picture, table }: ReportSect
     h('p.facts', facts),
     text ? h('p.words', { dir: 'auto' }, text) : null,
     warning ? h('p.warning', warning) : null,
-    picture && scrolling(svgOf(picture, heading)),
+    picture && svgOf(picture, heading),
     table?.rows.length ? scrolling(tableOf(table)) : null,
   ]);
 }
