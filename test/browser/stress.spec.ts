@@ -31,14 +31,13 @@ async function reloadAndReopen(page) {
   await expect(shownRows(page)).toHaveCount(2);
 }
 
-/** Every Worker does this in place of giving its `count`-th answer of bytes, which only the engine's gives. */
-async function interruptEngine(page, count, how) {
-  const interrupt = ([left, method]) => {
+/** Every Worker does this in place of its answers of bytes, which only the engine's gives. */
+async function interruptEngine(page, how) {
+  const interrupt = (method) => {
     const post = self.postMessage.bind(self);
-    self.postMessage = (...args) =>
-      args[0]?.value instanceof Uint8Array && --left === 0 ? self[method]?.() : post(...args);
+    self.postMessage = (...args) => (args[0]?.value instanceof Uint8Array ? self[method]?.() : post(...args));
   };
-  for (const worker of page.workers()) await worker.evaluate(interrupt, [count, how]);
+  for (const worker of page.workers()) await worker.evaluate(interrupt, how);
 }
 
 async function fillStorage(page) {
@@ -57,9 +56,10 @@ test.beforeEach(async ({ page }) => {
 
 test('a reload in the middle of an import or a share leaves nothing of either', async ({ page }) => {
   const folders = await sandboxFolders(page);
-  await interruptEngine(page, 3, 'hang');
+  await interruptEngine(page, 'hang');
   await shareIn(page, file('large.vcd', tickingVcd(300_000)));
-  await expect(page.getByRole('progressbar')).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Copying large.vcd' })).toBeVisible();
+  await expect.poll(() => sandboxFolders(page)).toHaveLength(2);
   await reloadAndReopen(page);
   expect(await sandboxFolders(page)).toEqual(folders);
 
@@ -130,14 +130,14 @@ testInProfile('a quota that fills in the middle of a statement leaves the databa
 });
 
 test('a Worker that ends is replaced: unseen in the Viewer, and with a message in an import', async ({ page }) => {
-  await interruptEngine(page, 1, 'close');
+  await interruptEngine(page, 'close');
   await addSignals(page, 'top.a');
   await waveform(page).hover();
   await tap(page, await pointAt(page, 0.4, 1));
   await expect(shownRows(page).nth(1)).toContainText('2a');
 
   const large = file('large.vcd', tickingVcd(300_000));
-  await interruptEngine(page, 1, 'close');
+  await interruptEngine(page, 'close');
   await shareIn(page, large);
   await expect(page.getByRole('alertdialog')).toContainText('Nothing was lost');
   await button(page, 'OK').tap();
